@@ -1,0 +1,3 @@
+export * from './bbox';
+export * from './distance';
+export * from './tile';

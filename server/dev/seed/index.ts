@@ -1,0 +1,33 @@
+import { sql } from 'kysely';
+import type { AppContext } from '../../src/context';
+import { seedPeople } from './people';
+import { seedTown } from './town';
+import { seedSavedPlaces } from './savedPlaces';
+import { seedTrips } from './trips';
+import { seedSocial } from './social';
+
+type SeedStep = (context: AppContext) => Promise<void>;
+
+/** In dependency order. Each step runs once per database. */
+const SEED_STEPS: Record<string, SeedStep> = {
+  people: seedPeople,
+  town: seedTown,
+  savedPlaces: seedSavedPlaces,
+  trips: seedTrips,
+  social: seedSocial,
+};
+
+export async function seedDatabase(context: AppContext): Promise<void> {
+  const { rows } = await sql<{
+    name: string;
+  }>`select name from dev.seed_steps`.execute(context.database);
+  for (const [name, runStep] of Object.entries(SEED_STEPS)) {
+    if (!rows.some(row => row.name === name)) {
+      console.log(`Seeding ${name}`);
+      await runStep(context);
+      await sql`insert into dev.seed_steps values (${name})`.execute(
+        context.database,
+      );
+    }
+  }
+}

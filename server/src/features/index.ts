@@ -1,0 +1,48 @@
+import type { Feature, UserDataCategory } from '../feature';
+import type { Route } from '../http/route';
+import type { Job } from '../jobs';
+import { accountsFeature } from './accounts';
+import { authFeature } from './auth';
+import { healthFeature } from './health';
+import { pointsFeature } from './points';
+import { tilesFeature } from './tiles';
+import { regionsFeature } from './regions';
+import { routingFeature } from './routing';
+import { searchFeature } from './search';
+import { placesFeature } from './places';
+import { savedPlacesFeature } from './savedPlaces';
+import { tripsFeature } from './trips';
+import { offlineFeature } from './offline';
+import { mapAssetsFeature } from './mapAssets';
+import { mediaFeature } from './media';
+import { peopleFeature } from './people';
+import { postsFeature } from './posts';
+import { notificationsFeature } from './notifications';
+import { reportsFeature } from './reports';
+
+export const features: Feature[] = [
+  accountsFeature,
+  authFeature,
+  healthFeature,
+  pointsFeature,
+  tilesFeature,
+  regionsFeature,
+  routingFeature,
+  searchFeature,
+  placesFeature,
+  savedPlacesFeature,
+  tripsFeature,
+  offlineFeature,
+  mapAssetsFeature,
+  mediaFeature,
+  peopleFeature,
+  postsFeature,
+  notificationsFeature,
+  reportsFeature,
+];
+
+export const routes: Route[] = features.flatMap(feature => feature.routes);
+export const jobs: Job[] = features.flatMap(feature => feature.jobs ?? []);
+export const userDataCategories: UserDataCategory[] = features.flatMap(
+  feature => feature.userData ?? [],
+);

@@ -1,0 +1,20 @@
+import { pino, type DestinationStream, type Logger } from 'pino';
+
+export type { Logger };
+
+/** Driver errors carry query parameters and row values in further fields, so only these are logged. */
+function serializeError(error: Error & { code?: string }): object {
+  return {
+    type: error.name,
+    code: error.code,
+    message: error.message,
+    stack: error.stack,
+  };
+}
+
+export function createLogger(
+  level: string,
+  destination?: DestinationStream,
+): Logger {
+  return pino({ level, serializers: { err: serializeError } }, destination);
+}
