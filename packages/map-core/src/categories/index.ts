@@ -1,0 +1,8 @@
+export * from './categories';
+export {
+  CATEGORY_GROUPS,
+  type CategoryDefinition,
+  type CategoryGroup,
+  type CategoryIcon,
+} from './defineCategory';
+export * from './findCategory';
