@@ -1,0 +1,3 @@
+export * from './cellGrid';
+export { decodePolyline, encodePolyline } from './polyline';
+export * from './types';
