@@ -1,0 +1,30 @@
+export {
+  getDisplayName,
+  formatDisplayName,
+  isolateDirection,
+  listDisplayableNames,
+} from './displayName';
+export { extractAlternativeNames, extractNames } from './extraction';
+export {
+  getLanguageScript,
+  listLanguageFallbacks,
+  normalizeLanguageTag,
+} from './language';
+export {
+  createLabelExpressions,
+  type LabelExpressions,
+} from './labelExpression';
+export { splitLocalName } from './localName';
+export { getPronounceableName } from './pronounceableName';
+export { detectScript, isRightToLeft, type Script } from './script';
+export { createTileNameProperties } from './tileProperties';
+export {
+  transliterate,
+  type TargetScript,
+} from './transliteration/transliterate';
+export {
+  INTERNATIONAL_NAME_KEY,
+  type DisplayName,
+  type NamedFeature,
+  type Names,
+} from './types';
