@@ -1,0 +1,4 @@
+import type { ChunkTable } from './format';
+
+/** Every table of the offline database. The server fills each from its `ChunkRowSource`. */
+export const CHUNK_TABLES: ChunkTable[] = [];

@@ -1,0 +1,3 @@
+import type { ChunkRowSource } from './chunkRowSource';
+
+export const chunkRowSources: ChunkRowSource[] = [];
