@@ -10,7 +10,10 @@ import type { Bbox } from '@okolo/map-core/geo';
 import Sqlite from 'better-sqlite3';
 import { unzipSync } from 'fflate';
 import type { AppContext } from '../../src/context';
-import { getChunkContent, getManifest } from '../../src/features/offline/service';
+import {
+  getChunkContent,
+  getManifest,
+} from '../../src/features/offline/service';
 
 export function wrapSqlite(database: Sqlite.Database): SqliteDatabase {
   return {

@@ -81,10 +81,14 @@ export function rebuildChunksInBbox(
   return runInTransaction(storageContext, async context => {
     await lockChunks(context.database);
     for (const block of listTilesInBbox(bbox, BLOCK_ZOOM)) {
-      const keys = listDescendantTiles(block, CELL_ZOOM).flatMap<ChunkKey>(cell => [
-        { layer: 'base', tile: cell },
-        ...listDescendantTiles(cell, PLACES_CHUNK_ZOOM).map<ChunkKey>(tile => ({ layer: 'places', tile })),
-      ]);
+      const keys = listDescendantTiles(block, CELL_ZOOM).flatMap<ChunkKey>(
+        cell => [
+          { layer: 'base', tile: cell },
+          ...listDescendantTiles(cell, PLACES_CHUNK_ZOOM).map<ChunkKey>(
+            tile => ({ layer: 'places', tile }),
+          ),
+        ],
+      );
       await rebuildChunks(context, block, keys);
     }
   });

@@ -29,10 +29,7 @@ export function listCurrentChunks(
     ({ minX, minY, maxX, maxY }) => `(${minX},${minY}),(${maxX},${maxY})`,
   );
   return database
-    .selectFrom([
-      'offlineChunks',
-      sql`unnest(${boxes}::text[])`.as('cells'),
-    ])
+    .selectFrom(['offlineChunks', sql`unnest(${boxes}::text[])`.as('cells')])
     .select(['id', 'sha256', 'sizeBytes', 'unpackedSizeBytes'])
     .distinct()
     .where('retiredAt', 'is', null)

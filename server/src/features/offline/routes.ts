@@ -57,7 +57,8 @@ export const offlineRoutes: Route[] = [
   }),
   defineRoute({
     operationId: 'queryOfflineManifest',
-    summary: 'Lists the chunks of an area of several boxes, such as a route corridor',
+    summary:
+      'Lists the chunks of an area of several boxes, such as a route corridor',
     method: 'post',
     path: '/offline/manifest',
     access: 'public',

@@ -4,7 +4,10 @@ import { latitudeSchema, longitudeSchema } from '../../http/commonSchemas';
 
 const bboxSchema = z
   .tuple([longitudeSchema, latitudeSchema, longitudeSchema, latitudeSchema])
-  .refine(([, south, , north]) => south <= north, 'south must not exceed north');
+  .refine(
+    ([, south, , north]) => south <= north,
+    'south must not exceed north',
+  );
 
 export const areaSchema = z.object({
   bboxes: z.array(bboxSchema).min(1).max(MAXIMUM_AREA_BBOX_COUNT),

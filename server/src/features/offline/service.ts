@@ -32,7 +32,9 @@ export async function getManifest(
     );
   }
   // The overview tiles of a distant region also cover these cells.
-  const hasData = chunks.some(({ id }) => parseChunkId(id).layer !== 'overview');
+  const hasData = chunks.some(
+    ({ id }) => parseChunkId(id).layer !== 'overview',
+  );
   return {
     formatVersion: CHUNK_FORMAT_VERSION,
     chunks: (hasData ? chunks : []).map(chunk => ({
