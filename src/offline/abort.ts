@@ -1,7 +1,9 @@
 // React Native's AbortSignal has no `throwIfAborted`, `reason` or `any`.
 
 export function createAbortError(): Error {
-  return Object.assign(new Error('operation was aborted'), { name: 'AbortError' });
+  return Object.assign(new Error('operation was aborted'), {
+    name: 'AbortError',
+  });
 }
 
 export function throwIfAborted(signal: AbortSignal | undefined): void {

@@ -9,7 +9,10 @@ export type FileEntry = Uint8Array | null;
 export interface FilePersistence {
   load(): Promise<[string, FileEntry][]>;
   /** Applies both lists atomically. */
-  save(writtenEntries: [string, FileEntry][], deletedPaths: string[]): Promise<void>;
+  save(
+    writtenEntries: [string, FileEntry][],
+    deletedPaths: string[],
+  ): Promise<void>;
 }
 
 interface FileStoreOptions {
@@ -52,7 +55,10 @@ export class InMemoryFileStore implements FileStore {
     await this.loaded;
     this.assertDirectory(getParentPath(path));
     const replacedBytes = this.entries.get(path)?.length ?? 0;
-    if (this.getUsedBytes() - replacedBytes + bytes.length > this.capacityBytes) {
+    if (
+      this.getUsedBytes() - replacedBytes + bytes.length >
+      this.capacityBytes
+    ) {
       throw new Error(`ENOSPC: no space left on device, write ${path}`);
     }
     await this.applyChanges([[path, bytes]], []);
@@ -60,14 +66,22 @@ export class InMemoryFileStore implements FileStore {
 
   /** `root` and everything beneath it. */
   listTree(root: string): string[] {
-    return [...this.entries.keys()].filter(path => path === root || path.startsWith(`${root}/`));
+    return [...this.entries.keys()].filter(
+      path => path === root || path.startsWith(`${root}/`),
+    );
   }
 
   getUsedBytes(): number {
-    return [...this.entries.values()].reduce((sum, entry) => sum + (entry?.length ?? 0), 0);
+    return [...this.entries.values()].reduce(
+      (sum, entry) => sum + (entry?.length ?? 0),
+      0,
+    );
   }
 
-  async makeDirectory(path: string, options?: { isExcludedFromBackup: boolean }): Promise<void> {
+  async makeDirectory(
+    path: string,
+    options?: { isExcludedFromBackup: boolean },
+  ): Promise<void> {
     if (!(await this.exists(path))) {
       await this.makeDirectory(getParentPath(path) || this.documentDirectory);
       await this.applyChanges([[path, null]], []);
@@ -103,7 +117,10 @@ export class InMemoryFileStore implements FileStore {
     }
     const paths = this.listTree(sourcePath);
     await this.applyChanges(
-      paths.map(path => [destinationPath + path.slice(sourcePath.length), this.entries.get(path) ?? null]),
+      paths.map(path => [
+        destinationPath + path.slice(sourcePath.length),
+        this.entries.get(path) ?? null,
+      ]),
       paths,
     );
   }
@@ -126,20 +143,34 @@ export class InMemoryFileStore implements FileStore {
     if (!bytes) {
       return `file://${encodeURI(path)}`;
     }
-    const url = this.objectUrls.get(bytes) ?? URL.createObjectURL(new Blob([bytes.slice()]));
+    const url =
+      this.objectUrls.get(bytes) ??
+      URL.createObjectURL(new Blob([bytes.slice()]));
     this.objectUrls.set(bytes, url);
     return url;
   }
 
   /** Leaves a partial file after a failure, as Android does. */
-  async download({ url, path, signal, onProgress }: DownloadRequest): Promise<{ statusCode: number }> {
-    const response = await (this.options.fetchFile ?? fetch)(url, { signal, cache: 'no-store' });
+  async download({
+    url,
+    path,
+    signal,
+    onProgress,
+  }: DownloadRequest): Promise<{ statusCode: number }> {
+    const response = await (this.options.fetchFile ?? fetch)(url, {
+      signal,
+      cache: 'no-store',
+    });
     if (response.ok && response.body) {
       const reader = response.body.getReader();
       const parts: Uint8Array[] = [];
       let receivedBytes = 0;
       try {
-        for (let part = await reader.read(); !part.done; part = await reader.read()) {
+        for (
+          let part = await reader.read();
+          !part.done;
+          part = await reader.read()
+        ) {
           parts.push(Uint8Array.from(part.value));
           receivedBytes += part.value.length;
           onProgress(receivedBytes);
@@ -160,7 +191,9 @@ export class InMemoryFileStore implements FileStore {
     await this.makeDirectory(directoryPath);
     for (const [name, bytes] of Object.entries(files)) {
       if (name.split('/').includes('..')) {
-        throw new Error(`ERR_UNSAFE_PATH: entry ${name} leaves ${directoryPath}`);
+        throw new Error(
+          `ERR_UNSAFE_PATH: entry ${name} leaves ${directoryPath}`,
+        );
       }
       await this.makeDirectory(getParentPath(`${directoryPath}/${name}`));
       if (!name.endsWith('/')) {
@@ -194,7 +227,10 @@ export class InMemoryFileStore implements FileStore {
     }
   }
 
-  private async applyChanges(writtenEntries: [string, FileEntry][], deletedPaths: string[]): Promise<void> {
+  private async applyChanges(
+    writtenEntries: [string, FileEntry][],
+    deletedPaths: string[],
+  ): Promise<void> {
     deletedPaths.forEach(path => this.entries.delete(path));
     writtenEntries.forEach(([path, entry]) => this.entries.set(path, entry));
     await this.options.persistence?.save(writtenEntries, deletedPaths);

@@ -6,7 +6,10 @@
 import type { SqlValue } from '@okolo/map-core/chunks';
 import type { Database, Sqlite3Static } from '@sqlite.org/sqlite-wasm';
 import { Mutex } from 'async-mutex';
-import type { SqliteConnection, SqliteDriver } from '../../../src/platform/offline';
+import type {
+  SqliteConnection,
+  SqliteDriver,
+} from '../../../src/platform/offline';
 import type { InMemoryFileStore } from './InMemoryFileStore';
 
 class WasmConnection implements SqliteConnection {
@@ -48,9 +51,14 @@ class WasmConnection implements SqliteConnection {
   private runStatement(sql: string, params: SqlValue[]): object[] {
     const statement = this.database.prepare(sql);
     try {
-      if (!this.sqlite.capi.sqlite3_stmt_readonly(statement) && !sql.startsWith('PRAGMA')) {
+      if (
+        !this.sqlite.capi.sqlite3_stmt_readonly(statement) &&
+        !sql.startsWith('PRAGMA')
+      ) {
         if (this.isReadOnly) {
-          throw new Error(`attempt to write the read-only database ${this.path}`);
+          throw new Error(
+            `attempt to write the read-only database ${this.path}`,
+          );
         }
         this.hasUnsavedChanges = true;
       }
@@ -75,8 +83,18 @@ class WasmConnection implements SqliteConnection {
     const { capi, wasm } = this.sqlite;
     const pointer = wasm.alloc(bytes.length);
     wasm.heap8u().set(bytes, Number(pointer));
-    const flags = capi.SQLITE_DESERIALIZE_FREEONCLOSE | capi.SQLITE_DESERIALIZE_RESIZEABLE;
-    this.database.checkRc(capi.sqlite3_deserialize(this.database, 'main', pointer, bytes.length, bytes.length, flags));
+    const flags =
+      capi.SQLITE_DESERIALIZE_FREEONCLOSE | capi.SQLITE_DESERIALIZE_RESIZEABLE;
+    this.database.checkRc(
+      capi.sqlite3_deserialize(
+        this.database,
+        'main',
+        pointer,
+        bytes.length,
+        bytes.length,
+        flags,
+      ),
+    );
     this.loadedBytes = bytes;
   }
 
@@ -101,7 +119,12 @@ export function createWasmSqlite(
         }
         await fileStore.writeBytes(path, new Uint8Array());
       }
-      return new WasmConnection(await loadSqlite(), fileStore, path, isReadOnly);
+      return new WasmConnection(
+        await loadSqlite(),
+        fileStore,
+        path,
+        isReadOnly,
+      );
     },
   };
 }

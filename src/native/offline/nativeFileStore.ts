@@ -19,7 +19,12 @@ import type { DownloadRequest, FileStore } from '../../platform/offline';
 
 const PROGRESS_INTERVAL_MS = 250;
 
-function download({ url, path, signal, onProgress }: DownloadRequest): Promise<{ statusCode: number }> {
+function download({
+  url,
+  path,
+  signal,
+  onProgress,
+}: DownloadRequest): Promise<{ statusCode: number }> {
   return new Promise((resolve, reject) => {
     throwIfAborted(signal);
     const { jobId, promise } = downloadFile({
@@ -35,7 +40,9 @@ function download({ url, path, signal, onProgress }: DownloadRequest): Promise<{
       reject(createAbortError());
     };
     signal.addEventListener('abort', abort);
-    promise.then(resolve, reject).finally(() => signal.removeEventListener('abort', abort));
+    promise
+      .then(resolve, reject)
+      .finally(() => signal.removeEventListener('abort', abort));
   });
 }
 
@@ -43,13 +50,17 @@ export const nativeFileStore: FileStore = {
   documentDirectory: DocumentDirectoryPath,
   cacheDirectory: CachesDirectoryPath,
   makeDirectory: (path, options) =>
-    mkdir(path, options && { NSURLIsExcludedFromBackupKey: options.isExcludedFromBackup }),
+    mkdir(
+      path,
+      options && { NSURLIsExcludedFromBackupKey: options.isExcludedFromBackup },
+    ),
   listDirectory: readdir,
   exists,
   remove: unlink,
   move: moveFile,
   // The library strips the file scheme without decoding the path, and passes content URIs to Android.
-  importFile: (uri, path) => copyFile(uri.startsWith('file://') ? decodeURI(uri) : uri, path),
+  importFile: (uri, path) =>
+    copyFile(uri.startsWith('file://') ? decodeURI(uri) : uri, path),
   writeText: (path, text) => writeFile(path, text, 'utf8'),
   getFileUri: path => `file://${encodeURI(path)}`,
   download,

@@ -8,7 +8,11 @@ import { createStore } from 'zustand/vanilla';
 import { getRetryDelayMs } from '../retryDelay';
 import { QUEUED_DOWNLOAD } from '../storage/catalog';
 import type { AreaDownload, OfflineArea } from '../storage/types';
-import { downloadArea, type DownloadDependencies, type TransferProgress } from './downloadArea';
+import {
+  downloadArea,
+  type DownloadDependencies,
+  type TransferProgress,
+} from './downloadArea';
 import { DownloadFailure, TransferInterruption } from './errors';
 
 /** An estimate from a shorter transfer would jump about. */
@@ -19,7 +23,10 @@ export interface ActiveDownload extends TransferProgress {
   remainingS: number | null;
 }
 
-export type NewArea = Pick<OfflineArea, 'id' | 'name' | 'customName' | 'bboxes'>;
+export type NewArea = Pick<
+  OfflineArea,
+  'id' | 'name' | 'customName' | 'bboxes'
+>;
 
 interface RunningTransfer {
   areaId: string;
@@ -28,7 +35,9 @@ interface RunningTransfer {
 }
 
 export class DownloadQueue {
-  readonly store = createStore<{ active: ActiveDownload | null }>(() => ({ active: null }));
+  readonly store = createStore<{ active: ActiveDownload | null }>(() => ({
+    active: null,
+  }));
   private readonly commandLock = new Mutex();
   private running: RunningTransfer | null = null;
   private isAllowed = false;
@@ -53,7 +62,11 @@ export class DownloadQueue {
   add(area: NewArea, totalBytes: number | null = null): Promise<void> {
     const download = { ...QUEUED_DOWNLOAD, totalBytes };
     return this.runCommand(area.id, () =>
-      this.dependencies.library.addArea({ ...area, installedAtMs: null, download }),
+      this.dependencies.library.addArea({
+        ...area,
+        installedAtMs: null,
+        download,
+      }),
     );
   }
 
@@ -61,13 +74,21 @@ export class DownloadQueue {
   enqueue(areaId: string, totalBytes: number | null = null): Promise<void> {
     return this.runCommand(areaId, () =>
       this.dependencies.library.updateArea(areaId, ({ download }) => ({
-        download: { ...QUEUED_DOWNLOAD, totalBytes, ...download, status: 'queued', failureCode: null },
+        download: {
+          ...QUEUED_DOWNLOAD,
+          totalBytes,
+          ...download,
+          status: 'queued',
+          failureCode: null,
+        },
       })),
     );
   }
 
   pause(areaId: string): Promise<void> {
-    return this.runCommand(areaId, () => this.updateDownload(areaId, { status: 'paused' }));
+    return this.runCommand(areaId, () =>
+      this.updateDownload(areaId, { status: 'paused' }),
+    );
   }
 
   /** Keeps the installed version of an area, and removes an area that has none. */
@@ -85,14 +106,22 @@ export class DownloadQueue {
 
   /** Stops any transfer, because it may rely on chunks that only the deleted area keeps installed. */
   deleteArea(areaId: string): Promise<void> {
-    return this.runCommand(null, () => this.dependencies.library.deleteArea(areaId));
+    return this.runCommand(null, () =>
+      this.dependencies.library.deleteArea(areaId),
+    );
   }
 
   /** Stops the transfer of `areaId`, or of any area when it is null, before `command` runs. */
-  private async runCommand(areaId: string | null, command: () => Promise<void>): Promise<void> {
+  private async runCommand(
+    areaId: string | null,
+    command: () => Promise<void>,
+  ): Promise<void> {
     try {
       await this.commandLock.runExclusive(async () => {
-        if (this.running && (areaId === null || areaId === this.running.areaId)) {
+        if (
+          this.running &&
+          (areaId === null || areaId === this.running.areaId)
+        ) {
           this.running.controller.abort();
           await this.running.settled;
         }
@@ -103,7 +132,10 @@ export class DownloadQueue {
     }
   }
 
-  private updateDownload(areaId: string, changes: Partial<AreaDownload>): Promise<void> {
+  private updateDownload(
+    areaId: string,
+    changes: Partial<AreaDownload>,
+  ): Promise<void> {
     return this.dependencies.library.updateArea(areaId, ({ download }) => ({
       download: download && { ...download, ...changes },
     }));
@@ -113,7 +145,12 @@ export class DownloadQueue {
     clearTimeout(this.retryTimer);
     const { areas } = this.dependencies.library.store.getState();
     const area = areas.find(({ download }) => download?.status === 'queued');
-    if (!area || !this.isAllowed || this.running || this.commandLock.isLocked()) {
+    if (
+      !area ||
+      !this.isAllowed ||
+      this.running ||
+      this.commandLock.isLocked()
+    ) {
       return;
     }
     const controller = new AbortController();
@@ -121,20 +158,33 @@ export class DownloadQueue {
       this.running = null;
       this.store.setState({ active: null });
       if (isInterrupted) {
-        this.retryTimer = setTimeout(() => this.startNext(), getRetryDelayMs(++this.interruptionCount));
+        this.retryTimer = setTimeout(
+          () => this.startNext(),
+          getRetryDelayMs(++this.interruptionCount),
+        );
       } else {
         this.startNext();
       }
     };
     // When even the failure cannot be saved, the area is still queued and is retried with backoff.
-    const settled = this.transferArea(area, controller.signal).then(finish, () => finish(true));
+    const settled = this.transferArea(area, controller.signal).then(
+      finish,
+      () => finish(true),
+    );
     this.running = { areaId: area.id, controller, settled };
   }
 
   /** Resolves to true when the transfer was interrupted and should be retried. */
-  private async transferArea(area: OfflineArea, signal: AbortSignal): Promise<boolean> {
+  private async transferArea(
+    area: OfflineArea,
+    signal: AbortSignal,
+  ): Promise<boolean> {
     try {
-      await downloadArea(this.dependencies, { area, signal, onProgress: this.createProgressListener(area.id) });
+      await downloadArea(this.dependencies, {
+        area,
+        signal,
+        onProgress: this.createProgressListener(area.id),
+      });
       this.interruptionCount = 0;
       return false;
     } catch (error) {
@@ -142,7 +192,8 @@ export class DownloadQueue {
         await this.saveProgress(area);
         return !signal.aborted;
       }
-      const failureCode = error instanceof DownloadFailure ? error.code : 'install_failed';
+      const failureCode =
+        error instanceof DownloadFailure ? error.code : 'install_failed';
       await this.dependencies.library.failDownload(area.id, failureCode);
       return false;
     }
@@ -152,17 +203,23 @@ export class DownloadQueue {
     const { active } = this.store.getState();
     if (active && active.downloadedBytes !== download?.downloadedBytes) {
       this.interruptionCount = 0;
-      await this.updateDownload(id, { downloadedBytes: active.downloadedBytes, totalBytes: active.totalBytes });
+      await this.updateDownload(id, {
+        downloadedBytes: active.downloadedBytes,
+        totalBytes: active.totalBytes,
+      });
     }
   }
 
-  private createProgressListener(areaId: string): (progress: TransferProgress) => void {
+  private createProgressListener(
+    areaId: string,
+  ): (progress: TransferProgress) => void {
     const { getTimeMs } = this.dependencies;
     let start: { timeMs: number; bytes: number } | undefined;
     return progress => {
       start ??= { timeMs: getTimeMs(), bytes: progress.downloadedBytes };
       const elapsedMs = getTimeMs() - start.timeMs;
-      const bytesPerS = ((progress.downloadedBytes - start.bytes) * 1000) / elapsedMs;
+      const bytesPerS =
+        ((progress.downloadedBytes - start.bytes) * 1000) / elapsedMs;
       const remainingS =
         elapsedMs >= MINIMUM_RATE_SAMPLE_MS && bytesPerS > 0
           ? (progress.totalBytes - progress.downloadedBytes) / bytesPerS

@@ -2,7 +2,12 @@ import type { ChunkDescriptor } from '@okolo/map-core/chunks';
 import type { Bbox } from '@okolo/map-core/geo';
 import type { FileStore } from '../../platform/offline';
 import { runWithChildController } from '../abort';
-import { getRequiredSpaceBytes, planInstall, sumSizeBytes, type InstallPlan } from '../storage/installPlan';
+import {
+  getRequiredSpaceBytes,
+  planInstall,
+  sumSizeBytes,
+  type InstallPlan,
+} from '../storage/installPlan';
 import { getAreaStagingDirectory, pruneDirectory } from '../storage/mapFiles';
 import type { MapLibrary } from '../storage/MapLibrary';
 import type { OfflineArea } from '../storage/types';
@@ -44,7 +49,10 @@ function stageChunks(
   const partialBytes = new Map<ChunkDescriptor, number>();
   let stagedBytes = sumSizeBytes([...stagedChunks]);
   const reportProgress = (): void => {
-    const downloadedBytes = [...partialBytes.values()].reduce((sum, bytes) => sum + bytes, stagedBytes);
+    const downloadedBytes = [...partialBytes.values()].reduce(
+      (sum, bytes) => sum + bytes,
+      stagedBytes,
+    );
     onProgress({ downloadedBytes, totalBytes, isInstalling: false });
   };
 
@@ -59,7 +67,12 @@ function stageChunks(
         };
         try {
           await stageChunk(
-            { fileStore, chunk, signal: controller.signal, onProgress: reportChunkProgress },
+            {
+              fileStore,
+              chunk,
+              signal: controller.signal,
+              onProgress: reportChunkProgress,
+            },
             `${directory}/${chunk.sha256}`,
           );
           stagedChunks.add(chunk);
@@ -75,7 +88,9 @@ function stageChunks(
       }
     };
     reportProgress();
-    await Promise.all(Array.from({ length: PARALLEL_TRANSFER_COUNT }, runWorker));
+    await Promise.all(
+      Array.from({ length: PARALLEL_TRANSFER_COUNT }, runWorker),
+    );
     if (errors.length > 0) {
       throw errors[0];
     }
@@ -90,19 +105,32 @@ export async function downloadArea(
   const { area, signal, onProgress } = transfer;
   const manifestChunks = await fetchChunks(area.bboxes, signal);
   await library.cleanUp();
-  const plan: InstallPlan = planInstall(library.store.getState().chunks, area.bboxes, manifestChunks);
+  const plan: InstallPlan = planInstall(
+    library.store.getState().chunks,
+    area.bboxes,
+    manifestChunks,
+  );
   const { addedChunks } = plan;
 
   const directory = getAreaStagingDirectory(fileStore, area.id);
   await fileStore.makeDirectory(directory);
-  const stagedHashes = await pruneDirectory(fileStore, directory, new Set(addedChunks.map(chunk => chunk.sha256)));
-  const stagedChunks = new Set(addedChunks.filter(chunk => stagedHashes.has(chunk.sha256)));
+  const stagedHashes = await pruneDirectory(
+    fileStore,
+    directory,
+    new Set(addedChunks.map(chunk => chunk.sha256)),
+  );
+  const stagedChunks = new Set(
+    addedChunks.filter(chunk => stagedHashes.has(chunk.sha256)),
+  );
 
   const assertFreeSpace = async (): Promise<void> => {
     const requiredBytes = getRequiredSpaceBytes(addedChunks, [...stagedChunks]);
     const freeBytes = await fileStore.getFreeSpaceBytes();
     if (freeBytes < requiredBytes) {
-      throw new DownloadFailure('storage_full', `free space must be at least ${requiredBytes} bytes, found ${freeBytes}`);
+      throw new DownloadFailure(
+        'storage_full',
+        `free space must be at least ${requiredBytes} bytes, found ${freeBytes}`,
+      );
     }
   };
   await assertFreeSpace();

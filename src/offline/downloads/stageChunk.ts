@@ -13,7 +13,10 @@ export interface ChunkTransfer {
   onProgress(receivedBytes: number): void;
 }
 
-function downloadArchive({ fileStore, chunk, signal, onProgress }: ChunkTransfer, path: string): Promise<void> {
+function downloadArchive(
+  { fileStore, chunk, signal, onProgress }: ChunkTransfer,
+  path: string,
+): Promise<void> {
   return runWithChildController(signal, async controller => {
     const startStallTimer = (): ReturnType<typeof setTimeout> =>
       setTimeout(() => controller.abort(), STALL_TIMEOUT_MS);
@@ -33,7 +36,9 @@ function downloadArchive({ fileStore, chunk, signal, onProgress }: ChunkTransfer
         throw new Error(`status must be 200, received ${statusCode}`);
       }
     } catch (error) {
-      throw new TransferInterruption(`download of chunk ${chunk.id} failed: ${error}`);
+      throw new TransferInterruption(
+        `download of chunk ${chunk.id} failed: ${error}`,
+      );
     } finally {
       clearTimeout(stallTimer);
     }
@@ -41,7 +46,10 @@ function downloadArchive({ fileStore, chunk, signal, onProgress }: ChunkTransfer
 }
 
 /** Downloads, verifies and unpacks a chunk. `directory` comes into existence only when it is complete. */
-export async function stageChunk(transfer: ChunkTransfer, directory: string): Promise<void> {
+export async function stageChunk(
+  transfer: ChunkTransfer,
+  directory: string,
+): Promise<void> {
   const { fileStore, chunk } = transfer;
   const archivePath = `${directory}.zip`;
   const partialDirectory = `${directory}.partial`;

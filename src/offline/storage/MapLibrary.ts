@@ -12,20 +12,40 @@ import type { SqliteConnection } from '../../platform/offline';
 import { throwIfAborted } from '../abort';
 import * as catalog from './catalog';
 import { addStagedChunk, removeChunks, type MapStorage } from './chunkRows';
-import { getInstalledCoverage, listChunksInCoverage, type InstallPlan } from './installPlan';
-import { discardStagedChunks, getAreaStagingDirectory, getMapPaths, pruneDirectory, publishFiles } from './mapFiles';
-import type { DownloadFailureCode, InstalledMaps, MapLibraryState, OfflineArea } from './types';
+import {
+  getInstalledCoverage,
+  listChunksInCoverage,
+  type InstallPlan,
+} from './installPlan';
+import {
+  discardStagedChunks,
+  getAreaStagingDirectory,
+  getMapPaths,
+  pruneDirectory,
+  publishFiles,
+} from './mapFiles';
+import type {
+  DownloadFailureCode,
+  InstalledMaps,
+  MapLibraryState,
+  OfflineArea,
+} from './types';
 
 const MAXIMUM_READER_COUNT = 1000;
 
 // auto_vacuum returns the space of deleted rows to the system, and must precede the first write.
-const WRITER_PRAGMAS = ['auto_vacuum = FULL', 'journal_mode = WAL', 'recursive_triggers = ON'];
+const WRITER_PRAGMAS = [
+  'auto_vacuum = FULL',
+  'journal_mode = WAL',
+  'recursive_triggers = ON',
+];
 
 export class MapLibrary {
   readonly store: StoreApi<MapLibraryState>;
   private readonly writeLock = new Mutex();
   /** A commit takes every permit, so that the queries of one `read` call see one version. */
   private readonly readPermits = new Semaphore(MAXIMUM_READER_COUNT);
+  private commitCount = 0;
 
   private constructor(
     private readonly storage: MapStorage,
@@ -36,14 +56,20 @@ export class MapLibrary {
       areas: [],
       chunks: [],
       usedBytes: 0,
-      maps: { version: 0, database: reader, coverage: getInstalledCoverage([]) },
+      maps: {
+        version: 0,
+        database: reader,
+        coverage: getInstalledCoverage([]),
+      },
     }));
   }
 
   static async open(storage: MapStorage): Promise<MapLibrary> {
     const { fileStore, sqlite, tables } = storage;
     const paths = getMapPaths(fileStore);
-    await fileStore.makeDirectory(paths.rootDirectory, { isExcludedFromBackup: true });
+    await fileStore.makeDirectory(paths.rootDirectory, {
+      isExcludedFromBackup: true,
+    });
     await fileStore.makeDirectory(paths.filesDirectory);
     await fileStore.makeDirectory(paths.stagingDirectory);
     const writer = await sqlite.open(paths.databasePath, { isReadOnly: false });
@@ -56,8 +82,12 @@ export class MapLibrary {
     return library;
   }
 
-  read<Result>(operation: (maps: InstalledMaps) => Promise<Result>): Promise<Result> {
-    return this.readPermits.runExclusive(() => operation(this.store.getState().maps));
+  read<Result>(
+    operation: (maps: InstalledMaps) => Promise<Result>,
+  ): Promise<Result> {
+    return this.readPermits.runExclusive(() =>
+      operation(this.store.getState().maps),
+    );
   }
 
   findArea(areaId: string): OfflineArea | undefined {
@@ -69,7 +99,10 @@ export class MapLibrary {
   }
 
   /** Does nothing when the area has been deleted meanwhile. */
-  updateArea(areaId: string, getChanges: (area: OfflineArea) => Partial<OfflineArea>): Promise<void> {
+  updateArea(
+    areaId: string,
+    getChanges: (area: OfflineArea) => Partial<OfflineArea>,
+  ): Promise<void> {
     return this.writeLock.runExclusive(async () => {
       const area = this.findArea(areaId);
       if (area) {
@@ -93,7 +126,11 @@ export class MapLibrary {
         throwIfAborted(signal);
         await addStagedChunk(this.storage, this.writer, areaId, chunk);
       }
-      await catalog.saveArea(this.writer, { ...area, installedAtMs, download: null });
+      await catalog.saveArea(this.writer, {
+        ...area,
+        installedAtMs,
+        download: null,
+      });
     });
   }
 
@@ -101,21 +138,38 @@ export class MapLibrary {
   deleteArea(areaId: string): Promise<void> {
     return this.changeMaps(async () => {
       const { areas, chunks } = this.store.getState();
-      const coverage = getInstalledCoverage(areas.filter(area => area.id !== areaId));
+      const coverage = getInstalledCoverage(
+        areas.filter(area => area.id !== areaId),
+      );
       const retainedChunks = new Set(listChunksInCoverage(chunks, coverage));
-      await removeChunks(this.storage, this.writer, chunks.filter(chunk => !retainedChunks.has(chunk)));
+      await removeChunks(
+        this.storage,
+        this.writer,
+        chunks.filter(chunk => !retainedChunks.has(chunk)),
+      );
       await catalog.deleteArea(this.writer, areaId);
     });
   }
 
   /** Removes the staged files first, because saving the failure needs space too. */
-  failDownload(areaId: string, failureCode: DownloadFailureCode): Promise<void> {
+  failDownload(
+    areaId: string,
+    failureCode: DownloadFailureCode,
+  ): Promise<void> {
     return this.writeLock.runExclusive(async () => {
       await this.reconcileFiles();
       const area = this.findArea(areaId);
       if (area?.download) {
         await discardStagedChunks(this.storage.fileStore, areaId);
-        await this.saveArea({ ...area, download: { ...area.download, status: 'failed', failureCode, downloadedBytes: 0 } });
+        await this.saveArea({
+          ...area,
+          download: {
+            ...area.download,
+            status: 'failed',
+            failureCode,
+            downloadedBytes: 0,
+          },
+        });
       }
     });
   }
@@ -134,8 +188,6 @@ export class MapLibrary {
     return this.writeLock.runExclusive(async () => {
       await this.runTransaction(change);
       await this.reconcileFiles();
-      // The map reloads its tiles on a new version, so the version follows the files.
-      this.store.setState(({ maps }) => ({ maps: { ...maps, version: maps.version + 1 } }));
       await this.writer.execute('PRAGMA wal_checkpoint(TRUNCATE)');
     });
   }
@@ -149,9 +201,14 @@ export class MapLibrary {
       const chunks = await catalog.listChunks(writer);
       await this.readPermits.runExclusive(async () => {
         await writer.execute('COMMIT');
+        this.commitCount++;
         const { version } = store.getState().maps;
         const coverage = getInstalledCoverage(areas);
-        store.setState({ areas, chunks, maps: { version, database: reader, coverage } });
+        store.setState({
+          areas,
+          chunks,
+          maps: { version, database: reader, coverage },
+        });
       }, MAXIMUM_READER_COUNT);
     } catch (error) {
       // SQLite has already rolled back after some errors, such as a full disk.
@@ -165,7 +222,10 @@ export class MapLibrary {
     const unpublishedChunks = await catalog.listUnpublishedChunks(this.writer);
     await publishFiles(
       fileStore,
-      unpublishedChunks.map(({ areaId, sha256 }) => `${getAreaStagingDirectory(fileStore, areaId)}/${sha256}`),
+      unpublishedChunks.map(
+        ({ areaId, sha256 }) =>
+          `${getAreaStagingDirectory(fileStore, areaId)}/${sha256}`,
+      ),
       await catalog.listFileNames(this.writer),
     );
     if (unpublishedChunks.length > 0) {
@@ -179,6 +239,17 @@ export class MapLibrary {
       getMapPaths(fileStore).stagingDirectory,
       new Set(resumableAreas.map(area => area.id)),
     );
-    this.store.setState({ usedBytes: await catalog.getUsedBytes(this.writer) });
+    await this.announceVersion();
+  }
+
+  /** The map reloads its tiles on a new version, so the version changes only once the files have. */
+  private async announceVersion(): Promise<void> {
+    const { maps } = this.store.getState();
+    if (maps.version !== this.commitCount) {
+      this.store.setState({
+        maps: { ...maps, version: this.commitCount },
+        usedBytes: await catalog.getUsedBytes(this.writer),
+      });
+    }
   }
 }

@@ -25,23 +25,35 @@ export const QUEUED_DOWNLOAD = {
   totalBytes: null,
 } as const;
 
-export async function listAreas(database: SqliteDatabase): Promise<OfflineArea[]> {
-  const rows = await database.execute<{ record: string }>('SELECT record FROM offline_areas ORDER BY rowid');
+export async function listAreas(
+  database: SqliteDatabase,
+): Promise<OfflineArea[]> {
+  const rows = await database.execute<{ record: string }>(
+    'SELECT record FROM offline_areas ORDER BY rowid',
+  );
   return rows.map(row => JSON.parse(row.record));
 }
 
-export async function saveArea(database: SqliteDatabase, area: OfflineArea): Promise<void> {
+export async function saveArea(
+  database: SqliteDatabase,
+  area: OfflineArea,
+): Promise<void> {
   await database.execute(
     'INSERT INTO offline_areas VALUES (?, ?) ON CONFLICT (id) DO UPDATE SET record = excluded.record',
     [area.id, JSON.stringify(area)],
   );
 }
 
-export async function deleteArea(database: SqliteDatabase, areaId: string): Promise<void> {
+export async function deleteArea(
+  database: SqliteDatabase,
+  areaId: string,
+): Promise<void> {
   await database.execute('DELETE FROM offline_areas WHERE id = ?', [areaId]);
 }
 
-export function listChunks(database: SqliteDatabase): Promise<InstalledChunk[]> {
+export function listChunks(
+  database: SqliteDatabase,
+): Promise<InstalledChunk[]> {
   return database.execute(
     'SELECT number, id, sha256, unpacked_size_bytes AS unpackedSizeBytes FROM installed_chunks',
   );
@@ -61,32 +73,54 @@ export async function insertChunk(
 ): Promise<number> {
   const [{ number }] = await database.execute<{ number: number }>(
     'INSERT INTO installed_chunks VALUES (NULL, ?, ?, ?, ?, ?, ?) RETURNING number',
-    [id, sha256, unpackedSizeBytes, databaseSizeBytes, JSON.stringify(fileNames), areaId],
+    [
+      id,
+      sha256,
+      unpackedSizeBytes,
+      databaseSizeBytes,
+      JSON.stringify(fileNames),
+      areaId,
+    ],
   );
   return number;
 }
 
-export async function deleteChunk(database: SqliteDatabase, chunkNumber: number): Promise<void> {
-  await database.execute('DELETE FROM installed_chunks WHERE number = ?', [chunkNumber]);
+export async function deleteChunk(
+  database: SqliteDatabase,
+  chunkNumber: number,
+): Promise<void> {
+  await database.execute('DELETE FROM installed_chunks WHERE number = ?', [
+    chunkNumber,
+  ]);
 }
 
-export async function listFileNames(database: SqliteDatabase): Promise<Set<string>> {
-  const rows = await database.execute<{ names: string }>('SELECT file_names AS names FROM installed_chunks');
+export async function listFileNames(
+  database: SqliteDatabase,
+): Promise<Set<string>> {
+  const rows = await database.execute<{ names: string }>(
+    'SELECT file_names AS names FROM installed_chunks',
+  );
   return new Set(rows.flatMap(row => JSON.parse(row.names) as string[]));
 }
 
 /** Committed chunks whose files may still be in an area's staging directory. */
-export function listUnpublishedChunks(database: SqliteDatabase): Promise<{ areaId: string; sha256: string }[]> {
+export function listUnpublishedChunks(
+  database: SqliteDatabase,
+): Promise<{ areaId: string; sha256: string }[]> {
   return database.execute(
     'SELECT staging_area_id AS areaId, sha256 FROM installed_chunks WHERE staging_area_id IS NOT NULL',
   );
 }
 
-export async function markChunksPublished(database: SqliteDatabase): Promise<void> {
+export async function markChunksPublished(
+  database: SqliteDatabase,
+): Promise<void> {
   await database.execute('UPDATE installed_chunks SET staging_area_id = NULL');
 }
 
-export async function getDatabaseSizeBytes(database: SqliteDatabase): Promise<number> {
+export async function getDatabaseSizeBytes(
+  database: SqliteDatabase,
+): Promise<number> {
   const [{ sizeBytes }] = await database.execute<{ sizeBytes: number }>(
     'SELECT page_count * page_size AS sizeBytes FROM pragma_page_count, pragma_page_size',
   );
@@ -97,7 +131,9 @@ export async function getUsedBytes(database: SqliteDatabase): Promise<number> {
   const [{ fileBytes }] = await database.execute<{ fileBytes: number | null }>(
     'SELECT sum(unpacked_size_bytes - database_size_bytes) AS fileBytes FROM installed_chunks',
   );
-  return fileBytes === null ? 0 : fileBytes + (await getDatabaseSizeBytes(database));
+  return fileBytes === null
+    ? 0
+    : fileBytes + (await getDatabaseSizeBytes(database));
 }
 
 async function dropMapTables(database: SqliteDatabase): Promise<void> {
@@ -113,12 +149,21 @@ async function dropMapTables(database: SqliteDatabase): Promise<void> {
 }
 
 /** Creates the tables. Data of another format is dropped, and its areas are queued for download. */
-export async function migrateSchema(database: SqliteDatabase, tables: ChunkTable[]): Promise<void> {
-  await database.execute('CREATE TABLE IF NOT EXISTS offline_areas (id TEXT PRIMARY KEY, record TEXT NOT NULL)');
-  await database.execute('CREATE TABLE IF NOT EXISTS offline_schema (definition TEXT NOT NULL)');
+export async function migrateSchema(
+  database: SqliteDatabase,
+  tables: ChunkTable[],
+): Promise<void> {
+  await database.execute(
+    'CREATE TABLE IF NOT EXISTS offline_areas (id TEXT PRIMARY KEY, record TEXT NOT NULL)',
+  );
+  await database.execute(
+    'CREATE TABLE IF NOT EXISTS offline_schema (definition TEXT NOT NULL)',
+  );
   const statements = [CHUNKS_SCHEMA, ...listDeviceSchemaStatements(tables)];
   const definition = JSON.stringify([CHUNK_FORMAT_VERSION, statements]);
-  const [stored] = await database.execute<{ definition: string }>('SELECT definition FROM offline_schema');
+  const [stored] = await database.execute<{ definition: string }>(
+    'SELECT definition FROM offline_schema',
+  );
   if (stored?.definition === definition) {
     return;
   }
@@ -127,7 +172,11 @@ export async function migrateSchema(database: SqliteDatabase, tables: ChunkTable
     await database.execute(statement);
   }
   for (const area of await listAreas(database)) {
-    await saveArea(database, { ...area, installedAtMs: null, download: QUEUED_DOWNLOAD });
+    await saveArea(database, {
+      ...area,
+      installedAtMs: null,
+      download: QUEUED_DOWNLOAD,
+    });
   }
   await database.execute('DELETE FROM offline_schema');
   await database.execute('INSERT INTO offline_schema VALUES (?)', [definition]);

@@ -26,13 +26,21 @@ export async function addStagedChunk(
   const fileNames = await listChunkFileNames(fileStore, directory);
   const sourcePath = `${directory}/${CHUNK_DATABASE_FILE_NAME}`;
   if (!(await fileStore.exists(sourcePath))) {
-    await insertChunk(database, chunk, { areaId, fileNames, databaseSizeBytes: 0 });
+    await insertChunk(database, chunk, {
+      areaId,
+      fileNames,
+      databaseSizeBytes: 0,
+    });
     return;
   }
   const source = await sqlite.open(sourcePath, { isReadOnly: true });
   try {
     const databaseSizeBytes = await getDatabaseSizeBytes(source);
-    const chunkNumber = await insertChunk(database, chunk, { areaId, fileNames, databaseSizeBytes });
+    const chunkNumber = await insertChunk(database, chunk, {
+      areaId,
+      fileNames,
+      databaseSizeBytes,
+    });
     await copyChunkRows(source, database, tables, chunkNumber);
   } finally {
     source.close();

@@ -1,4 +1,8 @@
-import { Coverage, parseChunkId, type ChunkDescriptor } from '@okolo/map-core/chunks';
+import {
+  Coverage,
+  parseChunkId,
+  type ChunkDescriptor,
+} from '@okolo/map-core/chunks';
 import type { Bbox } from '@okolo/map-core/geo';
 import type { InstalledChunk, MapLibraryState, OfflineArea } from './types';
 
@@ -12,12 +16,19 @@ export interface InstallPlan {
   removedChunks: InstalledChunk[];
 }
 
-export function listChunksInCoverage(chunks: InstalledChunk[], coverage: Coverage): InstalledChunk[] {
-  return chunks.filter(({ id }) => coverage.containsTile(parseChunkId(id).tile));
+export function listChunksInCoverage(
+  chunks: InstalledChunk[],
+  coverage: Coverage,
+): InstalledChunk[] {
+  return chunks.filter(({ id }) =>
+    coverage.containsTile(parseChunkId(id).tile),
+  );
 }
 
 export function getInstalledCoverage(areas: OfflineArea[]): Coverage {
-  return new Coverage(areas.flatMap(area => (area.installedAtMs === null ? [] : area.bboxes)));
+  return new Coverage(
+    areas.flatMap(area => (area.installedAtMs === null ? [] : area.bboxes)),
+  );
 }
 
 /** The difference between what is installed within `bboxes` and the server's `manifestChunks` for them. */
@@ -29,10 +40,13 @@ export function planInstall(
   const installedHashes = new Set(installedChunks.map(chunk => chunk.sha256));
   const manifestHashes = new Set(manifestChunks.map(chunk => chunk.sha256));
   return {
-    addedChunks: manifestChunks.filter(chunk => !installedHashes.has(chunk.sha256)),
-    removedChunks: listChunksInCoverage(installedChunks, new Coverage(bboxes)).filter(
-      chunk => !manifestHashes.has(chunk.sha256),
+    addedChunks: manifestChunks.filter(
+      chunk => !installedHashes.has(chunk.sha256),
     ),
+    removedChunks: listChunksInCoverage(
+      installedChunks,
+      new Coverage(bboxes),
+    ).filter(chunk => !manifestHashes.has(chunk.sha256)),
   };
 }
 
@@ -40,7 +54,9 @@ export function sumSizeBytes(chunks: { sizeBytes: number }[]): number {
   return chunks.reduce((sum, chunk) => sum + chunk.sizeBytes, 0);
 }
 
-export function sumUnpackedBytes(chunks: { unpackedSizeBytes: number }[]): number {
+export function sumUnpackedBytes(
+  chunks: { unpackedSizeBytes: number }[],
+): number {
   return chunks.reduce((sum, chunk) => sum + chunk.unpackedSizeBytes, 0);
 }
 
@@ -57,7 +73,14 @@ export function getRequiredSpaceBytes(
 }
 
 /** The area's share of the used storage. A shared chunk counts in every area that needs it. */
-export function getAreaSizeBytes({ chunks, usedBytes }: MapLibraryState, area: OfflineArea): number {
-  const areaBytes = sumUnpackedBytes(listChunksInCoverage(chunks, new Coverage(area.bboxes)));
-  return areaBytes && Math.round((usedBytes * areaBytes) / sumUnpackedBytes(chunks));
+export function getAreaSizeBytes(
+  { chunks, usedBytes }: MapLibraryState,
+  area: OfflineArea,
+): number {
+  const areaBytes = sumUnpackedBytes(
+    listChunksInCoverage(chunks, new Coverage(area.bboxes)),
+  );
+  return (
+    areaBytes && Math.round((usedBytes * areaBytes) / sumUnpackedBytes(chunks))
+  );
 }

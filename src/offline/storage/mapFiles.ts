@@ -22,7 +22,10 @@ export function getMapPaths({ documentDirectory }: FileStore): MapPaths {
   };
 }
 
-export function getAreaStagingDirectory(fileStore: FileStore, areaId: string): string {
+export function getAreaStagingDirectory(
+  fileStore: FileStore,
+  areaId: string,
+): string {
   return `${getMapPaths(fileStore).stagingDirectory}/${areaId}`;
 }
 
@@ -36,7 +39,10 @@ async function removeEntry(fileStore: FileStore, path: string): Promise<void> {
   await fileStore.remove(discardedPath);
 }
 
-export async function discardStagedChunks(fileStore: FileStore, areaId: string): Promise<void> {
+export async function discardStagedChunks(
+  fileStore: FileStore,
+  areaId: string,
+): Promise<void> {
   const directory = getAreaStagingDirectory(fileStore, areaId);
   if (await fileStore.exists(directory)) {
     await removeEntry(fileStore, directory);
@@ -60,7 +66,10 @@ export async function pruneDirectory(
   return remainingNames;
 }
 
-export async function listChunkFileNames(fileStore: FileStore, chunkDirectory: string): Promise<string[]> {
+export async function listChunkFileNames(
+  fileStore: FileStore,
+  chunkDirectory: string,
+): Promise<string[]> {
   const names = await fileStore.listDirectory(chunkDirectory);
   return names.filter(name => name !== CHUNK_DATABASE_FILE_NAME);
 }
@@ -72,7 +81,11 @@ export async function publishFiles(
   installedFileNames: Set<string>,
 ): Promise<void> {
   const { filesDirectory } = getMapPaths(fileStore);
-  const existingNames = await pruneDirectory(fileStore, filesDirectory, installedFileNames);
+  const existingNames = await pruneDirectory(
+    fileStore,
+    filesDirectory,
+    installedFileNames,
+  );
   for (const directory of chunkDirectories) {
     for (const name of await listChunkFileNames(fileStore, directory)) {
       if (existingNames.has(name)) {
