@@ -1,0 +1,3 @@
+export * from './openingStatus';
+export type { OpeningPeriod, PlaceHours } from './types';
+export { MINUTES_PER_DAY } from './zonedTime';
