@@ -1,4 +1,5 @@
+import { PLACES_TABLE } from '../places/localTable';
 import type { ChunkTable } from './format';
 
 /** Every table of the offline database. The server fills each from its `ChunkRowSource`. */
-export const CHUNK_TABLES: ChunkTable[] = [];
+export const CHUNK_TABLES: ChunkTable[] = [PLACES_TABLE];

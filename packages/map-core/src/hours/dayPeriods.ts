@@ -1,8 +1,18 @@
 import { getTimes } from 'suncalc';
 
 import type { LatLng } from '../geo';
-import type { OpeningPeriod, Rule, TimeOfDay, TimeRange, WeekdayRange } from './types';
-import { MILLISECONDS_PER_DAY, MILLISECONDS_PER_MINUTE, MINUTES_PER_DAY } from './zonedTime';
+import type {
+  OpeningPeriod,
+  Rule,
+  TimeOfDay,
+  TimeRange,
+  WeekdayRange,
+} from './types';
+import {
+  MILLISECONDS_PER_DAY,
+  MILLISECONDS_PER_MINUTE,
+  MINUTES_PER_DAY,
+} from './zonedTime';
 
 export interface LocalDay {
   epochDay: number;
@@ -14,39 +24,69 @@ export interface LocalDay {
 const MINIMUM_OPEN_ENDED_MINUTES = 240;
 const NOON_MINUTE = MINUTES_PER_DAY / 2;
 
-function isInCyclicRange(value: number, { first, last }: { first: number; last: number }): boolean {
-  return first <= last ? value >= first && value <= last : value >= first || value <= last;
+function isInCyclicRange(
+  value: number,
+  { first, last }: { first: number; last: number },
+): boolean {
+  return first <= last
+    ? value >= first && value <= last
+    : value >= first || value <= last;
 }
 
 function matchesWeekday(range: WeekdayRange, date: Date): boolean {
   if (!isInCyclicRange(date.getUTCDay(), range)) {
     return false;
   }
-  const dayCount = new Date(Date.UTC(date.getUTCFullYear(), date.getUTCMonth() + 1, 0)).getUTCDate();
+  const dayCount = new Date(
+    Date.UTC(date.getUTCFullYear(), date.getUTCMonth() + 1, 0),
+  ).getUTCDate();
   const fromStart = Math.ceil(date.getUTCDate() / 7);
   const fromEnd = -Math.ceil((dayCount - date.getUTCDate() + 1) / 7);
-  return range.occurrences.length === 0 || range.occurrences.includes(fromStart) || range.occurrences.includes(fromEnd);
+  return (
+    range.occurrences.length === 0 ||
+    range.occurrences.includes(fromStart) ||
+    range.occurrences.includes(fromEnd)
+  );
 }
 
 /** No holiday calendar is available, so every day counts as an ordinary one. */
 function matchesDate({ dates, weekdays }: Rule, date: Date): boolean {
   const monthAndDay = (date.getUTCMonth() + 1) * 100 + date.getUTCDate();
   return (
-    (dates.length === 0 || dates.some(range => isInCyclicRange(monthAndDay, range))) &&
-    (weekdays.length === 0 || weekdays.some(range => range !== 'holiday' && matchesWeekday(range, date)))
+    (dates.length === 0 ||
+      dates.some(range => isInCyclicRange(monthAndDay, range))) &&
+    (weekdays.length === 0 ||
+      weekdays.some(
+        range => range !== 'holiday' && matchesWeekday(range, date),
+      ))
   );
 }
 
-function resolveMinute({ sunEvent, offsetMinutes }: TimeOfDay, { epochDay, utcOffsetMinutes, location }: LocalDay): number {
+function resolveMinute(
+  { sunEvent, offsetMinutes }: TimeOfDay,
+  { epochDay, utcOffsetMinutes, location }: LocalDay,
+): number {
   if (sunEvent === null) {
     return offsetMinutes;
   }
   const midnightMinute = epochDay * MINUTES_PER_DAY - utcOffsetMinutes;
-  const noon = new Date((midnightMinute + NOON_MINUTE) * MILLISECONDS_PER_MINUTE);
-  const sunTimes = getTimes(noon, location.lat, location.lng, 0, utcOffsetMinutes);
+  const noon = new Date(
+    (midnightMinute + NOON_MINUTE) * MILLISECONDS_PER_MINUTE,
+  );
+  const sunTimes = getTimes(
+    noon,
+    location.lat,
+    location.lng,
+    0,
+    utcOffsetMinutes,
+  );
   const eventTime = sunTimes[sunEvent];
   if (eventTime) {
-    return Math.round(eventTime.getTime() / MILLISECONDS_PER_MINUTE) - midnightMinute + offsetMinutes;
+    return (
+      Math.round(eventTime.getTime() / MILLISECONDS_PER_MINUTE) -
+      midnightMinute +
+      offsetMinutes
+    );
   }
   if (sunTimes.alwaysDown) {
     return NOON_MINUTE;
@@ -54,18 +94,33 @@ function resolveMinute({ sunEvent, offsetMinutes }: TimeOfDay, { epochDay, utcOf
   return sunEvent === 'dawn' || sunEvent === 'sunrise' ? 0 : MINUTES_PER_DAY;
 }
 
-function resolvePeriod({ start, end, isOpenEnded }: TimeRange, day: LocalDay, isCertain: boolean): OpeningPeriod {
+function resolvePeriod(
+  { start, end, isOpenEnded }: TimeRange,
+  day: LocalDay,
+  isCertain: boolean,
+): OpeningPeriod {
   const startMinute = resolveMinute(start, day);
-  const endMinute = end ? resolveMinute(end, day) : Math.max(MINUTES_PER_DAY, startMinute + MINIMUM_OPEN_ENDED_MINUTES);
+  const endMinute = end
+    ? resolveMinute(end, day)
+    : Math.max(MINUTES_PER_DAY, startMinute + MINIMUM_OPEN_ENDED_MINUTES);
   // `08:00-sunset` is empty on a day when the sun sets first, whereas `22:00-02:00` passes midnight.
   const endsInEvening = end?.sunEvent === 'sunset' || end?.sunEvent === 'dusk';
   const passesMidnight = endMinute <= startMinute && !endsInEvening;
-  return { startMinute, endMinute: endMinute + (passesMidnight ? MINUTES_PER_DAY : 0), isOpenEnded, isCertain };
+  return {
+    startMinute,
+    endMinute: endMinute + (passesMidnight ? MINUTES_PER_DAY : 0),
+    isOpenEnded,
+    isCertain,
+  };
 }
 
-function subtractPeriod(periods: OpeningPeriod[], closure: OpeningPeriod): OpeningPeriod[] {
+function subtractPeriod(
+  periods: OpeningPeriod[],
+  closure: OpeningPeriod,
+): OpeningPeriod[] {
   return periods.flatMap(period =>
-    period.endMinute <= closure.startMinute || period.startMinute >= closure.endMinute
+    period.endMinute <= closure.startMinute ||
+    period.startMinute >= closure.endMinute
       ? [period]
       : [
           { ...period, endMinute: closure.startMinute, isOpenEnded: false },
@@ -82,10 +137,17 @@ export function mergePeriods(periods: OpeningPeriod[]): OpeningPeriod[] {
     .sort((left, right) => left.startMinute - right.startMinute);
   for (const period of sortedPeriods) {
     const previous = merged[merged.length - 1];
-    if (!previous || previous.endMinute < period.startMinute || previous.isCertain !== period.isCertain) {
+    if (
+      !previous ||
+      previous.endMinute < period.startMinute ||
+      previous.isCertain !== period.isCertain
+    ) {
       merged.push(period);
     } else if (period.endMinute > previous.endMinute) {
-      merged[merged.length - 1] = { ...period, startMinute: previous.startMinute };
+      merged[merged.length - 1] = {
+        ...period,
+        startMinute: previous.startMinute,
+      };
     }
   }
   return merged;
@@ -96,20 +158,36 @@ export function listDayPeriods(rules: Rule[], day: LocalDay): OpeningPeriod[] {
   const date = new Date(day.epochDay * MILLISECONDS_PER_DAY);
   let periods: OpeningPeriod[] = [];
   for (const rule of rules) {
-    if (!matchesDate(rule, date) || (rule.kind === 'fallback' && periods.length > 0)) {
+    if (
+      !matchesDate(rule, date) ||
+      (rule.kind === 'fallback' && periods.length > 0)
+    ) {
       continue;
     }
     const isCertain = rule.state !== 'unknown';
     const rulePeriods =
       rule.times.length === 0
-        ? [{ startMinute: 0, endMinute: MINUTES_PER_DAY, isOpenEnded: false, isCertain }]
+        ? [
+            {
+              startMinute: 0,
+              endMinute: MINUTES_PER_DAY,
+              isOpenEnded: false,
+              isCertain,
+            },
+          ]
         : rule.times.map(range => resolvePeriod(range, day, isCertain));
     if (rule.state === 'closed') {
-      periods = rule.times.length === 0 ? [] : rulePeriods.reduce(subtractPeriod, periods);
+      periods =
+        rule.times.length === 0
+          ? []
+          : rulePeriods.reduce(subtractPeriod, periods);
     } else {
       // In `Mo-Fr 09:00-12:00; 14:00-18:00` the mapper means both periods.
       const selectsDays = rule.dates.length > 0 || rule.weekdays.length > 0;
-      periods = rule.kind === 'normal' && selectsDays ? rulePeriods : [...periods, ...rulePeriods];
+      periods =
+        rule.kind === 'normal' && selectsDays
+          ? rulePeriods
+          : [...periods, ...rulePeriods];
     }
   }
   return mergePeriods(periods);

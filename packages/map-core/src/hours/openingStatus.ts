@@ -1,7 +1,12 @@
 import { listDayPeriods, mergePeriods } from './dayPeriods';
 import { parseOpeningHours } from './parser';
 import type { OpeningPeriod, PlaceHours, Rule } from './types';
-import { getWeekday, getZonedTime, MINUTES_PER_DAY, type ZonedTime } from './zonedTime';
+import {
+  getWeekday,
+  getZonedTime,
+  MINUTES_PER_DAY,
+  type ZonedTime,
+} from './zonedTime';
 
 /** A time on the place's own clock. */
 export interface StatusChange {
@@ -40,7 +45,9 @@ const DAYS_PER_WEEK = 7;
 
 /** A comment on its own, such as `"by appointment"`, is a note and selects no time. */
 function isNote({ dates, weekdays, times, state }: Rule): boolean {
-  return state === 'unknown' && dates.length + weekdays.length + times.length === 0;
+  return (
+    state === 'unknown' && dates.length + weekdays.length + times.length === 0
+  );
 }
 
 function isHolidayOnly({ weekdays }: Rule): boolean {
@@ -52,7 +59,8 @@ function statesOrdinaryHours(rules: Rule[]): boolean {
   return rules.some(rule =>
     rule.state === 'closed'
       ? rule.dates.length + rule.weekdays.length + rule.times.length === 0
-      : !isHolidayOnly(rule) && (rule.state === 'open' || rule.times.length > 0),
+      : !isHolidayOnly(rule) &&
+        (rule.state === 'open' || rule.times.length > 0),
   );
 }
 
@@ -67,7 +75,8 @@ function findZonedTime(timeMs: number, timeZone: string): ZonedTime | null {
 
 function createSchedule(place: PlaceHours, nowMs: number): Schedule | null {
   const rules = place.hours === null ? null : parseOpeningHours(place.hours);
-  const now = rules && statesOrdinaryHours(rules) && findZonedTime(nowMs, place.timeZone);
+  const now =
+    rules && statesOrdinaryHours(rules) && findZonedTime(nowMs, place.timeZone);
   if (!rules || !now) {
     return null;
   }
@@ -76,12 +85,19 @@ function createSchedule(place: PlaceHours, nowMs: number): Schedule | null {
     rules,
     now,
     listPeriods: dayOffset =>
-      listDayPeriods(timeRules, { epochDay: now.epochDay + dayOffset, utcOffsetMinutes: now.utcOffsetMinutes, location: place }),
+      listDayPeriods(timeRules, {
+        epochDay: now.epochDay + dayOffset,
+        utcOffsetMinutes: now.utcOffsetMinutes,
+        location: place,
+      }),
   };
 }
 
 /** Returns the period in progress or else the next one, in minutes from today's midnight, joined across days. */
-function findCurrentOrNextPeriod({ now, listPeriods }: Schedule): OpeningPeriod | undefined {
+function findCurrentOrNextPeriod({
+  now,
+  listPeriods,
+}: Schedule): OpeningPeriod | undefined {
   let periods: OpeningPeriod[] = [];
   for (let dayOffset = -1; dayOffset <= DAYS_PER_WEEK; dayOffset++) {
     const dayStartMinute = dayOffset * MINUTES_PER_DAY;
@@ -90,8 +106,13 @@ function findCurrentOrNextPeriod({ now, listPeriods }: Schedule): OpeningPeriod 
       startMinute: period.startMinute + dayStartMinute,
       endMinute: period.endMinute + dayStartMinute,
     }));
-    periods = mergePeriods([...periods, ...dayPeriods]).filter(period => period.endMinute > now.minuteOfDay);
-    if (periods.length > 0 && periods[0].endMinute < dayStartMinute + MINUTES_PER_DAY) {
+    periods = mergePeriods([...periods, ...dayPeriods]).filter(
+      period => period.endMinute > now.minuteOfDay,
+    );
+    if (
+      periods.length > 0 &&
+      periods[0].endMinute < dayStartMinute + MINUTES_PER_DAY
+    ) {
       break;
     }
   }
@@ -109,7 +130,10 @@ function createStatusChange(minute: number, now: ZonedTime): StatusChange {
 }
 
 /** Evaluates `hours` in the place's time zone. Returns null when they are missing, not understood or uncertain at `nowMs`. */
-export function getOpeningStatus(place: PlaceHours, nowMs: number): OpeningStatus | null {
+export function getOpeningStatus(
+  place: PlaceHours,
+  nowMs: number,
+): OpeningStatus | null {
   const schedule = createSchedule(place, nowMs);
   if (!schedule) {
     return null;
@@ -117,19 +141,27 @@ export function getOpeningStatus(place: PlaceHours, nowMs: number): OpeningStatu
   const { now } = schedule;
   const period = findCurrentOrNextPeriod(schedule);
   if (!period || period.startMinute > now.minuteOfDay) {
-    const nextChange = period?.isCertain ? createStatusChange(period.startMinute, now) : null;
+    const nextChange = period?.isCertain
+      ? createStatusChange(period.startMinute, now)
+      : null;
     return { isOpen: false, isAlwaysOpen: false, nextChange };
   }
   if (!period.isCertain) {
     return null;
   }
   const isAlwaysOpen = period.endMinute > DAYS_PER_WEEK * MINUTES_PER_DAY;
-  const nextChange = isAlwaysOpen || period.isOpenEnded ? null : createStatusChange(period.endMinute, now);
+  const nextChange =
+    isAlwaysOpen || period.isOpenEnded
+      ? null
+      : createStatusChange(period.endMinute, now);
   return { isOpen: true, isAlwaysOpen, nextChange };
 }
 
 /** Returns null when `hours` are missing or not understood. */
-export function getWeekHours(place: PlaceHours, nowMs: number): WeekHours | null {
+export function getWeekHours(
+  place: PlaceHours,
+  nowMs: number,
+): WeekHours | null {
   const schedule = createSchedule(place, nowMs);
   if (!schedule) {
     return null;

@@ -5,13 +5,24 @@
  * week numbers or movable feasts is rejected whole, since a partial reading would give a wrong status.
  */
 import { Scanner } from './scanner';
-import type { DateRange, Rule, SunEvent, TimeOfDay, TimeRange, WeekdayRange } from './types';
+import type {
+  DateRange,
+  Rule,
+  SunEvent,
+  TimeOfDay,
+  TimeRange,
+  WeekdayRange,
+} from './types';
 import { MINUTES_PER_DAY } from './zonedTime';
 
 const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 const WEEKDAYS = 'su mo tu we th fr sa'.split(' ');
 const LAST_DAY_OF_ANY_MONTH = 31;
-const RULE_KINDS: Record<string, Rule['kind']> = { ';': 'normal', ',': 'additional', '||': 'fallback' };
+const RULE_KINDS: Record<string, Rule['kind']> = {
+  ';': 'normal',
+  ',': 'additional',
+  '||': 'fallback',
+};
 
 const { createToken } = Scanner;
 const COMMA = createToken(',');
@@ -20,13 +31,23 @@ const COLON = createToken(':');
 const DASH = createToken('[-–—]');
 const PLUS = createToken('\\+');
 const MONTH = createToken(`(${MONTHS.join('|')})[a-z]*`);
-const DAY_OF_MONTH = createToken('([0-2]?\\d|3[01])(?!\\d|[:.]\\d\\d|\\s*[ap]m)');
-const WEEKDAY = createToken('(su|mo|tu|we|th|fr|sa)(?:n|e|es|d|dnes|u|urs|i|t|tur)?(?:day)?(?![a-z])');
-const OCCURRENCES = createToken('\\[(-?[1-5](?:-[1-5])?(?:,-?[1-5](?:-[1-5])?)*)\\]');
+const DAY_OF_MONTH = createToken(
+  '([0-2]?\\d|3[01])(?!\\d|[:.]\\d\\d|\\s*[ap]m)',
+);
+const WEEKDAY = createToken(
+  '(su|mo|tu|we|th|fr|sa)(?:n|e|es|d|dnes|u|urs|i|t|tur)?(?:day)?(?![a-z])',
+);
+const OCCURRENCES = createToken(
+  '\\[(-?[1-5](?:-[1-5])?(?:,-?[1-5](?:-[1-5])?)*)\\]',
+);
 const HOLIDAY = createToken('[ps]h(?![a-z])');
 const ALWAYS = createToken('24/7');
-const CLOCK_TIME = createToken('([0-3]?\\d|4[0-8])(?:[:.]([0-5]\\d)|(?=\\s*[ap]m))(?:\\s*([ap])m)?');
-const SUN_TIME = createToken('\\(?(dawn|sunrise|sunset|dusk)(?:([+-])(\\d\\d):(\\d\\d)\\))?');
+const CLOCK_TIME = createToken(
+  '([0-3]?\\d|4[0-8])(?:[:.]([0-5]\\d)|(?=\\s*[ap]m))(?:\\s*([ap])m)?',
+);
+const SUN_TIME = createToken(
+  '\\(?(dawn|sunrise|sunset|dusk)(?:([+-])(\\d\\d):(\\d\\d)\\))?',
+);
 const STATE = createToken('open|off|closed|unknown');
 const COMMENT = createToken('"([^"]*)"');
 const RULE_SEPARATOR = createToken('(;|,|\\|\\|)');
@@ -66,7 +87,9 @@ function readWeekday(scanner: Scanner): number | null {
 }
 
 function expandOccurrences(text: string): number[] {
-  const [first, last = first] = text.startsWith('-') ? [parseInt(text, 10)] : text.split('-').map(Number);
+  const [first, last = first] = text.startsWith('-')
+    ? [parseInt(text, 10)]
+    : text.split('-').map(Number);
   return Array.from({ length: last - first + 1 }, (_, index) => first + index);
 }
 
@@ -75,18 +98,27 @@ function readWeekdayRange(scanner: Scanner): WeekdayRange | 'holiday' | null {
     return 'holiday';
   }
   const first = readWeekday(scanner);
-  const last = first !== null && scanner.read(DASH) ? readWeekday(scanner) : first;
+  const last =
+    first !== null && scanner.read(DASH) ? readWeekday(scanner) : first;
   if (first === null || last === null) {
     return null;
   }
-  return { first, last, occurrences: scanner.read(OCCURRENCES)?.[1].split(',').flatMap(expandOccurrences) ?? [] };
+  return {
+    first,
+    last,
+    occurrences:
+      scanner.read(OCCURRENCES)?.[1].split(',').flatMap(expandOccurrences) ??
+      [],
+  };
 }
 
 function readTime(scanner: Scanner): TimeOfDay | null {
   const clockTime = scanner.read(CLOCK_TIME);
   if (clockTime) {
     const [, hourText, minuteText = '0', meridiem] = clockTime;
-    const hour = meridiem ? (Number(hourText) % 12) + (/p/i.test(meridiem) ? 12 : 0) : Number(hourText);
+    const hour = meridiem
+      ? (Number(hourText) % 12) + (/p/i.test(meridiem) ? 12 : 0)
+      : Number(hourText);
     return { sunEvent: null, offsetMinutes: hour * 60 + Number(minuteText) };
   }
   const sunTime = scanner.read(SUN_TIME);
@@ -95,7 +127,10 @@ function readTime(scanner: Scanner): TimeOfDay | null {
   }
   const [, sunEvent, sign, hourText = '0', minuteText = '0'] = sunTime;
   const offsetMinutes = Number(hourText) * 60 + Number(minuteText);
-  return { sunEvent: sunEvent.toLowerCase() as SunEvent, offsetMinutes: sign === '-' ? -offsetMinutes : offsetMinutes };
+  return {
+    sunEvent: sunEvent.toLowerCase() as SunEvent,
+    offsetMinutes: sign === '-' ? -offsetMinutes : offsetMinutes,
+  };
 }
 
 function readTimeRange(scanner: Scanner): TimeRange | null {
@@ -109,7 +144,9 @@ function readTimeRange(scanner: Scanner): TimeRange | null {
   const start = readTime(scanner);
   const end = start && scanner.read(DASH) ? readTime(scanner) : null;
   const isOpenEnded = scanner.read(PLUS) !== null;
-  return start && start.offsetMinutes <= MINUTES_PER_DAY && (end || isOpenEnded) ? { start, end, isOpenEnded } : null;
+  return start && start.offsetMinutes <= MINUTES_PER_DAY && (end || isOpenEnded)
+    ? { start, end, isOpenEnded }
+    : null;
 }
 
 function readRule(scanner: Scanner, kind: Rule['kind']): Rule | null {
@@ -129,9 +166,17 @@ function readRule(scanner: Scanner, kind: Rule['kind']): Rule | null {
     return null;
   }
   // The syntax reads a bare `Mo-Fr` as open all day, but mappers mean that they do not know the times.
-  const isOpen = keyword === 'open' || (!keyword && comment === null && times.length > 0);
+  const isOpen =
+    keyword === 'open' || (!keyword && comment === null && times.length > 0);
   const isClosed = keyword === 'off' || keyword === 'closed';
-  return { kind, dates, weekdays: selectors, times, comment, state: isClosed ? 'closed' : isOpen ? 'open' : 'unknown' };
+  return {
+    kind,
+    dates,
+    weekdays: selectors,
+    times,
+    comment,
+    state: isClosed ? 'closed' : isOpen ? 'open' : 'unknown',
+  };
 }
 
 /** Returns null when any part of `text` is not understood. */
@@ -139,7 +184,8 @@ export function parseOpeningHours(text: string): Rule[] | null {
   const scanner = new Scanner(text);
   const rules: Rule[] = [];
   do {
-    const separator = rules.length === 0 ? ';' : scanner.read(RULE_SEPARATOR)?.[1];
+    const separator =
+      rules.length === 0 ? ';' : scanner.read(RULE_SEPARATOR)?.[1];
     const rule = separator && readRule(scanner, RULE_KINDS[separator]);
     if (!rule) {
       return null;

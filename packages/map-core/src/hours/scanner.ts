@@ -19,11 +19,15 @@ export class Scanner {
   }
 
   /** Reads items between `separator` tokens. A separator that no item follows is left unread. */
-  readList<Item>(separator: RegExp, readItem: (scanner: Scanner) => Item | null): Item[] {
+  readList<Item>(
+    separator: RegExp,
+    readItem: (scanner: Scanner) => Item | null,
+  ): Item[] {
     const items: Item[] = [];
     for (;;) {
       const startOffset = this.offset;
-      const item = items.length === 0 || this.read(separator) ? readItem(this) : null;
+      const item =
+        items.length === 0 || this.read(separator) ? readItem(this) : null;
       if (item === null) {
         this.offset = startOffset;
         return items;

@@ -39,11 +39,18 @@ export function getZonedTime(timeMs: number, timeZone: string): ZonedTime {
     return state.zonedTime;
   }
   const formatter = state?.formatter ?? createFormatter(timeZone);
-  const [month, day, year, hour, minute] = formatter.format(timeMs).split(/\D+/).map(Number);
+  const [month, day, year, hour, minute] = formatter
+    .format(timeMs)
+    .split(/\D+/)
+    .map(Number);
   const epochDay = Date.UTC(year, month - 1, day) / MILLISECONDS_PER_DAY;
   // Some ICU versions write midnight as hour 24.
   const minuteOfDay = (hour % 24) * 60 + minute;
-  const zonedTime = { epochDay, minuteOfDay, utcOffsetMinutes: epochDay * MINUTES_PER_DAY + minuteOfDay - epochMinute };
+  const zonedTime = {
+    epochDay,
+    minuteOfDay,
+    utcOffsetMinutes: epochDay * MINUTES_PER_DAY + minuteOfDay - epochMinute,
+  };
   stateByTimeZone.set(timeZone, { formatter, epochMinute, zonedTime });
   return zonedTime;
 }

@@ -11,7 +11,10 @@ function selectLabel([english, russian]: Label, language: string): string {
 
 /** In Russian or otherwise English. A category that a newer server has added reads as `other`. */
 export function getCategoryLabel(category: Category, language: string): string {
-  return selectLabel(CATEGORY_LABELS[isCategory(category) ? category : 'other'], language);
+  return selectLabel(
+    CATEGORY_LABELS[isCategory(category) ? category : 'other'],
+    language,
+  );
 }
 
 export function getGroupLabel(group: CategoryGroup, language: string): string {
@@ -21,7 +24,9 @@ export function getGroupLabel(group: CategoryGroup, language: string): string {
 /** A value without a translation is shown as the mapper wrote it, with spaces for underscores. */
 export function getCuisineLabel(cuisine: string, language: string): string {
   const label = CUISINE_LABELS.get(cuisine.toLowerCase());
-  return label ? selectLabel(label, language) : cuisine.charAt(0).toUpperCase() + cuisine.slice(1).replace(/_/g, ' ');
+  return label
+    ? selectLabel(label, language)
+    : cuisine.charAt(0).toUpperCase() + cuisine.slice(1).replace(/_/g, ' ');
 }
 
 /** `getDisplayName`, with the category in `interfaceLanguage` for an unnamed place. */
@@ -30,5 +35,10 @@ export function getPlaceDisplayName(
   nameLanguage: string,
   interfaceLanguage: string = nameLanguage,
 ): DisplayName {
-  return getDisplayName(place, nameLanguage) ?? { primary: getCategoryLabel(place.category, interfaceLanguage), secondary: null };
+  return (
+    getDisplayName(place, nameLanguage) ?? {
+      primary: getCategoryLabel(place.category, interfaceLanguage),
+      secondary: null,
+    }
+  );
 }

@@ -51,25 +51,52 @@ export interface LocalPlaceRow {
 }
 
 function isEmpty(value: unknown): boolean {
-  return value === null || (typeof value === 'object' && Object.keys(value).length === 0);
+  return (
+    value === null ||
+    (typeof value === 'object' && Object.keys(value).length === 0)
+  );
 }
 
 function encodeJson(value: object): string | null {
-  const entries = Object.entries(value).filter(([, member]) => !isEmpty(member));
-  return entries.length === 0 ? null : JSON.stringify(Object.fromEntries(entries));
+  const entries = Object.entries(value).filter(
+    ([, member]) => !isEmpty(member),
+  );
+  return entries.length === 0
+    ? null
+    : JSON.stringify(Object.fromEntries(entries));
 }
 
-function decodeJson<Value extends object>(text: string | null, defaults: Value): Value {
+function decodeJson<Value extends object>(
+  text: string | null,
+  defaults: Value,
+): Value {
   return text === null ? defaults : { ...defaults, ...JSON.parse(text) };
 }
 
-function dropRareTranslations({ nameLocal, names }: NamedFeature): NamedFeature {
-  return { nameLocal, names: Object.fromEntries(Object.entries(names).filter(([key]) => LOCALITY_NAME_KEYS.includes(key))) };
+function dropRareTranslations({
+  nameLocal,
+  names,
+}: NamedFeature): NamedFeature {
+  return {
+    nameLocal,
+    names: Object.fromEntries(
+      Object.entries(names).filter(([key]) => LOCALITY_NAME_KEYS.includes(key)),
+    ),
+  };
 }
 
 /** Returns the values of `PLACES_TABLE`, in column order. */
 export function encodePlaceRow(place: PlaceDetail): SqlValue[] {
-  const { alternativeNames, phone, email, website, brand, cuisines, facts, address } = place;
+  const {
+    alternativeNames,
+    phone,
+    email,
+    website,
+    brand,
+    cuisines,
+    facts,
+    address,
+  } = place;
   const row: LocalPlaceRow = {
     source_ref: place.sourceRef,
     lat_e6: Math.round(place.lat * MICRODEGREES_PER_DEGREE),
@@ -78,13 +105,26 @@ export function encodePlaceRow(place: PlaceDetail): SqlValue[] {
     name_local: place.nameLocal,
     names: encodeJson(place.names),
     hours: place.hours,
-    details: encodeJson({ alternativeNames, phone, email, website, brand, cuisines, facts }),
-    address: encodeJson({ ...address, locality: address.locality && dropRareTranslations(address.locality) }),
+    details: encodeJson({
+      alternativeNames,
+      phone,
+      email,
+      website,
+      brand,
+      cuisines,
+      facts,
+    }),
+    address: encodeJson({
+      ...address,
+      locality: address.locality && dropRareTranslations(address.locality),
+    }),
     country_code: place.countryCode,
     time_zone: place.timeZone,
     category: place.category,
   };
-  return Object.keys(PLACES_TABLE.columns).map(column => row[column as keyof LocalPlaceRow]);
+  return Object.keys(PLACES_TABLE.columns).map(
+    column => row[column as keyof LocalPlaceRow],
+  );
 }
 
 export function decodePlaceSummary(row: LocalPlaceRow): PlaceSummary {
@@ -106,8 +146,21 @@ export function decodePlaceSummary(row: LocalPlaceRow): PlaceSummary {
 export function decodePlaceDetail(row: LocalPlaceRow): PlaceDetail {
   return {
     ...decodePlaceSummary(row),
-    ...decodeJson(row.details, { alternativeNames: [], phone: null, email: null, website: null, brand: null, cuisines: [], facts: {} }),
-    address: decodeJson<PlaceAddress>(row.address, { houseNumber: null, street: null, postcode: null, locality: null }),
+    ...decodeJson(row.details, {
+      alternativeNames: [],
+      phone: null,
+      email: null,
+      website: null,
+      brand: null,
+      cuisines: [],
+      facts: {},
+    }),
+    address: decodeJson<PlaceAddress>(row.address, {
+      houseNumber: null,
+      street: null,
+      postcode: null,
+      locality: null,
+    }),
     isRetired: false,
   };
 }

@@ -5,7 +5,12 @@
  * PostgreSQL and SQLite execute the same plan.
  */
 import type { Category } from '../categories';
-import { getBboxCenter, RADIANS_PER_DEGREE, splitAtAntimeridian, type Bbox } from '../geo';
+import {
+  getBboxCenter,
+  RADIANS_PER_DEGREE,
+  splitAtAntimeridian,
+  type Bbox,
+} from '../geo';
 import { listFilterCategories, type PlaceFilter } from './placeFilter';
 
 export interface PinQuery {
@@ -48,25 +53,41 @@ function getPinsPerCell(zoom: number, isFiltered: boolean): number {
   return isFiltered || zoom === STREET_ZOOM ? 4 : 1;
 }
 
-function expandToGrid(minimum: number, maximum: number, origin: number, step: number): [number, number] {
+function expandToGrid(
+  minimum: number,
+  maximum: number,
+  origin: number,
+  step: number,
+): [number, number] {
   return [
     origin + Math.floor((minimum - origin) / step) * step,
-    Math.min(-origin, origin + (Math.floor((maximum - origin) / step) + 1) * step),
+    Math.min(
+      -origin,
+      origin + (Math.floor((maximum - origin) / step) + 1) * step,
+    ),
   ];
 }
 
 export function createPinPlan({ bbox, zoom, filter }: PinQuery): PinPlan {
   const boxes = splitAtAntimeridian(bbox);
-  const bandLat = Math.round(getBboxCenter(bbox).lat / LATITUDE_BAND_DEGREES) * LATITUDE_BAND_DEGREES;
-  const aspectRatio = Math.cos(Math.min(Math.abs(bandLat), 80) * RADIANS_PER_DEGREE);
+  const bandLat =
+    Math.round(getBboxCenter(bbox).lat / LATITUDE_BAND_DEGREES) *
+    LATITUDE_BAND_DEGREES;
+  const aspectRatio = Math.cos(
+    Math.min(Math.abs(bandLat), 80) * RADIANS_PER_DEGREE,
+  );
   const viewWidth = boxes.reduce((sum, [west, , east]) => sum + east - west, 0);
   const viewSize = Math.max(viewWidth, (bbox[3] - bbox[1]) / aspectRatio);
-  const fittingZoom = Math.log2((360 * MAXIMUM_CELLS_PER_SIDE) / viewSize) - CELL_ZOOM_OFFSET;
+  const fittingZoom =
+    Math.log2((360 * MAXIMUM_CELLS_PER_SIDE) / viewSize) - CELL_ZOOM_OFFSET;
   const gridZoom = Math.max(0, Math.floor(Math.min(zoom, fittingZoom)));
 
   const cellWidth = 360 / 2 ** (gridZoom + CELL_ZOOM_OFFSET);
   const cellHeight = cellWidth * aspectRatio;
-  const levelCount = Math.max(0, STREET_ZOOM - gridZoom - (filter ? FILTER_ZOOM_BONUS : 0));
+  const levelCount = Math.max(
+    0,
+    STREET_ZOOM - gridZoom - (filter ? FILTER_ZOOM_BONUS : 0),
+  );
   return {
     bboxes: boxes.map(box => {
       const [west, east] = expandToGrid(box[0], box[2], -180, cellWidth);
@@ -76,7 +97,8 @@ export function createPinPlan({ bbox, zoom, filter }: PinQuery): PinPlan {
     cellWidth,
     cellHeight,
     pinsPerCell: getPinsPerCell(gridZoom, filter !== undefined),
-    minimumImportance: MINIMUM_IMPORTANCES[Math.min(levelCount, MINIMUM_IMPORTANCES.length - 1)],
+    minimumImportance:
+      MINIMUM_IMPORTANCES[Math.min(levelCount, MINIMUM_IMPORTANCES.length - 1)],
     categories: filter ? listFilterCategories(filter) : null,
   };
 }

@@ -1,4 +1,10 @@
-import { CATEGORY_GROUPS, isCategory, listCategoriesInGroup, type Category, type CategoryGroup } from '../categories';
+import {
+  CATEGORY_GROUPS,
+  isCategory,
+  listCategoriesInGroup,
+  type Category,
+  type CategoryGroup,
+} from '../categories';
 
 export type PlaceFilter = Category | CategoryGroup;
 

@@ -24,9 +24,17 @@ export interface SavedPlace extends LatLng, NamedFeature {
 const POINT_ID_DECIMAL_COUNT = 5;
 
 /** The id follows from what is saved, so saving is idempotent across retries and devices, and works offline. */
-export function getSavedPlaceId({ kind, placeId, lat, lng }: LatLng & { kind: SavedPlaceKind; placeId: string | null }): string {
+export function getSavedPlaceId({
+  kind,
+  placeId,
+  lat,
+  lng,
+}: LatLng & { kind: SavedPlaceKind; placeId: string | null }): string {
   if (kind !== 'favorite') {
     return kind;
   }
-  return placeId ?? `${lat.toFixed(POINT_ID_DECIMAL_COUNT)}_${lng.toFixed(POINT_ID_DECIMAL_COUNT)}`;
+  return (
+    placeId ??
+    `${lat.toFixed(POINT_ID_DECIMAL_COUNT)}_${lng.toFixed(POINT_ID_DECIMAL_COUNT)}`
+  );
 }

@@ -1,3 +1,4 @@
+import { placeRowSource } from '../places/chunkRows';
 import type { ChunkRowSource } from './chunkRowSource';
 
-export const chunkRowSources: ChunkRowSource[] = [];
+export const chunkRowSources: ChunkRowSource[] = [placeRowSource];

@@ -7,6 +7,10 @@ export const placeRowSource: ChunkRowSource = {
   layer: 'places',
   async readRows(context, bbox) {
     const places = await findPlacesInBbox(context.database, bbox);
-    return places.map(place => ({ lat: place.lat, lng: place.lng, values: encodePlaceRow(place) }));
+    return places.map(place => ({
+      lat: place.lat,
+      lng: place.lng,
+      values: encodePlaceRow(place),
+    }));
   },
 };

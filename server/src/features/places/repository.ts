@@ -1,7 +1,14 @@
 import type { Category } from '@okolo/map-core/categories';
 import type { Bbox, LatLng } from '@okolo/map-core/geo';
 import type { Names } from '@okolo/map-core/names';
-import { MAXIMUM_PIN_COUNT, type NearbyPlace, type PinPlan, type PlaceAddress, type PlaceDetail, type PlaceSummary } from '@okolo/map-core/places';
+import {
+  MAXIMUM_PIN_COUNT,
+  type NearbyPlace,
+  type PinPlan,
+  type PlaceAddress,
+  type PlaceDetail,
+  type PlaceSummary,
+} from '@okolo/map-core/places';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../database/connection';
 import type { DistanceCursor } from './schemas';
@@ -26,11 +33,16 @@ function matchCategories(categories: Category[] | null): RawBuilder<unknown> {
 }
 
 function matchBboxes(bboxes: Bbox[]): RawBuilder<unknown> {
-  const conditions = bboxes.map(bbox => sql`places.location && st_makeenvelope(${sql.join(bbox)}, 4326)`);
+  const conditions = bboxes.map(
+    bbox => sql`places.location && st_makeenvelope(${sql.join(bbox)}, 4326)`,
+  );
   return sql`(${sql.join(conditions, sql` or `)})`;
 }
 
-export async function findNearbyPlaces(database: Database, { center, radiusM, categories, after, rowCount }: NearbyRange): Promise<NearbyPlace[]> {
+export async function findNearbyPlaces(
+  database: Database,
+  { center, radiusM, categories, after, rowCount }: NearbyRange,
+): Promise<NearbyPlace[]> {
   const point = sql`geography(st_point(${center.lng}, ${center.lat}, 4326))`;
   const distanceM = sql`(geography(location) <-> ${point})`;
   // The index orders by distance alone, so ties are fetched whole and then ordered by id.
@@ -50,7 +62,10 @@ export async function findNearbyPlaces(database: Database, { center, radiusM, ca
   return rows;
 }
 
-export async function findPins(database: Database, plan: PinPlan): Promise<PlaceSummary[]> {
+export async function findPins(
+  database: Database,
+  plan: PinPlan,
+): Promise<PlaceSummary[]> {
   const { rows } = await sql<PlaceSummary>`
     select ${SUMMARY_COLUMNS} from (
       select * from (
@@ -71,14 +86,20 @@ export async function findPins(database: Database, plan: PinPlan): Promise<Place
   return rows;
 }
 
-interface DetailRow extends Omit<PlaceDetail, 'address'>, Pick<PlaceAddress, 'houseNumber' | 'postcode'> {
+interface DetailRow
+  extends
+    Omit<PlaceDetail, 'address'>,
+    Pick<PlaceAddress, 'houseNumber' | 'postcode'> {
   street: string | null;
   streetNames: Names;
   localityName: string | null;
   localityNames: Names | null;
 }
 
-async function selectDetails(database: Database, condition: RawBuilder<unknown>): Promise<PlaceDetail[]> {
+async function selectDetails(
+  database: Database,
+  condition: RawBuilder<unknown>,
+): Promise<PlaceDetail[]> {
   // The mapped city outranks the nearest settlement, whose translations apply only if it is the same one.
   const { rows } = await sql<DetailRow>`
     select ${SUMMARY_COLUMNS}, places.alternative_names, house_number, street, street_names, postcode,
@@ -89,24 +110,44 @@ async function selectDetails(database: Database, condition: RawBuilder<unknown>)
     left join localities on localities.source_ref = locality_ref
     where ${condition}
     order by category, street collate "C", id`.execute(database);
-  return rows.map(({ houseNumber, street, streetNames, postcode, localityName, localityNames, ...place }) => ({
-    ...place,
-    address: {
+  return rows.map(
+    ({
       houseNumber,
-      street: street === null ? null : { nameLocal: street, names: streetNames },
+      street,
+      streetNames,
       postcode,
-      locality: localityName === null ? null : { nameLocal: localityName, names: localityNames ?? {} },
-    },
-  }));
+      localityName,
+      localityNames,
+      ...place
+    }) => ({
+      ...place,
+      address: {
+        houseNumber,
+        street:
+          street === null ? null : { nameLocal: street, names: streetNames },
+        postcode,
+        locality:
+          localityName === null
+            ? null
+            : { nameLocal: localityName, names: localityNames ?? {} },
+      },
+    }),
+  );
 }
 
 /** Also finds a retired place, which a saved place or an old link may refer to. */
-export async function findPlace(database: Database, placeId: string): Promise<PlaceDetail | undefined> {
+export async function findPlace(
+  database: Database,
+  placeId: string,
+): Promise<PlaceDetail | undefined> {
   const [place] = await selectDetails(database, sql`places.id = ${placeId}`);
   return place;
 }
 
 /** Similar places are adjacent in the result, which makes a chunk compress better. */
-export function findPlacesInBbox(database: Database, bbox: Bbox): Promise<PlaceDetail[]> {
+export function findPlacesInBbox(
+  database: Database,
+  bbox: Bbox,
+): Promise<PlaceDetail[]> {
   return selectDetails(database, sql`${IS_LISTED} and ${matchBboxes([bbox])}`);
 }

@@ -1,8 +1,21 @@
 import { z } from 'zod';
 import { createPageSchema } from '../../http/pagination';
 import { defineRoute, type Route } from '../../http/route';
-import { languageQuerySchema, nearbyPlaceSchema, nearbyQuerySchema, pinsQuerySchema, placeDetailSchema, placeParamsSchema, placeSummarySchema } from './schemas';
-import { addDisplayName, getPlace, listNearbyPlaces, listPins } from './service';
+import {
+  languageQuerySchema,
+  nearbyPlaceSchema,
+  nearbyQuerySchema,
+  pinsQuerySchema,
+  placeDetailSchema,
+  placeParamsSchema,
+  placeSummarySchema,
+} from './schemas';
+import {
+  addDisplayName,
+  getPlace,
+  listNearbyPlaces,
+  listPins,
+} from './service';
 
 export const placeRoutes: Route[] = [
   defineRoute({
@@ -15,8 +28,15 @@ export const placeRoutes: Route[] = [
     response: createPageSchema(nearbyPlaceSchema),
     handle: async ({ context, query }) => {
       const { lat, lng, radiusM, category, language } = query;
-      const page = await listNearbyPlaces(context, { center: { lat, lng }, radiusM, filter: category }, query);
-      return { ...page, items: page.items.map(place => addDisplayName(place, language)) };
+      const page = await listNearbyPlaces(
+        context,
+        { center: { lat, lng }, radiusM, filter: category },
+        query,
+      );
+      return {
+        ...page,
+        items: page.items.map(place => addDisplayName(place, language)),
+      };
     },
   }),
   defineRoute({
@@ -42,6 +62,7 @@ export const placeRoutes: Route[] = [
     query: languageQuerySchema,
     response: placeDetailSchema,
     errors: { 404: ['not_found'] },
-    handle: async ({ context, params, query }) => addDisplayName(await getPlace(context, params.placeId), query.language),
+    handle: async ({ context, params, query }) =>
+      addDisplayName(await getPlace(context, params.placeId), query.language),
   }),
 ];

@@ -1,23 +1,41 @@
 import { CATEGORY_IDS } from '@okolo/map-core/categories';
-import { DEFAULT_NEARBY_RADIUS_M, isPlaceFilter, MAXIMUM_NEARBY_RADIUS_M, MINIMUM_NEARBY_RADIUS_M } from '@okolo/map-core/places';
+import {
+  DEFAULT_NEARBY_RADIUS_M,
+  isPlaceFilter,
+  MAXIMUM_NEARBY_RADIUS_M,
+  MINIMUM_NEARBY_RADIUS_M,
+} from '@okolo/map-core/places';
 import { z } from 'zod';
-import { createQueryNumberSchema, languageTagSchema, queryBboxSchema, queryLatLngShape } from '../../http/commonSchemas';
+import {
+  createQueryNumberSchema,
+  languageTagSchema,
+  queryBboxSchema,
+  queryLatLngShape,
+} from '../../http/commonSchemas';
 import { pageQueryShape } from '../../http/pagination';
 
 const MAXIMUM_ZOOM = 24;
 
-export const categorySchema = z.enum(CATEGORY_IDS).meta({ id: 'PlaceCategory' });
+export const categorySchema = z
+  .enum(CATEGORY_IDS)
+  .meta({ id: 'PlaceCategory' });
 
 /** Names by language tag. */
 export const namesSchema = z.record(z.string(), z.string());
 
-const namedFeatureSchema = z.object({ nameLocal: z.string().nullable(), names: namesSchema });
+const namedFeatureSchema = z.object({
+  nameLocal: z.string().nullable(),
+  names: namesSchema,
+});
 
 export const placeSummarySchema = namedFeatureSchema
   .extend({
     id: z.string(),
     sourceRef: z.string(),
-    displayName: z.object({ primary: z.string(), secondary: z.string().nullable() }),
+    displayName: z.object({
+      primary: z.string(),
+      secondary: z.string().nullable(),
+    }),
     countryCode: z.string().nullable(),
     category: categorySchema,
     importance: z.number(),
@@ -28,7 +46,9 @@ export const placeSummarySchema = namedFeatureSchema
   })
   .meta({ id: 'PlaceSummary' });
 
-export const nearbyPlaceSchema = placeSummarySchema.extend({ distanceM: z.number() }).meta({ id: 'NearbyPlace' });
+export const nearbyPlaceSchema = placeSummarySchema
+  .extend({ distanceM: z.number() })
+  .meta({ id: 'NearbyPlace' });
 
 export const placeDetailSchema = placeSummarySchema
   .extend({
@@ -50,19 +70,26 @@ export const placeDetailSchema = placeSummarySchema
   .meta({ id: 'PlaceDetail' });
 
 export const placeParamsSchema = z.object({ placeId: z.uuid() });
-export const languageQuerySchema = z.object({ language: languageTagSchema.default('en') });
+export const languageQuerySchema = z.object({
+  language: languageTagSchema.default('en'),
+});
 
 const filterQuerySchema = languageQuerySchema.extend({
   category: z
     .string()
-    .refine(isPlaceFilter, 'must be a category such as cafe, or a group such as food')
+    .refine(
+      isPlaceFilter,
+      'must be a category such as cafe, or a group such as food',
+    )
     .optional(),
 });
 
 export const nearbyQuerySchema = filterQuerySchema.extend({
   ...queryLatLngShape,
   ...pageQueryShape,
-  radiusM: createQueryNumberSchema(z.number().min(MINIMUM_NEARBY_RADIUS_M).max(MAXIMUM_NEARBY_RADIUS_M)).default(DEFAULT_NEARBY_RADIUS_M),
+  radiusM: createQueryNumberSchema(
+    z.number().min(MINIMUM_NEARBY_RADIUS_M).max(MAXIMUM_NEARBY_RADIUS_M),
+  ).default(DEFAULT_NEARBY_RADIUS_M),
 });
 
 export const pinsQuerySchema = filterQuerySchema.extend({

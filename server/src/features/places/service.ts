@@ -1,12 +1,29 @@
 import type { DisplayName } from '@okolo/map-core/names';
-import { createPinPlan, getPlaceDisplayName, listFilterCategories, type NearbyPlace, type NearbyQuery, type PinQuery, type PlaceDetail, type PlaceSummary } from '@okolo/map-core/places';
+import {
+  createPinPlan,
+  getPlaceDisplayName,
+  listFilterCategories,
+  type NearbyPlace,
+  type NearbyQuery,
+  type PinQuery,
+  type PlaceDetail,
+  type PlaceSummary,
+} from '@okolo/map-core/places';
 import type { StorageContext } from '../../context';
 import { createNotFoundError } from '../../http/apiError';
-import { createPage, decodeCursor, type Page, type PageQuery } from '../../http/pagination';
+import {
+  createPage,
+  decodeCursor,
+  type Page,
+  type PageQuery,
+} from '../../http/pagination';
 import { findNearbyPlaces, findPins, findPlace } from './repository';
 import { distanceCursorSchema } from './schemas';
 
-export function addDisplayName<Place extends PlaceSummary>(place: Place, language: string): Place & { displayName: DisplayName } {
+export function addDisplayName<Place extends PlaceSummary>(
+  place: Place,
+  language: string,
+): Place & { displayName: DisplayName } {
   return { ...place, displayName: getPlaceDisplayName(place, language) };
 }
 
@@ -22,15 +39,30 @@ export async function listNearbyPlaces(
     after: decodeCursor(distanceCursorSchema, cursor),
     rowCount: limit + 1,
   });
-  const { items, nextCursor } = createPage(rows, limit, row => [row.distanceM, row.id]);
-  return { items: items.map(place => ({ ...place, distanceM: Math.round(place.distanceM) })), nextCursor };
+  const { items, nextCursor } = createPage(rows, limit, row => [
+    row.distanceM,
+    row.id,
+  ]);
+  return {
+    items: items.map(place => ({
+      ...place,
+      distanceM: Math.round(place.distanceM),
+    })),
+    nextCursor,
+  };
 }
 
-export function listPins(context: StorageContext, query: PinQuery): Promise<PlaceSummary[]> {
+export function listPins(
+  context: StorageContext,
+  query: PinQuery,
+): Promise<PlaceSummary[]> {
   return findPins(context.database, createPinPlan(query));
 }
 
-export async function getPlace(context: StorageContext, placeId: string): Promise<PlaceDetail> {
+export async function getPlace(
+  context: StorageContext,
+  placeId: string,
+): Promise<PlaceDetail> {
   const place = await findPlace(context.database, placeId);
   if (!place) {
     throw createNotFoundError('place', placeId);

@@ -4,5 +4,11 @@ import { listSavedPlaces } from './service';
 
 export const savedPlacesFeature: Feature = {
   routes: savedPlaceRoutes,
-  userData: [{ name: 'savedPlaces', tables: ['savedPlaces'], exportRecords: listSavedPlaces }],
+  userData: [
+    {
+      name: 'savedPlaces',
+      tables: ['savedPlaces'],
+      exportRecords: listSavedPlaces,
+    },
+  ],
 };

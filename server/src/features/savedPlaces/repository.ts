@@ -4,7 +4,10 @@ import type { Database } from '../../database/connection';
 import type { SavedPlaceInput } from './schemas';
 
 /** Home, Work, and then favorites from the newest. A place supplies its current name and position. */
-export async function findSavedPlaces(database: Database, userId: string): Promise<SavedPlace[]> {
+export async function findSavedPlaces(
+  database: Database,
+  userId: string,
+): Promise<SavedPlace[]> {
   const { rows } = await sql<SavedPlace>`
     select saved.id, kind, label, place_id, category,
       coalesce(places.lat, saved.lat) as lat,
@@ -20,8 +23,17 @@ export async function findSavedPlaces(database: Database, userId: string): Promi
 }
 
 /** Locks the user until the transaction ends, so that concurrent saves cannot pass the limit together. */
-export async function countOtherFavorites(database: Database, userId: string, savedPlaceId: string): Promise<number> {
-  await database.selectFrom('users').select('id').where('id', '=', userId).forNoKeyUpdate().execute();
+export async function countOtherFavorites(
+  database: Database,
+  userId: string,
+  savedPlaceId: string,
+): Promise<number> {
+  await database
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', userId)
+    .forNoKeyUpdate()
+    .execute();
   const { count } = await database
     .selectFrom('savedPlaces')
     .select(builder => builder.fn.countAll<number>().as('count'))
@@ -42,10 +54,20 @@ export async function upsertSavedPlace(
   await database
     .insertInto('savedPlaces')
     .values({ ...key, ...values, createdAt })
-    .onConflict(conflict => conflict.columns(['userId', 'id']).doUpdateSet(values))
+    .onConflict(conflict =>
+      conflict.columns(['userId', 'id']).doUpdateSet(values),
+    )
     .execute();
 }
 
-export async function deleteSavedPlace(database: Database, userId: string, savedPlaceId: string): Promise<void> {
-  await database.deleteFrom('savedPlaces').where('userId', '=', userId).where('id', '=', savedPlaceId).execute();
+export async function deleteSavedPlace(
+  database: Database,
+  userId: string,
+  savedPlaceId: string,
+): Promise<void> {
+  await database
+    .deleteFrom('savedPlaces')
+    .where('userId', '=', userId)
+    .where('id', '=', savedPlaceId)
+    .execute();
 }

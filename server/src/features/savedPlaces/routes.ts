@@ -11,7 +11,9 @@ export const savedPlaceRoutes: Route[] = [
     path: '/saved-places',
     access: 'user',
     response: z.object({ items: z.array(savedPlaceSchema) }),
-    handle: async ({ context, userId }) => ({ items: await listSavedPlaces(context, userId) }),
+    handle: async ({ context, userId }) => ({
+      items: await listSavedPlaces(context, userId),
+    }),
   }),
   defineRoute({
     operationId: 'savePlace',
@@ -30,6 +32,7 @@ export const savedPlaceRoutes: Route[] = [
     path: '/saved-places/{savedPlaceId}',
     access: 'user',
     params: z.object({ savedPlaceId: z.string().max(40) }),
-    handle: ({ context, userId, params }) => removeSavedPlace(context, userId, params.savedPlaceId),
+    handle: ({ context, userId, params }) =>
+      removeSavedPlace(context, userId, params.savedPlaceId),
   }),
 ];

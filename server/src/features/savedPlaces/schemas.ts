@@ -1,6 +1,13 @@
-import { MAXIMUM_SAVED_LABEL_LENGTH, SAVED_PLACE_KINDS } from '@okolo/map-core/places';
+import {
+  MAXIMUM_SAVED_LABEL_LENGTH,
+  SAVED_PLACE_KINDS,
+} from '@okolo/map-core/places';
 import { z } from 'zod';
-import { languageTagSchema, latitudeSchema, longitudeSchema } from '../../http/commonSchemas';
+import {
+  languageTagSchema,
+  latitudeSchema,
+  longitudeSchema,
+} from '../../http/commonSchemas';
 import { categorySchema, namesSchema } from '../places/schemas';
 
 const MAXIMUM_NAME_LENGTH = 300;
@@ -25,9 +32,16 @@ export const savedPlaceInputSchema = z
     nameLocal: nameSchema.nullable().default(null),
     names: z
       .record(languageTagSchema, nameSchema)
-      .refine(names => Object.keys(names).length <= MAXIMUM_NAME_COUNT, `must have at most ${MAXIMUM_NAME_COUNT} entries`)
+      .refine(
+        names => Object.keys(names).length <= MAXIMUM_NAME_COUNT,
+        `must have at most ${MAXIMUM_NAME_COUNT} entries`,
+      )
       .default({}),
-    countryCode: z.string().regex(/^[A-Z]{2}$/).nullable().default(null),
+    countryCode: z
+      .string()
+      .regex(/^[A-Z]{2}$/)
+      .nullable()
+      .default(null),
   })
   .meta({ id: 'SavedPlaceInput' });
 
