@@ -1,7 +1,6 @@
 import { sql, type Kysely } from 'kysely';
 
-// A row with `region_ids` is shared by the regions whose extracts contain it. Drawn geometry is in
-// Web Mercator (3857), and everything else in degrees (4326).
+// A row with `region_ids` is shared by the regions whose extracts contain it.
 export async function up(database: Kysely<unknown>): Promise<void> {
   await sql`
     create type locality_kind as enum (
@@ -93,6 +92,18 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       region_ids integer[] not null default '{}'
     );
     create index on places using gist (location) where retired_at is null;
+
+    -- The named ways, from which streets are derived.
+    create table street_segments (
+      source_ref text primary key,
+      name_local text not null,
+      names jsonb not null,
+      alternative_names text[] not null,
+      importance real not null,
+      geometry geometry(MultiLineString, 4326) not null,
+      region_ids integer[] not null
+    );
+    create index on street_segments using gist (geometry);
 
     create table streets (
       -- The ref of the way with the lowest id.

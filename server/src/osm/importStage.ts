@@ -1,10 +1,11 @@
 import type { Bbox } from '@okolo/map-core/geo';
 import type { OsmNode, OsmRelation, OsmWay } from '@okolo/map-core/osm';
 import type { StorageContext } from '../context';
+import type { OsmShape } from './geometry/shape';
 
 export interface ImportedRegion {
   id: number;
-  /** Covers the region's data both before and after this import. */
+  /** Covers the region's data both before and after this import. Ferry lines and borders can extend beyond it. */
   bbox: Bbox;
 }
 
@@ -18,5 +19,9 @@ export interface ImportStage {
   addNode?(node: OsmNode): void;
   addWay?(way: OsmWay): void;
   addRelation?(relation: OsmRelation): void;
+  /** Receives each tagged node, way and area relation with its geometry. */
+  addShape?(shape: OsmShape): void;
+  /** Called after each block of the file, so that a stage can write what it need not retain. */
+  flush?(context: StorageContext, regionId: number): Promise<void>;
   write(context: StorageContext, region: ImportedRegion): Promise<void>;
 }

@@ -1,0 +1,21 @@
+import { createAddressStage } from './gazetteer/addressStage';
+import { createLocalityStage } from './gazetteer/localityStage';
+import { StreetNameIndex } from './gazetteer/streetNameIndex';
+import { createStreetStage } from './gazetteer/streetStage';
+import type { ImportStage } from './importStage';
+import { createMapFeatureStage } from './mapFeatures/mapFeatureStage';
+import { createPlaceStage } from './places/placeStage';
+import { createWebcamStage } from './places/webcamStage';
+
+/** A stage may read what the stages before it have written. */
+export function createImportStages(): ImportStage[] {
+  const streetNames = new StreetNameIndex();
+  return [
+    createLocalityStage(),
+    createMapFeatureStage(),
+    createStreetStage(streetNames),
+    createAddressStage(streetNames),
+    createPlaceStage(streetNames),
+    createWebcamStage(),
+  ];
+}
