@@ -1,29 +1,12 @@
 import type { Bbox, LatLng } from '@okolo/map-core/geo';
 import type {
   ColorScheme,
+  MapCamera,
+  MapPadding,
   MapScene,
   MapTileSource,
 } from '@okolo/map-core/style';
 import type { ComponentType, Ref } from 'react';
-
-export interface MapCamera {
-  /** The point in the middle of the area inside the padding. */
-  center: LatLng;
-  /** The world is 512 points wide at zoom 0. */
-  zoom: number;
-  /** Degrees clockwise from north. */
-  bearing: number;
-  /** Degrees from looking straight down. */
-  pitch: number;
-}
-
-/** The edges of the map that other views cover, in points. */
-export interface MapPadding {
-  top: number;
-  right: number;
-  bottom: number;
-  left: number;
-}
 
 export interface CameraAnimation {
   durationMs: number;
@@ -31,6 +14,7 @@ export interface CameraAnimation {
 }
 
 export interface MapViewHandle {
+  /** A call before the map has loaded takes effect when it has. */
   moveCamera(camera: MapCamera, animation: CameraAnimation): void;
 }
 
@@ -40,12 +24,11 @@ export interface MapViewProps {
   nameLanguage: string;
   tileSource: MapTileSource;
   scene: MapScene;
+  /** Read whenever a map library mounts, which includes a change of `tileSource`. */
   initialCamera: MapCamera;
   /** Takes effect with the next `moveCamera`, at the latest. */
   padding: MapPadding;
   isInteractive: boolean;
-  /** `moveCamera` works from this call on. */
-  onReady(): void;
   /** The camera has come to rest. `bbox` covers the whole view. */
   onCameraIdle(camera: MapCamera, bbox: Bbox): void;
   /** The user has started to pan, zoom, rotate or tilt. */

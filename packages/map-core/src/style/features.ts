@@ -1,8 +1,23 @@
+import type { CategoryIcon } from '../categories';
 import type { LatLng } from '../geo';
 import type { MarkerColor } from './markerColors';
 
-/** A file name in assets/map/icons, such as `cafe`. */
-export type MapIconName = string;
+/** Icons of pins that are not places. After adding one, run `npm run generate:map-images`. */
+export const INTERFACE_ICONS = [
+  'ionicons/bookmark',
+  'ionicons/briefcase',
+  'ionicons/calendar',
+  'ionicons/chatbubble-ellipses',
+  'ionicons/flag',
+  'ionicons/headset',
+  'ionicons/home',
+  'ionicons/location',
+  'ionicons/pricetag',
+  'ionicons/videocam',
+  'ionicons/warning',
+] as const;
+
+export type MapIconName = CategoryIcon | (typeof INTERFACE_ICONS)[number];
 
 export interface MapPin {
   /** Unique among the pins of one map. */
@@ -58,8 +73,10 @@ export interface MapUserMarker {
   accuracyM?: number | null;
 }
 
+export const RASTER_TILE_SIZE = 256;
+
 export interface MapRasterOverlay {
-  /** Has `{z}`, `{x}` and `{y}`. Tiles are 256 pixels wide, with their transparency baked in. */
+  /** Has `{z}`, `{x}` and `{y}`. Tiles have their transparency baked in. */
   urlTemplate: string;
 }
 

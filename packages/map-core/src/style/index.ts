@@ -1,3 +1,15 @@
+export * from './camera';
+export * from './categoryMarkers';
+export * from './clustering';
+export { TILE_SOURCE_ID } from './expressions';
 export * from './features';
+export * from './fonts';
+export { FIRST_LABEL_LAYER_ID } from './labelLayers';
+export * from './mapStyle';
 export * from './markerColors';
+export * from './markerGeometry';
+export * from './markers';
+export * from './palette';
+export * from './sceneData';
+export * from './sceneLayers';
 export * from './source';

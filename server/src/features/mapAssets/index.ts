@@ -1,3 +1,4 @@
 import type { Feature } from '../../feature';
+import { mapAssetRoutes } from './routes';
 
-export const mapAssetsFeature: Feature = { routes: [] };
+export const mapAssetsFeature: Feature = { routes: mapAssetRoutes };
