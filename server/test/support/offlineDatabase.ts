@@ -4,7 +4,6 @@ import {
   copyChunkRows,
   listDeviceSchemaStatements,
   type SqliteDatabase,
-  type SqlValue,
 } from '@okolo/map-core/chunks';
 import type { Bbox } from '@okolo/map-core/geo';
 import Sqlite from 'better-sqlite3';
@@ -14,19 +13,7 @@ import {
   getChunkContent,
   getManifest,
 } from '../../src/features/offline/service';
-
-export function wrapSqlite(database: Sqlite.Database): SqliteDatabase {
-  return {
-    async execute<Row>(sql: string, params: SqlValue[] = []) {
-      const statement = database.prepare(sql);
-      if (statement.reader) {
-        return statement.all(params) as Row[];
-      }
-      statement.run(params);
-      return [];
-    },
-  };
-}
+import { wrapSqlite } from './sqliteDatabase';
 
 /** The database that a phone holds after it downloads `bbox`. */
 export async function createChunkTestDatabase(
