@@ -1,5 +1,6 @@
 import {
   CELL_ZOOM,
+  Coverage,
   formatChunkId,
   formatTileKey,
   PLACES_CHUNK_ZOOM,
@@ -73,23 +74,21 @@ async function rebuildChunks(
   }
 }
 
+function listCellKeys(cell: Tile): ChunkKey[] {
+  return [
+    { layer: 'base', tile: cell },
+    ...listDescendantTiles(cell, PLACES_CHUNK_ZOOM).map<ChunkKey>(tile => ({ layer: 'places', tile })),
+  ];
+}
+
 /** Rebuilds every chunk that `bbox` touches, from the data of all regions. */
-export function rebuildChunksInBbox(
-  storageContext: StorageContext,
-  bbox: Bbox,
-): Promise<void> {
+export function rebuildChunksInBbox(storageContext: StorageContext, bbox: Bbox): Promise<void> {
+  const coverage = new Coverage([bbox]);
   return runInTransaction(storageContext, async context => {
     await lockChunks(context.database);
     for (const block of listTilesInBbox(bbox, BLOCK_ZOOM)) {
-      const keys = listDescendantTiles(block, CELL_ZOOM).flatMap<ChunkKey>(
-        cell => [
-          { layer: 'base', tile: cell },
-          ...listDescendantTiles(cell, PLACES_CHUNK_ZOOM).map<ChunkKey>(
-            tile => ({ layer: 'places', tile }),
-          ),
-        ],
-      );
-      await rebuildChunks(context, block, keys);
+      const cells = listDescendantTiles(block, CELL_ZOOM).filter(cell => coverage.containsTile(cell));
+      await rebuildChunks(context, block, cells.flatMap(listCellKeys));
     }
   });
 }
