@@ -13,11 +13,14 @@ function createSource({ isOffline = false, isInstalled = true } = {}) {
     coverage: new Coverage(isInstalled ? [[1, 1, 2, 2]] : []),
   };
   const checkServer = jest.fn();
-  const source = new MapDataSource(Promise.resolve({ read: operation => operation(maps) }), {
-    isOffline: () => isOffline,
-    checkServer,
-    isOutage: error => error === OUTAGE,
-  });
+  const source = new MapDataSource(
+    Promise.resolve({ read: operation => operation(maps) }),
+    {
+      isOffline: () => isOffline,
+      checkServer,
+      isOutage: error => error === OUTAGE,
+    },
+  );
   return { source, checkServer };
 }
 
@@ -29,7 +32,10 @@ afterEach(() => {
 });
 
 test('prefers the server', async () => {
-  const result = await createSource().source.load({ remote: async () => 'remote', local });
+  const result = await createSource().source.load({
+    remote: async () => 'remote',
+    local,
+  });
 
   expect(result).toEqual({ value: 'remote', isOffline: false });
 });
@@ -37,13 +43,22 @@ test('prefers the server', async () => {
 test('sends no request while offline', async () => {
   const remote = jest.fn();
 
-  const result = await createSource({ isOffline: true }).source.load({ remote, local });
+  const result = await createSource({ isOffline: true }).source.load({
+    remote,
+    local,
+  });
 
-  expect([result, remote.mock.calls]).toEqual([{ value: 'local', isOffline: true }, []]);
+  expect([result, remote.mock.calls]).toEqual([
+    { value: 'local', isOffline: true },
+    [],
+  ]);
 });
 
 test('answers locally when the request fails with an outage', async () => {
-  const result = await createSource().source.load({ remote: () => Promise.reject(OUTAGE), local });
+  const result = await createSource().source.load({
+    remote: () => Promise.reject(OUTAGE),
+    local,
+  });
 
   expect(result).toEqual({ value: 'local', isOffline: true });
 });
@@ -59,13 +74,19 @@ test('answers locally after 2 s of silence, and checks the server', async () => 
 });
 
 test('passes on a refusal by the server', async () => {
-  const result = createSource().source.load({ remote: () => Promise.reject(new Error('not found')), local });
+  const result = createSource().source.load({
+    remote: () => Promise.reject(new Error('not found')),
+    local,
+  });
 
   await expect(result).rejects.toThrow('not found');
 });
 
 test('waits for a slow server when nothing is installed', async () => {
-  const result = createSource({ isInstalled: false }).source.load({ remote: respondAfter(5000), local });
+  const result = createSource({ isInstalled: false }).source.load({
+    remote: respondAfter(5000),
+    local,
+  });
 
   await jest.advanceTimersByTimeAsync(5000);
 

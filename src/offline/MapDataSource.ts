@@ -36,14 +36,19 @@ export class MapDataSource {
     private readonly server: ServerStatus,
   ) {}
 
-  load<Value>(request: MapDataRequest<Value>, signal?: AbortSignal): Promise<MapDataResult<Value>> {
+  load<Value>(
+    request: MapDataRequest<Value>,
+    signal?: AbortSignal,
+  ): Promise<MapDataResult<Value>> {
     return runWithChildController(signal, async controller => {
       const loadRemote = async (): Promise<MapDataResult<Value>> => ({
         value: await request.remote(controller.signal),
         isOffline: false,
       });
       if (this.server.isOffline()) {
-        return (await this.loadLocal(request, controller.signal)) ?? loadRemote();
+        return (
+          (await this.loadLocal(request, controller.signal)) ?? loadRemote()
+        );
       }
 
       const remoteResult = loadRemote();
@@ -52,9 +57,14 @@ export class MapDataSource {
         return promptResult;
       }
       this.server.checkServer();
-      const localResult = await this.loadLocal(request, controller.signal).catch(localError =>
+      const localResult = await this.loadLocal(
+        request,
+        controller.signal,
+      ).catch(localError =>
         // A slow server may still succeed where the installed data is not enough.
-        remoteResult.catch(error => Promise.reject(this.server.isOutage(error) ? localError : error)),
+        remoteResult.catch(error =>
+          Promise.reject(this.server.isOutage(error) ? localError : error),
+        ),
       );
       if (localResult) {
         controller.abort();
@@ -63,7 +73,9 @@ export class MapDataSource {
     });
   }
 
-  private async waitForServer<Result>(result: Promise<Result>): Promise<Result | typeof NO_RESPONSE> {
+  private async waitForServer<Result>(
+    result: Promise<Result>,
+  ): Promise<Result | typeof NO_RESPONSE> {
     let timer: ReturnType<typeof setTimeout> | undefined;
     const timeout = new Promise<typeof NO_RESPONSE>(resolve => {
       timer = setTimeout(() => resolve(NO_RESPONSE), LOCAL_FALLBACK_DELAY_MS);
@@ -82,13 +94,20 @@ export class MapDataSource {
 
   /** Resolves to null when the installed data does not cover the request. */
   private async loadLocal<Value>(
-    { local, isCovered = maps => !maps.coverage.isEmpty }: MapDataRequest<Value>,
+    {
+      local,
+      isCovered = maps => !maps.coverage.isEmpty,
+    }: MapDataRequest<Value>,
     signal: AbortSignal,
   ): Promise<MapDataResult<Value> | null> {
     const library = await this.library;
     throwIfAborted(signal);
     return (
-      library?.read(async maps => (isCovered(maps) ? { value: await local(maps, signal), isOffline: true } : null)) ?? null
+      library?.read(async maps =>
+        isCovered(maps)
+          ? { value: await local(maps, signal), isOffline: true }
+          : null,
+      ) ?? null
     );
   }
 }

@@ -1,3 +1,4 @@
+import { createChunkStage } from '../features/offline/chunkStage';
 import { createAddressStage } from './gazetteer/addressStage';
 import { createLocalityStage } from './gazetteer/localityStage';
 import { StreetNameIndex } from './gazetteer/streetNameIndex';
@@ -17,5 +18,6 @@ export function createImportStages(): ImportStage[] {
     createAddressStage(streetNames),
     createPlaceStage(streetNames),
     createWebcamStage(),
+    createChunkStage(),
   ];
 }

@@ -37,9 +37,14 @@ export function createNodeOfflineAdapters(directory: string): OfflineAdapters {
       writeText: (filePath, text) => fs.writeFile(filePath, text),
       getFileUri: filePath => pathToFileURL(filePath).href,
       download,
-      computeSha256: async filePath => createHash('sha256').update(await fs.readFile(filePath)).digest('hex'),
+      computeSha256: async filePath =>
+        createHash('sha256')
+          .update(await fs.readFile(filePath))
+          .digest('hex'),
       async unzip(archivePath, directoryPath) {
-        for (const [name, bytes] of Object.entries(unzipSync(await fs.readFile(archivePath)))) {
+        for (const [name, bytes] of Object.entries(
+          unzipSync(await fs.readFile(archivePath)),
+        )) {
           const filePath = path.join(directoryPath, name);
           await fs.mkdir(path.dirname(filePath), { recursive: true });
           await fs.writeFile(filePath, bytes);

@@ -13,4 +13,3 @@ export function wrapSqlite(database: Sqlite.Database): SqliteDatabase {
     },
   };
 }
-

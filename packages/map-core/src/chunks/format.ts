@@ -19,6 +19,7 @@ export const MAXIMUM_CHUNK_TILE_ZOOM = 14;
 export const MAXIMUM_AREA_SIZE_BYTES = 500_000_000;
 export const MAXIMUM_AREA_BBOX_COUNT = 500;
 
+export const GLYPHS_CHUNK_ID = 'glyphs-0-0-0';
 export const CHUNK_DATABASE_FILE_NAME = 'data.sqlite';
 export const TILE_FILE_TEMPLATE = '{z}-{x}-{y}.pbf';
 
@@ -26,8 +27,9 @@ export const TILE_FILE_TEMPLATE = '{z}-{x}-{y}.pbf';
  * - `overview`: one vector tile below CELL_ZOOM.
  * - `base`: the vector tiles, road graph, streets and addresses of one cell.
  * - `places`: the places of one tile of PLACES_CHUNK_ZOOM.
+ * - `glyphs`: the map's fonts. Its tile is the whole world, so every area needs it.
  */
-export type ChunkLayer = 'overview' | 'base' | 'places';
+export type ChunkLayer = 'overview' | 'base' | 'places' | 'glyphs';
 
 export interface ChunkKey {
   layer: ChunkLayer;
@@ -70,7 +72,7 @@ export function formatChunkId({ layer, tile }: ChunkKey): string {
 }
 
 export function parseChunkId(id: string): ChunkKey {
-  const match = /^(overview|base|places)-(\d+)-(\d+)-(\d+)$/.exec(id);
+  const match = /^(overview|base|places|glyphs)-(\d+)-(\d+)-(\d+)$/.exec(id);
   if (!match) {
     throw new Error(`chunk id must be layer-z-x-y, received ${id}`);
   }

@@ -77,17 +77,25 @@ async function rebuildChunks(
 function listCellKeys(cell: Tile): ChunkKey[] {
   return [
     { layer: 'base', tile: cell },
-    ...listDescendantTiles(cell, PLACES_CHUNK_ZOOM).map<ChunkKey>(tile => ({ layer: 'places', tile })),
+    ...listDescendantTiles(cell, PLACES_CHUNK_ZOOM).map<ChunkKey>(tile => ({
+      layer: 'places',
+      tile,
+    })),
   ];
 }
 
 /** Rebuilds every chunk that `bbox` touches, from the data of all regions. */
-export function rebuildChunksInBbox(storageContext: StorageContext, bbox: Bbox): Promise<void> {
+export function rebuildChunksInBbox(
+  storageContext: StorageContext,
+  bbox: Bbox,
+): Promise<void> {
   const coverage = new Coverage([bbox]);
   return runInTransaction(storageContext, async context => {
     await lockChunks(context.database);
     for (const block of listTilesInBbox(bbox, BLOCK_ZOOM)) {
-      const cells = listDescendantTiles(block, CELL_ZOOM).filter(cell => coverage.containsTile(cell));
+      const cells = listDescendantTiles(block, CELL_ZOOM).filter(cell =>
+        coverage.containsTile(cell),
+      );
       await rebuildChunks(context, block, cells.flatMap(listCellKeys));
     }
   });

@@ -9,9 +9,7 @@ import {
   type SqlValue,
 } from '@okolo/map-core/chunks';
 import Sqlite from 'better-sqlite3';
-import { createHash } from 'node:crypto';
-import { buffer } from 'node:stream/consumers';
-import { ZipFile } from 'yazl';
+import { createZipArchive, type ZipArchive } from '../../zipArchive';
 
 export interface ChunkContents {
   key: ChunkKey;
@@ -20,20 +18,9 @@ export interface ChunkContents {
   rowsByTable: Map<ChunkTable, SqlValue[][]>;
 }
 
-export interface ChunkArchive {
+export interface ChunkArchive extends ZipArchive {
   key: ChunkKey;
-  sha256: string;
-  content: Buffer;
-  unpackedSizeBytes: number;
 }
-
-// A zip stores local time, so a date built from local fields gives the same bytes in every time zone.
-const ENTRY_OPTIONS = {
-  mtime: new Date(2000, 0, 1),
-  forceDosTimestamp: true,
-  mode: 0o100644,
-  compressionLevel: 9,
-};
 
 function serializeRows(rowsByTable: ChunkContents['rowsByTable']): Buffer {
   const database = new Sqlite(':memory:');
@@ -57,7 +44,7 @@ function serializeRows(rowsByTable: ChunkContents['rowsByTable']): Buffer {
   }
 }
 
-/** Equal contents give equal bytes. Compression runs on the thread pool. */
+/** Equal contents give equal bytes. */
 export async function createChunkArchive({
   key,
   tileFiles,
@@ -68,19 +55,7 @@ export async function createChunkArchive({
     files.set(CHUNK_DATABASE_FILE_NAME, serializeRows(rowsByTable));
   }
 
-  const zip = new ZipFile();
-  let unpackedSizeBytes = 0;
-  for (const name of [...files.keys()].sort()) {
-    const data = files.get(name)!;
-    zip.addBuffer(Buffer.from(data), name, ENTRY_OPTIONS);
-    unpackedSizeBytes += data.length;
-  }
   // The comment makes the hash specific to the format and to the chunk's position.
-  zip.end({
-    forceZip64Format: false,
-    comment: `v${CHUNK_FORMAT_VERSION} ${formatChunkId(key)}`,
-  });
-  const content = await buffer(zip.outputStream);
-  const sha256 = createHash('sha256').update(content).digest('hex');
-  return { key, sha256, content, unpackedSizeBytes };
+  const comment = `v${CHUNK_FORMAT_VERSION} ${formatChunkId(key)}`;
+  return { key, ...(await createZipArchive(files, comment)) };
 }
