@@ -1,3 +1,23 @@
 import type { Feature } from '../../feature';
+import { startSocketServer } from '../../realtime';
+import { notificationRoutes } from './routes';
+import { deleteOldNotifications, exportNotifications } from './service';
 
-export const notificationsFeature: Feature = { routes: [] };
+export const notificationsFeature: Feature = {
+  routes: notificationRoutes,
+  jobs: [
+    {
+      name: 'deleteOldNotifications',
+      schedule: '50 3 * * *',
+      run: deleteOldNotifications,
+    },
+  ],
+  userData: [
+    {
+      name: 'notifications',
+      tables: ['notifications'],
+      exportRecords: exportNotifications,
+    },
+  ],
+  start: startSocketServer,
+};

@@ -1,0 +1,20 @@
+import type { AppContext } from '../../context';
+import type { DB } from '../../database/generated/schema';
+import { canViewPostMedia } from '../posts/moderationService';
+import type { MediaOwnerKind, MediaViewer } from './schemas';
+
+interface MediaOwnerRule {
+  /** The table whose `id` is the owner's id. Media whose owner row is gone is deleted by a job. */
+  table: keyof DB;
+  /** Runs on every download, after the check that the uploader is visible to the viewer. */
+  canView(
+    context: AppContext,
+    viewer: MediaViewer,
+    ownerId: string,
+  ): Promise<boolean>;
+}
+
+export const MEDIA_OWNER_RULES: Record<MediaOwnerKind, MediaOwnerRule> = {
+  avatar: { table: 'users', canView: async () => true },
+  post: { table: 'posts', canView: canViewPostMedia },
+};

@@ -1,0 +1,43 @@
+import type { VNode } from 'preact';
+import type { InterfaceLanguage } from '../../http/commonSchemas';
+import { Avatar } from '../../web/Avatar';
+import { Gallery } from '../../web/Gallery';
+import type { Post } from './schemas';
+
+/** A post on a web page. */
+export function PostArticle({
+  post,
+  language,
+}: {
+  post: Post;
+  language: InterfaceLanguage;
+}): VNode {
+  const { author } = post;
+  const date = post.createdAt.toLocaleDateString(language, {
+    dateStyle: 'long',
+    timeZone: 'UTC',
+  });
+  const placeName = post.place?.names[language] ?? post.place?.nameLocal;
+  return (
+    <article class="card">
+      <a class="row" href={`/@${author.username}`}>
+        <Avatar name={author.displayName} imageUrl={author.avatarUrl} />
+        <div>
+          <h2 dir="auto">{author.displayName}</h2>
+          <p class="secondary">{placeName ? `${placeName} · ${date}` : date}</p>
+        </div>
+      </a>
+      {post.text && (
+        <p class="text" dir="auto">
+          {post.text}
+        </p>
+      )}
+      <Gallery media={post.media} />
+      {post.poll?.options.map(option => (
+        <p class="tile" dir="auto">
+          {option}
+        </p>
+      ))}
+    </article>
+  );
+}

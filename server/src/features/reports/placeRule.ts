@@ -1,0 +1,26 @@
+import type { AppContext } from '../../context';
+import { hidePlace, listReportedPlaces, restorePlace } from './placeRepository';
+import type { ReportTargetRule } from './targetRule';
+
+async function setPlaceHidden(
+  context: AppContext,
+  placeId: string,
+  isHidden: boolean,
+): Promise<void> {
+  const { database, clock } = context;
+  await (isHidden
+    ? hidePlace(database, placeId, clock.now())
+    : restorePlace(database, placeId));
+}
+
+export const placeReportRule: ReportTargetRule = {
+  async isVisible(context, _reporterId, placeId) {
+    const places = await listReportedPlaces(context.database, [placeId]);
+    return places.some(place => !place.isHidden);
+  },
+  listContent: (context, placeIds) =>
+    listReportedPlaces(context.database, placeIds),
+  setHidden: setPlaceHidden,
+  // The row stays, or the next import would create the place again.
+  remove: (context, placeId) => setPlaceHidden(context, placeId, true),
+};
