@@ -1,0 +1,36 @@
+import { splitWords } from '../text/normalize';
+import { getToken, type Token } from '../text/token';
+
+const KEY_SEPARATOR = '|';
+const ALTERNATIVE_MARKER = '~';
+
+/** One normalised name of a document. */
+export interface NameKey {
+  tokens: Token[];
+  /** True for an old name, an alias or a brand, which ranks slightly below a displayed name. */
+  isAlternative: boolean;
+}
+
+function normalizeNames(names: string[]): Set<string> {
+  return new Set(names.map(name => splitWords(name).join(' ')).filter(Boolean));
+}
+
+/** Writes distinct names in sorted order, for example `cafe central|кафе централь|~old mill`. */
+export function encodeNameKeys(names: string[], alternativeNames: string[]): string {
+  const keys = normalizeNames(names);
+  const alternativeKeys = [...normalizeNames(alternativeNames)]
+    .filter(key => !keys.has(key))
+    .map(key => ALTERNATIVE_MARKER + key);
+  return [...keys, ...alternativeKeys].sort().join(KEY_SEPARATOR);
+}
+
+export function decodeNameKeys(encoded: string): NameKey[] {
+  if (encoded === '') {
+    return [];
+  }
+  return encoded.split(KEY_SEPARATOR).map(key => {
+    const isAlternative = key[0] === ALTERNATIVE_MARKER;
+    const text = isAlternative ? key.slice(1) : key;
+    return { tokens: text.split(' ').map(getToken), isAlternative };
+  });
+}

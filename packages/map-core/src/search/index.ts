@@ -1,0 +1,14 @@
+export {
+  createLocalityDocument,
+  createPlaceDocument,
+  createStreetDocument,
+  toMicrodegrees,
+} from './documents/searchDocument';
+export { highlightMatches, type TextSegment } from './highlight';
+export { formatCoordinates } from './query/coordinates';
+export { MAXIMUM_QUERY_LENGTH } from './query/parseQuery';
+export { formatExpression, type ExpressionSyntax } from './query/termExpression';
+export { getOrderConstants } from './ranking/score';
+export { reverseGeocode } from './reverseGeocode';
+export { DEFAULT_RESULT_LIMIT, MAXIMUM_RESULT_LIMIT, search } from './search';
+export * from './types';

@@ -1,0 +1,76 @@
+import { createBboxAround } from '../../geo';
+import { parseQuery, type ParsedQuery } from '../query/parseQuery';
+import { createPrefixExpression } from '../query/retrievalExpressions';
+import { matchAll, matchAny, type TermExpression } from '../query/termExpression';
+import { rankMatches, type CandidateMatch } from '../ranking/score';
+import type { Candidate } from '../types';
+import { findCandidates, isShortQuery, scoreCandidates, type SearchScope } from './namePasses';
+
+/** A query split into what is sought and where, as in `pharmacy Yerevan` or `Podgorica, Montenegro`. */
+export interface QualifiedQuery {
+  subject: ParsedQuery;
+  scope: SearchScope;
+}
+
+interface Split {
+  area: ParsedQuery;
+  subjectWords: string[];
+}
+
+const MAXIMUM_AREA_WORD_COUNT = 4;
+const AREA_CANDIDATE_LIMIT = 20;
+const MAXIMUM_AREA_COUNT = 2;
+const MINIMUM_AREA_QUALITY = 0.83;
+/** Prefers `New York` to `York` as the area of `pizza New York`. */
+const AREA_WORD_BONUS = 0.05;
+const PREPOSITIONS = new Set(['in', 'at', 'on', 'near', 'в', 'во', 'на', 'у', 'около', 'г', 'город']);
+
+const DEFAULT_AREA_RADIUS_M = 2500;
+const AREA_RADII_M: Record<string, number> = { city: 20_000, town: 7000, island: 30_000 };
+
+function listSplits({ words, isPartial }: ParsedQuery): Split[] {
+  const splits: Split[] = [];
+  for (let count = 1; count <= Math.min(MAXIMUM_AREA_WORD_COUNT, words.length - 1); count++) {
+    splits.push(
+      { area: parseQuery(words.slice(-count), isPartial), subjectWords: words.slice(0, -count) },
+      { area: parseQuery(words.slice(0, count), false), subjectWords: words.slice(count) },
+    );
+  }
+  return splits.filter(
+    ({ area }) => !isShortQuery(area) && area.tags.size === 0 && !area.tokens.every(token => token.isStreetType || token.isNumber),
+  );
+}
+
+function narrowScope(scope: SearchScope, area: Candidate): SearchScope {
+  if (area.tags === 'country') {
+    return { ...scope, countryCode: area.countryCode ?? undefined };
+  }
+  const center = { lat: area.lat, lng: area.lng };
+  return { ...scope, center, bbox: createBboxAround(center, AREA_RADII_M[area.tags] ?? DEFAULT_AREA_RADIUS_M) };
+}
+
+/** Finds the localities and streets that the first or last words of `query` name. */
+export async function findQualifiedQueries(scope: SearchScope, query: ParsedQuery): Promise<QualifiedQuery[]> {
+  const splits = listSplits(query);
+  if (splits.length === 0) {
+    return [];
+  }
+  const areaScope: SearchScope = { ...scope, kinds: ['locality', 'street'], candidateLimit: AREA_CANDIDATE_LIMIT };
+  const candidates = await findCandidates(areaScope, matchAny(splits.map(({ area }) => createPrefixExpression(area))));
+  const matches = splits.flatMap(({ area, subjectWords }) =>
+    scoreCandidates(areaScope, area, candidates, 'strict')
+      .filter(({ quality }) => quality >= MINIMUM_AREA_QUALITY)
+      .map(match => ({
+        ...match,
+        score: match.score + AREA_WORD_BONUS * area.words.length,
+        subjectWords: subjectWords.filter(word => !PREPOSITIONS.has(word)),
+      })),
+  );
+  return rankMatches(matches)
+    .filter(({ subjectWords }) => subjectWords.length > 0)
+    .slice(0, MAXIMUM_AREA_COUNT)
+    .map(({ target, subjectWords }) => ({
+      subject: parseQuery(subjectWords, query.isPartial),
+      scope: narrowScope(scope, target),
+    }));
+}
