@@ -12,3 +12,5 @@ export { getOrderConstants } from './ranking/score';
 export { reverseGeocode } from './reverseGeocode';
 export { DEFAULT_RESULT_LIMIT, MAXIMUM_RESULT_LIMIT, search } from './search';
 export * from './types';
+export { createSqliteSource } from './offline/sqliteSource';
+export { ADDRESS_TABLE, encodeAddressRow, encodeDocumentRow, encodeLocalityRow, encodeStreetRow, LOCALITY_TABLE, SEARCH_DOCUMENT_TABLE, STREET_TABLE } from './offline/tables';

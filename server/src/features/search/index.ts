@@ -1,3 +1,6 @@
 import type { Feature } from '../../feature';
+import { searchRoutes } from './routes';
 
-export const searchFeature: Feature = { routes: [] };
+export { createSearchIndexStage } from './importStage';
+
+export const searchFeature: Feature = { routes: searchRoutes };
