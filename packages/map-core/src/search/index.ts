@@ -2,7 +2,6 @@ export {
   createLocalityDocument,
   createPlaceDocument,
   createStreetDocument,
-  toMicrodegrees,
 } from './documents/searchDocument';
 export { highlightMatches, type TextSegment } from './highlight';
 export { formatCoordinates } from './query/coordinates';

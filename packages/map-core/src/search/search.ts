@@ -66,7 +66,7 @@ function isOpenAt({ hours, timeZone, lat, lng }: SearchEntity, timeMs: number): 
   if (!hours || !timeZone) {
     return false;
   }
-  return getOpeningStatus({ openingHours: hours, timeZone, lat, lng }, timeMs)?.isOpen === true;
+  return getOpeningStatus({ hours, timeZone, lat, lng }, timeMs)?.isOpen === true;
 }
 
 /** Returns results best first. */

@@ -1,51 +1,50 @@
 import { computeDistanceM, type LatLng } from '../geo';
-import { getDisplayName, type NamedFeature } from '../names';
+import type { DisplayName } from '../names';
 import { createPlaceId } from '../osm';
-import { formatStreetAddress, getCategoryLabel } from '../places';
+import { formatLocalAddress, getAddressDisplayName, getPlaceDisplayName, type PlaceAddress } from '../places';
 import { formatCoordinates } from './query/coordinates';
 import type { SearchEntity, SearchRequest, SearchResult } from './types';
 
 type ResultOptions = Pick<SearchRequest, 'center' | 'language'>;
 
-function getPrimaryName(feature: NamedFeature | null | undefined, language: string): string | null {
-  return (feature && getDisplayName(feature, language)?.primary) ?? null;
+const EMPTY_ADDRESS: PlaceAddress = { street: null, houseNumber: null, postcode: null, locality: null };
+
+function formatAddressPart(part: Partial<PlaceAddress>, countryCode: string | null, language: string): DisplayName | null {
+  return getAddressDisplayName({ ...EMPTY_ADDRESS, ...part }, countryCode, language);
 }
 
-function addHouseNumber(street: NamedFeature, houseNumber: string | null | undefined): NamedFeature {
-  const { nameLocal, names, countryCode } = street;
-  if (!houseNumber || nameLocal === null) {
-    return street;
+/** The names of an address are those of its street, each with the house number. */
+function nameEntity(entity: SearchEntity, language: string): Pick<SearchResult, 'displayName' | 'nameLocal' | 'names'> {
+  const { kind, nameLocal, names, countryCode, category = 'other', houseNumber = null } = entity;
+  const displayName = getPlaceDisplayName({ ...entity, category }, language);
+  if (kind !== 'address') {
+    return { displayName, nameLocal, names };
   }
-  const format = (name: string): string => formatStreetAddress(name, houseNumber, countryCode);
+  const address = { ...EMPTY_ADDRESS, street: entity, houseNumber };
+  const getName = (nameLanguage: string): DisplayName => formatAddressPart(address, countryCode, nameLanguage) ?? displayName;
   return {
-    countryCode,
-    nameLocal: format(nameLocal),
-    names: Object.fromEntries(Object.entries(names).map(([language, name]) => [language, format(name)])),
+    displayName: getName(language),
+    nameLocal: formatLocalAddress(address, countryCode),
+    names: Object.fromEntries(Object.keys(names).map(key => [key, getName(key).primary])),
   };
 }
 
 export function createSearchResult(entity: SearchEntity, { center, language }: ResultOptions): SearchResult {
-  const { kind, sourceRef, lat, lng, category = null, houseNumber, street } = entity;
-  const feature = kind === 'address' ? addHouseNumber(entity, houseNumber) : entity;
+  const { kind, sourceRef, lat, lng, countryCode, category = null, houseNumber = null, street = null, locality = null } = entity;
   return {
     kind,
     sourceRef,
     placeId: kind === 'place' ? createPlaceId(sourceRef) : null,
-    displayName: getDisplayName(feature, language) ?? {
-      primary: getCategoryLabel(category ?? 'other', language),
-      secondary: null,
-    },
-    nameLocal: feature.nameLocal,
-    names: feature.names,
-    countryCode: entity.countryCode,
+    ...nameEntity(entity, language),
+    countryCode,
     lat,
     lng,
     distanceM: Math.round(computeDistanceM(center, entity)),
     category,
     localityKind: entity.localityKind ?? null,
     bbox: entity.bbox ?? null,
-    address: getPrimaryName(street && addHouseNumber(street, houseNumber), language),
-    locality: getPrimaryName(entity.locality, language),
+    address: formatAddressPart({ street, houseNumber }, countryCode, language)?.primary ?? null,
+    locality: formatAddressPart({ locality }, countryCode, language)?.primary ?? null,
     hours: entity.hours ?? null,
     timeZone: entity.timeZone ?? null,
   };
@@ -57,7 +56,7 @@ export function createPointResult(
   entity: SearchEntity | null,
   options: ResultOptions,
 ): SearchResult {
-  const nearby = entity && createSearchResult(entity, options);
+  const nearby = entity && createSearchResult(entity.kind === 'locality' ? { ...entity, locality: entity } : entity, options);
   return {
     kind: 'point',
     sourceRef: null,
@@ -73,7 +72,7 @@ export function createPointResult(
     localityKind: null,
     bbox: null,
     address: nearby && nearby.kind !== 'locality' ? nearby.displayName.primary : null,
-    locality: nearby?.kind === 'locality' ? nearby.displayName.primary : (nearby?.locality ?? null),
+    locality: nearby?.locality ?? null,
     hours: null,
     timeZone: null,
   };

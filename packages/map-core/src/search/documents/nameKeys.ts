@@ -3,6 +3,8 @@ import { getToken, type Token } from '../text/token';
 
 const KEY_SEPARATOR = '|';
 const ALTERNATIVE_MARKER = '~';
+/** An elided article, as in `L’Étoile`, whose noun must also be a word of its own. */
+const ELISION_PATTERN = /\b(?:[dlo]|dell|sant)['’](?=\S{2})/gi;
 
 /** One normalised name of a document. */
 export interface NameKey {
@@ -18,7 +20,8 @@ function normalizeNames(names: string[]): Set<string> {
 /** Writes distinct names in sorted order, for example `cafe central|кафе централь|~old mill`. */
 export function encodeNameKeys(names: string[], alternativeNames: string[]): string {
   const keys = normalizeNames(names);
-  const alternativeKeys = [...normalizeNames(alternativeNames)]
+  const unelidedNames = names.map(name => name.replace(ELISION_PATTERN, '$& '));
+  const alternativeKeys = [...normalizeNames([...alternativeNames, ...unelidedNames])]
     .filter(key => !keys.has(key))
     .map(key => ALTERNATIVE_MARKER + key);
   return [...keys, ...alternativeKeys].sort().join(KEY_SEPARATOR);

@@ -1,11 +1,10 @@
 import type { LatLng } from '../../geo';
 import { listDisplayableNames, transliterate, type NamedFeature } from '../../names';
-import { isCuisineTag } from '../query/categoryKeywords';
+import { MICRODEGREES_PER_DEGREE } from '../../places';
+import { CUISINE_LABELS } from '../../places/cuisineLabels';
 import type { DocumentKind, LocalityKind, SearchDocument } from '../types';
 import { decodeNameKeys, encodeNameKeys } from './nameKeys';
 import { listTerms } from './terms';
-
-export const MICRODEGREES_PER_DEGREE = 1e6;
 
 const MAXIMUM_PROMINENCE = 2000;
 /** Stands in for a population that the source lacks. */
@@ -75,7 +74,7 @@ export function createPlaceDocument(
   return createDocument(
     'place',
     { ...place, alternativeNames: brand ? [...alternativeNames, brand] : alternativeNames },
-    [place.category, ...place.cuisines.filter(isCuisineTag)],
+    [place.category, ...place.cuisines.filter(cuisine => CUISINE_LABELS.has(cuisine))],
     computeProminence(place.importance),
   );
 }

@@ -1,7 +1,8 @@
 import { createPlaceholders, type SqliteDatabase, type SqlValue } from '../../chunks';
 import { splitAtAntimeridian, type Bbox } from '../../geo';
 import { decodePolyline } from '../../routing';
-import { MICRODEGREES_PER_DEGREE, toMicrodegrees } from '../documents/searchDocument';
+import { MICRODEGREES_PER_DEGREE } from '../../places';
+import { toMicrodegrees } from '../documents/searchDocument';
 import { formatExpression, type ExpressionSyntax } from '../query/termExpression';
 import { getOrderConstants } from '../ranking/score';
 import type { AddressRequest, AddressRow, Candidate, CandidateRequest, SearchSource, StreetShape } from '../types';

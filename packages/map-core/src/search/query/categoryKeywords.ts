@@ -74,20 +74,10 @@ export const CATEGORY_KEYWORDS: Partial<Record<Category, string>> = {
   drinking_water: 'water, вода',
 };
 
-/** Phrases by the value of OpenStreetMap's `cuisine` tag. */
-// prettier-ignore
-export const CUISINE_KEYWORDS: Record<string, string> = {
-  american: 'american, американская', armenian: 'armenian, армянская', asian: 'asian, азиатская',
-  barbecue: 'barbecue, bbq, шашлык', burger: 'burger, бургер', chinese: 'chinese, китайская',
-  french: 'french, французская', georgian: 'georgian, грузинская', german: 'german, немецкая',
-  greek: 'greek, греческая', indian: 'indian, индийская', italian: 'italian, итальянская',
-  japanese: 'japanese, японская', kebab: 'kebab, shawarma, doner, кебаб, шаурма',
-  korean: 'korean, корейская', mexican: 'mexican, мексиканская', pizza: 'pizza, pizzeria, пицца, пиццерия',
-  russian: 'russian, русская', seafood: 'seafood, морепродукты', spanish: 'spanish, tapas, испанская',
-  steak_house: 'steak, стейк', sushi: 'sushi, суши, роллы', thai: 'thai, тайская',
-  turkish: 'turkish, турецкая', vietnamese: 'vietnamese, вьетнамская',
+/** Phrases that find a cuisine, in addition to its labels. */
+export const CUISINE_KEYWORDS: Partial<Record<string, string>> = {
+  barbecue: 'bbq, шашлык',
+  kebab: 'shawarma, doner, шаурма',
+  pizza: 'pizzeria, пиццерия',
+  sushi: 'роллы',
 };
-
-export function isCuisineTag(cuisine: string): boolean {
-  return Object.hasOwn(CUISINE_KEYWORDS, cuisine);
-}

@@ -1,5 +1,6 @@
 import { CATEGORY_IDS } from '../../categories';
 import { getCategoryLabel } from '../../places';
+import { CUISINE_LABELS } from '../../places/cuisineLabels';
 import { isWithinEdits } from '../text/editDistance';
 import { splitWords } from '../text/normalize';
 import { CATEGORY_KEYWORDS, CUISINE_KEYWORDS } from './categoryKeywords';
@@ -22,7 +23,7 @@ function indexPhrases(): Map<string, string[]> {
       ...LABEL_LANGUAGES.map(language => getCategoryLabel(category, language)),
       ...(CATEGORY_KEYWORDS[category]?.split(',') ?? []),
     ]),
-    ...Object.entries(CUISINE_KEYWORDS).map(([cuisine, keywords]) => [cuisine, ...keywords.split(',')]),
+    ...[...CUISINE_LABELS].map(([cuisine, labels]) => [cuisine, cuisine, ...labels, ...(CUISINE_KEYWORDS[cuisine]?.split(',') ?? [])]),
   ];
   const index = new Map<string, string[]>();
   for (const [tag, ...keywords] of keywordsByTag) {
