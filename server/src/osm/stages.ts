@@ -1,3 +1,4 @@
+import { createSearchIndexStage } from '../features/search/importStage';
 import { createChunkStage } from '../features/offline/chunkStage';
 import { createAddressStage } from './gazetteer/addressStage';
 import { createLocalityStage } from './gazetteer/localityStage';
@@ -18,6 +19,7 @@ export function createImportStages(): ImportStage[] {
     createAddressStage(streetNames),
     createPlaceStage(streetNames),
     createWebcamStage(),
+    createSearchIndexStage(),
     createChunkStage(),
   ];
 }

@@ -9,12 +9,20 @@ const { api, context, clock } = await startTestServer();
 await importElements(context, createFixture());
 
 async function findNames(query: string, parameters: object = {}) {
-  const { body } = await api.get('/search').query({ query, ...CENTER, ...parameters }).expect(200);
-  return (body.items as { displayName: { primary: string } }[]).map(item => item.displayName.primary);
+  const { body } = await api
+    .get('/search')
+    .query({ query, ...CENTER, ...parameters })
+    .expect(200);
+  return (body.items as { displayName: { primary: string } }[]).map(
+    item => item.displayName.primary,
+  );
 }
 
 it('returns both names in the requested language without a session', async () => {
-  const { body } = await api.get('/search').query({ query: 'Kani', ...CENTER, language: 'ru' }).expect(200);
+  const { body } = await api
+    .get('/search')
+    .query({ query: 'Kani', ...CENTER, language: 'ru' })
+    .expect(200);
   expect(body.items[0]).toMatchObject({
     kind: 'place',
     sourceRef: 'node/1',
@@ -30,13 +38,19 @@ it.each([
   ['London Canada', 'CA'],
   ['Черногория', 'ME'],
 ])('finds %s outside the imported regions', async (query, countryCode) => {
-  const { body } = await api.get('/search').query({ query, ...CENTER }).expect(200);
+  const { body } = await api
+    .get('/search')
+    .query({ query, ...CENTER })
+    .expect(200);
   expect(body.items[0]).toMatchObject({ kind: 'locality', countryCode });
 });
 
 it('evaluates isOpenNow in the time zone of the place', async () => {
   clock.setTime('2027-01-11T17:00:00Z');
-  expect(await findNames('pharmacy', { isOpenNow: true })).toEqual(['Pharmacy', 'Aversi']);
+  expect(await findNames('pharmacy', { isOpenNow: true })).toEqual([
+    'Pharmacy',
+    'Aversi',
+  ]);
 });
 
 it.each([
@@ -46,7 +60,10 @@ it.each([
   { query: 'cafe', kind: 'planet' },
   { query: 'cafe', limit: 51 },
 ])('returns 400 for invalid parameters %#', async parameters => {
-  const { body } = await api.get('/search').query({ ...CENTER, ...parameters }).expect(400);
+  const { body } = await api
+    .get('/search')
+    .query({ ...CENTER, ...parameters })
+    .expect(400);
   expect(body.code).toBe('validation_failed');
 });
 
@@ -63,16 +80,39 @@ it('finds a renamed place by its new name only, after reindexPlace', async () =>
     .returning('id')
     .executeTakeFirstOrThrow();
   await reindexPlace(context, id);
-  expect([await findNames('blue lantern', { kind: 'place' }), await findNames('палки', { kind: 'place' })]).toEqual([['Blue Lantern'], []]);
+  expect([
+    await findNames('blue lantern', { kind: 'place' }),
+    await findNames('палки', { kind: 'place' }),
+  ]).toEqual([['Blue Lantern'], []]);
 });
 
 it('drops a place that a later import no longer has', async () => {
-  const node = { id: 7001, lat: 43, lng: 41.5, tags: { amenity: 'cafe', name: 'Vanishing Teahouse' } };
-  const neighbour = { id: 7002, lat: 43.001, lng: 41.501, tags: { amenity: 'bank' } };
-  await importElements(context, { nodes: [node, neighbour], ways: [], relations: [] }, 'second');
-  const { body } = await api.get('/search').query({ query: 'Vanishing Teahouse', ...CENTER });
+  const node = {
+    id: 7001,
+    lat: 43,
+    lng: 41.5,
+    tags: { amenity: 'cafe', name: 'Vanishing Teahouse' },
+  };
+  const neighbour = {
+    id: 7002,
+    lat: 43.001,
+    lng: 41.501,
+    tags: { amenity: 'bank' },
+  };
+  await importElements(
+    context,
+    { nodes: [node, neighbour], ways: [], relations: [] },
+    'second',
+  );
+  const { body } = await api
+    .get('/search')
+    .query({ query: 'Vanishing Teahouse', ...CENTER });
   expect(body.items[0].placeId).toBe(createPlaceId('node/7001'));
 
-  await importElements(context, { nodes: [neighbour], ways: [], relations: [] }, 'second');
+  await importElements(
+    context,
+    { nodes: [neighbour], ways: [], relations: [] },
+    'second',
+  );
   expect(await findNames('Vanishing Teahouse')).toEqual([]);
 });

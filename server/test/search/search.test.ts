@@ -1,5 +1,10 @@
 import { createBboxAround, offsetPoint } from '@okolo/map-core/geo';
-import { createSqliteSource, reverseGeocode, search, type SearchRequest } from '@okolo/map-core/search';
+import {
+  createSqliteSource,
+  reverseGeocode,
+  search,
+  type SearchRequest,
+} from '@okolo/map-core/search';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { importElements } from '../../dev/osm/importElements';
@@ -15,8 +20,18 @@ await importElements(
   context,
   {
     nodes: [
-      { id: 9001, lat: 42.4415, lng: 19.2621, tags: { place: 'city', name: 'Podgorica' } },
-      { id: 9002, lat: 42.445, lng: 19.27, tags: { amenity: 'cafe', name: 'Podgorica Grill' } },
+      {
+        id: 9001,
+        lat: 42.4415,
+        lng: 19.2621,
+        tags: { place: 'city', name: 'Podgorica' },
+      },
+      {
+        id: 9002,
+        lat: 42.445,
+        lng: 19.27,
+        tags: { amenity: 'cafe', name: 'Podgorica Grill' },
+      },
     ],
     ways: [],
     relations: [],
@@ -30,8 +45,13 @@ describe.each([
 ])('search in %s', (_, source) => {
   const findResults = (query: string, options: Partial<SearchRequest> = {}) =>
     search(source, { query, center: CENTER, language: 'en', ...options });
-  const findNames = async (query: string, options: Partial<SearchRequest> = {}) =>
-    (await findResults(query, options)).map(result => result.displayName.primary);
+  const findNames = async (
+    query: string,
+    options: Partial<SearchRequest> = {},
+  ) =>
+    (await findResults(query, options)).map(
+      result => result.displayName.primary,
+    );
 
   it.each([
     ['the displayed Latin transliteration', 'Kani', 'კანი'],
@@ -60,14 +80,26 @@ describe.each([
     ['a name with its category', 'hotel sheraton', 'Sheraton'],
     ['a category synonym', 'petrol', 'West Gate'],
     ['a cuisine', 'пицца', 'L’Étoile d’Or'],
-    ['a category in a named village', 'pharmacy in Northfield', 'Hillside Remedies'],
+    [
+      'a category in a named village',
+      'pharmacy in Northfield',
+      'Hillside Remedies',
+    ],
     ['a district', 'weavers', 'Weavers Quarter'],
     ['an abbreviated street type', 'Rustaveli ave', 'Rustaveli Avenue'],
     ['a Russian contraction', 'пр-т Руставели', 'Rustaveli Avenue'],
     ['a compound street name in two words', 'Haupt Str.', 'Hauptstraße'],
     ['a house number after the street', 'garden st 12', 'Garden Street 12'],
-    ['a house number before the street', '12 A Garden Street', 'Garden Street 12a'],
-    ['a house number on a translated street', 'Руставели, д. 5', '5 Rustaveli Avenue'],
+    [
+      'a house number before the street',
+      '12 A Garden Street',
+      'Garden Street 12a',
+    ],
+    [
+      'a house number on a translated street',
+      'Руставели, д. 5',
+      '5 Rustaveli Avenue',
+    ],
     ['a house number on a misspelt street', 'Haupstrasse 7', 'Hauptstraße 7'],
     ['a house number that is not mapped', 'Garden Street 99', 'Garden Street'],
   ])('finds %s', async (_description, query, expected) => {
@@ -80,63 +112,125 @@ describe.each([
   });
 
   it('orders from the viewport', async () => {
-    const results = await findResults('Sunrise Bakery', { center: FOREIGN_CENTER });
+    const results = await findResults('Sunrise Bakery', {
+      center: FOREIGN_CENTER,
+    });
     expect(results.map(result => result.countryCode)).toEqual(['AM', 'GE']);
   });
 
   it('finds a city followed by its country', async () => {
     const [result] = await findResults('Podgorica, Montenegro');
-    expect(result).toMatchObject({ kind: 'locality', localityKind: 'city', nameLocal: 'Podgorica', countryCode: 'ME' });
+    expect(result).toMatchObject({
+      kind: 'locality',
+      localityKind: 'city',
+      nameLocal: 'Podgorica',
+      countryCode: 'ME',
+    });
   });
 
   it('finds an address in a named village', async () => {
     const [result] = await findResults('Garden Street 12, Northfield');
-    expect(result).toMatchObject({ kind: 'address', distanceM: 18_020, locality: 'Northfield' });
+    expect(result).toMatchObject({
+      kind: 'address',
+      distanceM: 18_020,
+      locality: 'Northfield',
+    });
   });
 
   it('lists a category nearest first, and labels an unnamed place', async () => {
-    expect(await findNames('аптека', { language: 'ru' })).toEqual(['Аптека', 'Aversi', 'Hillside Remedies']);
+    expect(await findNames('аптека', { language: 'ru' })).toEqual([
+      'Аптека',
+      'Aversi',
+      'Hillside Remedies',
+    ]);
   });
 
   it('keeps only the places that are open at openAtMs', async () => {
-    expect(await findNames('pharmacy', { openAtMs: Date.parse('2027-01-11T08:00:00Z') })).toEqual(['Aversi']);
+    expect(
+      await findNames('pharmacy', {
+        openAtMs: Date.parse('2027-01-11T08:00:00Z'),
+      }),
+    ).toEqual(['Aversi']);
   });
 
   it('keeps only the results in bbox', async () => {
     const bbox = createBboxAround(offsetPoint(CENTER, 0, 18_000), 1000);
-    expect(await findNames('pharmacy', { bbox })).toEqual(['Hillside Remedies']);
+    expect(await findNames('pharmacy', { bbox })).toEqual([
+      'Hillside Remedies',
+    ]);
   });
 
   it('keeps only the results of one kind', async () => {
-    expect(await findNames('Podgorica', { kind: 'place' })).toEqual(['Podgorica Grill']);
+    expect(await findNames('Podgorica', { kind: 'place' })).toEqual([
+      'Podgorica Grill',
+    ]);
   });
 
   it('describes pasted coordinates by what is at them', async () => {
     expect(await findResults('geo:41.95,42.6')).toMatchObject([
-      { kind: 'point', lat: 41.95, lng: 42.6, address: 'კანი', locality: 'Seaview' },
+      {
+        kind: 'point',
+        lat: 41.95,
+        lng: 42.6,
+        address: 'კანი',
+        locality: 'Seaview',
+      },
     ]);
   });
 
-  it.each(['xqzzvw', '?!', `' " \\ * : & | ( NEAR`])('returns nothing for %s', async query => {
-    expect(await findNames(query, { kind: 'place' })).toEqual([]);
-  });
+  it.each(['xqzzvw', '?!', `' " \\ * : & | ( NEAR`])(
+    'returns nothing for %s',
+    async query => {
+      expect(await findNames(query, { kind: 'place' })).toEqual([]);
+    },
+  );
 
   it('accepts any text', async () => {
     await fc.assert(
-      fc.asyncProperty(fc.oneof(fc.string(), fc.string({ unit: 'grapheme' }), fc.string({ unit: 'binary' })), async query => {
-        expect((await findResults(query)).length).toBeLessThanOrEqual(20);
-      }),
+      fc.asyncProperty(
+        fc.oneof(
+          fc.string(),
+          fc.string({ unit: 'grapheme' }),
+          fc.string({ unit: 'binary' }),
+        ),
+        async query => {
+          expect((await findResults(query)).length).toBeLessThanOrEqual(20);
+        },
+      ),
       { seed: 1, numRuns: 100 },
     );
   });
 
   it.each([
     ['a place', 5, 5, { kind: 'place', nameLocal: 'კანი' }],
-    ['an address', 110, -630, { kind: 'address', displayName: { primary: '5 Rustaveli Avenue', secondary: 'რუსთაველის გამზირი 5' } }],
-    ['a street, far from its middle', 380, -560, { kind: 'street', nameLocal: 'რუსთაველის გამზირი' }],
-    ['a point in a settlement', -2000, -2000, { kind: 'point', locality: 'Seaview' }],
+    [
+      'an address',
+      110,
+      -630,
+      {
+        kind: 'address',
+        displayName: {
+          primary: '5 Rustaveli Avenue',
+          secondary: 'რუსთაველის გამზირი 5',
+        },
+      },
+    ],
+    [
+      'a street, far from its middle',
+      380,
+      -560,
+      { kind: 'street', nameLocal: 'რუსთაველის გამზირი' },
+    ],
+    [
+      'a point in a settlement',
+      -2000,
+      -2000,
+      { kind: 'point', locality: 'Seaview' },
+    ],
     ['a point at sea', -300_000, 0, { kind: 'point', locality: null }],
   ])('reverse geocodes %s', async (_description, eastM, northM, expected) => {
-    expect(await reverseGeocode(source, offsetPoint(CENTER, eastM, northM), 'en')).toMatchObject(expected);
+    expect(
+      await reverseGeocode(source, offsetPoint(CENTER, eastM, northM), 'en'),
+    ).toMatchObject(expected);
   });
 });

@@ -1,5 +1,6 @@
+import { SEARCH_TABLES } from '../search/offline/tables';
 import { PLACES_TABLE } from '../places/localTable';
 import type { ChunkTable } from './format';
 
 /** Every table of the offline database. The server fills each from its `ChunkRowSource`. */
-export const CHUNK_TABLES: ChunkTable[] = [PLACES_TABLE];
+export const CHUNK_TABLES: ChunkTable[] = [PLACES_TABLE, ...SEARCH_TABLES];

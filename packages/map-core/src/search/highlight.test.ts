@@ -26,7 +26,9 @@ it('never changes the displayed text', () => {
   fc.assert(
     fc.property(text, text, (name, suffix) => {
       const segments = highlightMatches(name + suffix, name);
-      expect(segments.map(segment => segment.text).join('')).toBe(name + suffix);
+      expect(segments.map(segment => segment.text).join('')).toBe(
+        name + suffix,
+      );
     }),
     { seed: 1 },
   );

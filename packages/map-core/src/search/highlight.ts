@@ -1,4 +1,8 @@
-import { parseQuery, splitQueryWords, type QueryToken } from './query/parseQuery';
+import {
+  parseQuery,
+  splitQueryWords,
+  type QueryToken,
+} from './query/parseQuery';
 import { matchToken, matchTokenWithTypo } from './ranking/matchToken';
 import { normalizeText, splitWords } from './text/normalize';
 import { getToken } from './text/token';
@@ -14,28 +18,46 @@ const DISPLAYED_WORD_PATTERN = /([\p{L}\p{N}\p{M}'’]+)/u;
 const CLUSTER_PATTERN = /[^]\p{M}*/gu;
 
 /** Returns the `[start, end)` range that `typed` matches within the normalised `word`. */
-function findMatchedRange(typed: QueryToken, word: string): [number, number] | null {
+function findMatchedRange(
+  typed: QueryToken,
+  word: string,
+): [number, number] | null {
   const start = word.indexOf(typed.text);
-  if (start === 0 ? typed.allowsPrefix || word === typed.text : start > 0 && typed.isUnspaced) {
+  if (
+    start === 0
+      ? typed.allowsPrefix || word === typed.text
+      : start > 0 && typed.isUnspaced
+  ) {
     return [start, start + typed.text.length];
   }
   const target = getToken(word);
   if (matchToken(typed, target) > 0) {
-    const isPrefix = target.phoneticKey.startsWith(typed.phoneticKey) && target.phoneticKey !== typed.phoneticKey;
+    const isPrefix =
+      target.phoneticKey.startsWith(typed.phoneticKey) &&
+      target.phoneticKey !== typed.phoneticKey;
     return [0, isPrefix ? typed.text.length : word.length];
   }
   return matchTokenWithTypo(typed, target, false) > 0 ? [0, word.length] : null;
 }
 
-function highlightWord(displayedWord: string, tokens: QueryToken[]): TextSegment[] {
+function highlightWord(
+  displayedWord: string,
+  tokens: QueryToken[],
+): TextSegment[] {
   const word = splitWords(displayedWord).join('');
-  const ranges = word ? tokens.flatMap(token => [findMatchedRange(token, word)].filter(range => range !== null)) : [];
+  const ranges = word
+    ? tokens.flatMap(token =>
+        [findMatchedRange(token, word)].filter(range => range !== null),
+      )
+    : [];
   if (ranges.length === 0) {
     return [{ text: displayedWord, isMatch: false }];
   }
   let offset = 0;
   return (displayedWord.match(CLUSTER_PATTERN) ?? []).map(cluster => {
-    const isMatch = ranges.some(([start, end]) => offset >= start && offset < end);
+    const isMatch = ranges.some(
+      ([start, end]) => offset >= start && offset < end,
+    );
     offset += normalizeText(cluster).length;
     return { text: cluster, isMatch };
   });

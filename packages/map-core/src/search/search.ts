@@ -24,15 +24,28 @@ const OPEN_NOW_CANDIDATE_LIMIT = 120;
 /** Matches this far below the best one are noise. */
 const MAXIMUM_SCORE_GAP = 0.35;
 
-function selectDocumentKinds({ kind, openAtMs }: SearchRequest): DocumentKind[] | undefined {
+function selectDocumentKinds({
+  kind,
+  openAtMs,
+}: SearchRequest): DocumentKind[] | undefined {
   if (kind) {
     return [kind === 'address' ? 'street' : kind];
   }
   return openAtMs === undefined ? undefined : ['place'];
 }
 
-async function findRankedMatches(source: SearchSource, request: SearchRequest, text: string): Promise<Match[]> {
-  const { center, bbox, kind, openAtMs, limit = DEFAULT_RESULT_LIMIT } = request;
+async function findRankedMatches(
+  source: SearchSource,
+  request: SearchRequest,
+  text: string,
+): Promise<Match[]> {
+  const {
+    center,
+    bbox,
+    kind,
+    openAtMs,
+    limit = DEFAULT_RESULT_LIMIT,
+  } = request;
   const words = splitQueryWords(text);
   if (words.length === 0) {
     return [];
@@ -42,39 +55,67 @@ async function findRankedMatches(source: SearchSource, request: SearchRequest, t
     center,
     bbox,
     kinds: selectDocumentKinds(request),
-    candidateLimit: openAtMs === undefined ? Math.max(limit, MINIMUM_CANDIDATE_LIMIT) : OPEN_NOW_CANDIDATE_LIMIT,
+    candidateLimit:
+      openAtMs === undefined
+        ? Math.max(limit, MINIMUM_CANDIDATE_LIMIT)
+        : OPEN_NOW_CANDIDATE_LIMIT,
   };
   const matches = await findMatches(scope, parseQuery(words, true));
   return rankMatches(
-    matches.filter(({ target }) => (!kind || target.kind === kind) && (!bbox || containsPoint(bbox, target))),
+    matches.filter(
+      ({ target }) =>
+        (!kind || target.kind === kind) &&
+        (!bbox || containsPoint(bbox, target)),
+    ),
   ).filter(({ score }, _, [best]) => score >= best.score - MAXIMUM_SCORE_GAP);
 }
 
-async function loadEntities(source: SearchSource, matches: Match[]): Promise<SearchEntity[]> {
+async function loadEntities(
+  source: SearchSource,
+  matches: Match[],
+): Promise<SearchEntity[]> {
   const targets = matches.map(match => match.target);
   const entities = await Promise.all(
     DOCUMENT_KINDS.map(kind => {
-      const sourceRefs = targets.filter(target => target.kind === kind).map(target => target.sourceRef);
+      const sourceRefs = targets
+        .filter(target => target.kind === kind)
+        .map(target => target.sourceRef);
       return sourceRefs.length > 0 ? source.loadEntities(kind, sourceRefs) : [];
     }),
   );
-  const entitiesByKey = new Map(entities.flat().map(entity => [getTargetKey(entity), entity]));
-  return targets.flatMap(target => ('names' in target ? target : (entitiesByKey.get(getTargetKey(target)) ?? [])));
+  const entitiesByKey = new Map(
+    entities.flat().map(entity => [getTargetKey(entity), entity]),
+  );
+  return targets.flatMap(target =>
+    'names' in target
+      ? target
+      : (entitiesByKey.get(getTargetKey(target)) ?? []),
+  );
 }
 
-function isOpenAt({ hours, timeZone, lat, lng }: SearchEntity, timeMs: number): boolean {
+function isOpenAt(
+  { hours, timeZone, lat, lng }: SearchEntity,
+  timeMs: number,
+): boolean {
   if (!hours || !timeZone) {
     return false;
   }
-  return getOpeningStatus({ hours, timeZone, lat, lng }, timeMs)?.isOpen === true;
+  return (
+    getOpeningStatus({ hours, timeZone, lat, lng }, timeMs)?.isOpen === true
+  );
 }
 
 /** Returns results best first. */
-export async function search(source: SearchSource, request: SearchRequest): Promise<SearchResult[]> {
+export async function search(
+  source: SearchSource,
+  request: SearchRequest,
+): Promise<SearchResult[]> {
   const { query, kind, openAtMs, limit = DEFAULT_RESULT_LIMIT } = request;
   const point = parseCoordinates(query);
   if (point) {
-    return kind ? [] : [createPointResult(point, await findEntityAt(source, point), request)];
+    return kind
+      ? []
+      : [createPointResult(point, await findEntityAt(source, point), request)];
   }
   let matches = await findRankedMatches(source, request, query);
   // What follows a comma may name an area that the source lacks, such as a country while offline.
@@ -84,6 +125,10 @@ export async function search(source: SearchSource, request: SearchRequest): Prom
   const entities =
     openAtMs === undefined
       ? await loadEntities(source, matches.slice(0, limit))
-      : (await loadEntities(source, matches)).filter(entity => isOpenAt(entity, openAtMs));
-  return entities.slice(0, limit).map(entity => createSearchResult(entity, request));
+      : (await loadEntities(source, matches)).filter(entity =>
+          isOpenAt(entity, openAtMs),
+        );
+  return entities
+    .slice(0, limit)
+    .map(entity => createSearchResult(entity, request));
 }

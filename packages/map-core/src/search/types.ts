@@ -7,7 +7,14 @@ export const DOCUMENT_KINDS = ['place', 'street', 'locality'] as const;
 export const SEARCH_KINDS = [...DOCUMENT_KINDS, 'address'] as const;
 export const RESULT_KINDS = [...SEARCH_KINDS, 'point'] as const;
 export const LOCALITY_KINDS = [
-  'country', 'city', 'town', 'village', 'hamlet', 'district', 'neighbourhood', 'island',
+  'country',
+  'city',
+  'town',
+  'village',
+  'hamlet',
+  'district',
+  'neighbourhood',
+  'island',
 ] as const;
 
 export type DocumentKind = (typeof DOCUMENT_KINDS)[number];
@@ -122,7 +129,10 @@ export interface SearchSource {
   /** Returns the first `limit` matching documents in ascending order of distance divided by prominence. */
   findCandidates(request: CandidateRequest): Promise<Candidate[]>;
   /** Returns entities in any order, and omits those that no longer exist. */
-  loadEntities(kind: DocumentKind, sourceRefs: string[]): Promise<SearchEntity[]>;
+  loadEntities(
+    kind: DocumentKind,
+    sourceRefs: string[],
+  ): Promise<SearchEntity[]>;
   findAddresses(request: AddressRequest): Promise<AddressRow[]>;
   findStreetShapes(bbox: Bbox): Promise<StreetShape[]>;
 }

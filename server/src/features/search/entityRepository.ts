@@ -4,17 +4,36 @@ import type { DocumentKind, SearchEntity } from '@okolo/map-core/search';
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection';
 
-const ENTITY_COLUMNS = ['sourceRef', 'nameLocal', 'names', 'countryCode', 'lat', 'lng'] as const;
+const ENTITY_COLUMNS = [
+  'sourceRef',
+  'nameLocal',
+  'names',
+  'countryCode',
+  'lat',
+  'lng',
+] as const;
 
 const localityColumn = sql<NamedFeature | null>`(
   select json_build_object('nameLocal', name_local, 'names', names, 'countryCode', country_code)
   from localities where localities.source_ref = locality_ref
 )`.as('locality');
 
-async function loadPlaces(database: Database, sourceRefs: string[]): Promise<SearchEntity[]> {
+async function loadPlaces(
+  database: Database,
+  sourceRefs: string[],
+): Promise<SearchEntity[]> {
   const rows = await database
     .selectFrom('places')
-    .select([...ENTITY_COLUMNS, 'category', 'hours', 'timeZone', 'houseNumber', 'street', 'streetNames', localityColumn])
+    .select([
+      ...ENTITY_COLUMNS,
+      'category',
+      'hours',
+      'timeZone',
+      'houseNumber',
+      'street',
+      'streetNames',
+      localityColumn,
+    ])
     .where(sql<boolean>`source_ref = any(${sourceRefs})`)
     .where('retiredAt', 'is', null)
     .$narrowType<{ names: Names; streetNames: Names; category: Category }>()
@@ -22,11 +41,18 @@ async function loadPlaces(database: Database, sourceRefs: string[]): Promise<Sea
   return rows.map(({ street, streetNames, ...place }) => ({
     ...place,
     kind: 'place',
-    street: { nameLocal: street, names: streetNames, countryCode: place.countryCode },
+    street: {
+      nameLocal: street,
+      names: streetNames,
+      countryCode: place.countryCode,
+    },
   }));
 }
 
-async function loadStreets(database: Database, sourceRefs: string[]): Promise<SearchEntity[]> {
+async function loadStreets(
+  database: Database,
+  sourceRefs: string[],
+): Promise<SearchEntity[]> {
   const rows = await database
     .selectFrom('streets')
     .select([...ENTITY_COLUMNS, localityColumn])
@@ -36,10 +62,20 @@ async function loadStreets(database: Database, sourceRefs: string[]): Promise<Se
   return rows.map(street => ({ ...street, kind: 'street' }));
 }
 
-async function loadLocalities(database: Database, sourceRefs: string[]): Promise<SearchEntity[]> {
+async function loadLocalities(
+  database: Database,
+  sourceRefs: string[],
+): Promise<SearchEntity[]> {
   const rows = await database
     .selectFrom('localities')
-    .select([...ENTITY_COLUMNS, 'kind as localityKind', 'west', 'south', 'east', 'north'])
+    .select([
+      ...ENTITY_COLUMNS,
+      'kind as localityKind',
+      'west',
+      'south',
+      'east',
+      'north',
+    ])
     .where(sql<boolean>`source_ref = any(${sourceRefs})`)
     .where('isSuperseded', '=', false)
     .$narrowType<{ names: Names }>()
@@ -51,6 +87,12 @@ async function loadLocalities(database: Database, sourceRefs: string[]): Promise
   }));
 }
 
-export function loadEntities(database: Database, kind: DocumentKind, sourceRefs: string[]): Promise<SearchEntity[]> {
-  return { place: loadPlaces, street: loadStreets, locality: loadLocalities }[kind](database, sourceRefs);
+export function loadEntities(
+  database: Database,
+  kind: DocumentKind,
+  sourceRefs: string[],
+): Promise<SearchEntity[]> {
+  return { place: loadPlaces, street: loadStreets, locality: loadLocalities }[
+    kind
+  ](database, sourceRefs);
 }

@@ -1,6 +1,4 @@
 import type { Feature } from '../../feature';
 import { searchRoutes } from './routes';
 
-export { createSearchIndexStage } from './importStage';
-
 export const searchFeature: Feature = { routes: searchRoutes };

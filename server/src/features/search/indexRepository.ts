@@ -11,10 +11,24 @@ import { sql } from 'kysely';
 import type { Database } from '../../database/connection';
 import { intersectsBbox } from './bboxCondition';
 
-const FEATURE_COLUMNS = ['sourceRef', 'nameLocal', 'names', 'alternativeNames', 'countryCode', 'lat', 'lng'] as const;
+const FEATURE_COLUMNS = [
+  'sourceRef',
+  'nameLocal',
+  'names',
+  'alternativeNames',
+  'countryCode',
+  'lat',
+  'lng',
+] as const;
 
-export async function listSourceRefs(database: Database, kind: DocumentKind, bbox: Bbox): Promise<string[]> {
-  const table = ({ place: 'places', street: 'streets', locality: 'localities' } as const)[kind];
+export async function listSourceRefs(
+  database: Database,
+  kind: DocumentKind,
+  bbox: Bbox,
+): Promise<string[]> {
+  const table = (
+    { place: 'places', street: 'streets', locality: 'localities' } as const
+  )[kind];
   const rows = await database
     .selectFrom(table)
     .select('sourceRef')
@@ -33,7 +47,13 @@ export async function createDocuments(
   if (kind === 'place') {
     const places = await database
       .selectFrom('places')
-      .select([...FEATURE_COLUMNS, 'category', 'cuisines', 'brand', 'importance'])
+      .select([
+        ...FEATURE_COLUMNS,
+        'category',
+        'cuisines',
+        'brand',
+        'importance',
+      ])
       .where(isSelected)
       .where('retiredAt', 'is', null)
       .$narrowType<{ names: Names }>()
@@ -59,7 +79,10 @@ export async function createDocuments(
   return localities.map(createLocalityDocument);
 }
 
-export async function upsertDocuments(database: Database, documents: SearchDocument[]): Promise<void> {
+export async function upsertDocuments(
+  database: Database,
+  documents: SearchDocument[],
+): Promise<void> {
   await sql`
     insert into search_documents (kind, source_ref, lat, lng, prominence, country_code, tags, name_keys, terms)
     select kind, "sourceRef", lat, lng, prominence, "countryCode", tags, "nameKeys",
@@ -75,11 +98,21 @@ export async function upsertDocuments(database: Database, documents: SearchDocum
   `.execute(database);
 }
 
-export async function deleteDocumentsInBbox(database: Database, bbox: Bbox): Promise<void> {
-  await database.deleteFrom('searchDocuments').where(intersectsBbox('location', bbox)).execute();
+export async function deleteDocumentsInBbox(
+  database: Database,
+  bbox: Bbox,
+): Promise<void> {
+  await database
+    .deleteFrom('searchDocuments')
+    .where(intersectsBbox('location', bbox))
+    .execute();
 }
 
-export async function deleteDocuments(database: Database, kind: DocumentKind, sourceRefs: string[]): Promise<void> {
+export async function deleteDocuments(
+  database: Database,
+  kind: DocumentKind,
+  sourceRefs: string[],
+): Promise<void> {
   await database
     .deleteFrom('searchDocuments')
     .where('kind', '=', kind)
@@ -89,5 +122,7 @@ export async function deleteDocuments(database: Database, kind: DocumentKind, so
 
 /** Merges GIN's pending list, which every query would otherwise scan, and refreshes the planner's statistics. */
 export async function optimizeIndex(database: Database): Promise<void> {
-  await sql`select gin_clean_pending_list('search_documents_terms'); analyze search_documents`.execute(database);
+  await sql`select gin_clean_pending_list('search_documents_terms'); analyze search_documents`.execute(
+    database,
+  );
 }

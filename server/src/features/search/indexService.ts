@@ -17,9 +17,16 @@ export async function indexArea(database: Database, bbox: Bbox): Promise<void> {
   await deleteDocumentsInBbox(database, bbox);
   for (const kind of DOCUMENT_KINDS) {
     const sourceRefs = await listSourceRefs(database, kind, bbox);
-    for (let start = 0; start < sourceRefs.length; start += BATCH_DOCUMENT_COUNT) {
+    for (
+      let start = 0;
+      start < sourceRefs.length;
+      start += BATCH_DOCUMENT_COUNT
+    ) {
       const batch = sourceRefs.slice(start, start + BATCH_DOCUMENT_COUNT);
-      await upsertDocuments(database, await createDocuments(database, kind, batch));
+      await upsertDocuments(
+        database,
+        await createDocuments(database, kind, batch),
+      );
     }
   }
   await optimizeIndex(database);

@@ -33,14 +33,25 @@ function findCandidates(
   const lngDelta = sql`(180 - abs(180 - abs(lng - ${center.lng})))`;
   let query = database
     .selectFrom('searchDocuments')
-    .select(['kind', 'sourceRef', 'lat', 'lng', 'prominence', 'countryCode', 'tags', 'nameKeys'])
+    .select([
+      'kind',
+      'sourceRef',
+      'lat',
+      'lng',
+      'prominence',
+      'countryCode',
+      'tags',
+      'nameKeys',
+    ])
     .orderBy(
       sql`((lat - ${center.lat}) * (lat - ${center.lat}) + ${lngDelta} * ${lngDelta} * ${lngScale} + ${floor})
         / (prominence * prominence)`,
     )
     .limit(limit);
   if (expression) {
-    query = query.where(sql<boolean>`terms @@ ${formatExpression(expression, TSQUERY_SYNTAX)}::tsquery`);
+    query = query.where(
+      sql<boolean>`terms @@ ${formatExpression(expression, TSQUERY_SYNTAX)}::tsquery`,
+    );
   }
   if (kinds) {
     query = query.where('kind', 'in', kinds);
@@ -54,7 +65,10 @@ function findCandidates(
   return query.execute();
 }
 
-export function findAddresses(database: Database, { bbox, street }: AddressRequest): Promise<AddressRow[]> {
+export function findAddresses(
+  database: Database,
+  { bbox, street }: AddressRequest,
+): Promise<AddressRow[]> {
   const query = database
     .selectFrom('addresses')
     .select(['sourceRef', 'street', 'houseNumber', 'lat', 'lng'])
@@ -68,7 +82,10 @@ export function findAddresses(database: Database, { bbox, street }: AddressReque
     .execute();
 }
 
-export async function findStreetShapes(database: Database, bbox: Bbox): Promise<StreetShape[]> {
+export async function findStreetShapes(
+  database: Database,
+  bbox: Bbox,
+): Promise<StreetShape[]> {
   const rows = await database
     .selectFrom('streets')
     .select([
@@ -81,14 +98,17 @@ export async function findStreetShapes(database: Database, bbox: Bbox): Promise<
     .execute();
   return rows.map(({ sourceRef, shape }) => ({
     sourceRef,
-    lines: shape.coordinates.map(line => line.map(([lng, lat]) => ({ lat, lng }))),
+    lines: shape.coordinates.map(line =>
+      line.map(([lng, lat]) => ({ lat, lng })),
+    ),
   }));
 }
 
 export function createPostgresSource(database: Database): SearchSource {
   return {
     findCandidates: request => findCandidates(database, request),
-    loadEntities: (kind, sourceRefs) => loadEntities(database, kind, sourceRefs),
+    loadEntities: (kind, sourceRefs) =>
+      loadEntities(database, kind, sourceRefs),
     findAddresses: request => findAddresses(database, request),
     findStreetShapes: bbox => findStreetShapes(database, bbox),
   };

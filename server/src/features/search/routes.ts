@@ -1,18 +1,26 @@
 import { z } from 'zod';
 import { defineRoute, type Route } from '../../http/route';
-import { reverseGeocodeQuerySchema, searchQuerySchema, searchResultSchema } from './schemas';
+import {
+  reverseGeocodeQuerySchema,
+  searchQuerySchema,
+  searchResultSchema,
+} from './schemas';
 import { reverseGeocode, search } from './service';
 
 export const searchRoutes: Route[] = [
   defineRoute({
     operationId: 'search',
-    summary: 'Finds places, streets, addresses, localities and coordinates, best first',
+    summary:
+      'Finds places, streets, addresses, localities and coordinates, best first',
     method: 'get',
     path: '/search',
     access: 'public',
     query: searchQuerySchema,
     response: z.object({ items: z.array(searchResultSchema) }),
-    handle: async ({ context, query: { lat, lng, isOpenNow, ...request } }) => ({
+    handle: async ({
+      context,
+      query: { lat, lng, isOpenNow, ...request },
+    }) => ({
       items: await search(context, {
         ...request,
         center: { lat, lng },
@@ -28,6 +36,7 @@ export const searchRoutes: Route[] = [
     access: 'public',
     query: reverseGeocodeQuerySchema,
     response: searchResultSchema,
-    handle: ({ context, query: { lat, lng, language } }) => reverseGeocode(context, { lat, lng }, language),
+    handle: ({ context, query: { lat, lng, language } }) =>
+      reverseGeocode(context, { lat, lng }, language),
   }),
 ];

@@ -1,4 +1,3 @@
-import { CATEGORY_IDS } from '@okolo/map-core/categories';
 import {
   DEFAULT_RESULT_LIMIT,
   LOCALITY_KINDS,
@@ -14,6 +13,7 @@ import {
   queryBboxSchema,
   queryLatLngShape,
 } from '../../http/commonSchemas';
+import { categorySchema, namesSchema } from '../places/schemas';
 
 export const reverseGeocodeQuerySchema = z.object({
   ...queryLatLngShape,
@@ -25,7 +25,9 @@ export const searchQuerySchema = reverseGeocodeQuerySchema.extend({
   kind: z.enum(SEARCH_KINDS).optional(),
   bbox: queryBboxSchema.optional(),
   isOpenNow: z.stringbool().default(false),
-  limit: createQueryNumberSchema(z.int().min(1).max(MAXIMUM_RESULT_LIMIT)).default(DEFAULT_RESULT_LIMIT),
+  limit: createQueryNumberSchema(
+    z.int().min(1).max(MAXIMUM_RESULT_LIMIT),
+  ).default(DEFAULT_RESULT_LIMIT),
 });
 
 export const searchResultSchema = z
@@ -33,14 +35,17 @@ export const searchResultSchema = z
     kind: z.enum(RESULT_KINDS),
     sourceRef: z.string().nullable(),
     placeId: z.string().nullable(),
-    displayName: z.object({ primary: z.string(), secondary: z.string().nullable() }),
+    displayName: z.object({
+      primary: z.string(),
+      secondary: z.string().nullable(),
+    }),
     nameLocal: z.string().nullable(),
-    names: z.record(z.string(), z.string()),
+    names: namesSchema,
     countryCode: z.string().nullable(),
     lat: z.number(),
     lng: z.number(),
     distanceM: z.number(),
-    category: z.enum(CATEGORY_IDS).nullable(),
+    category: categorySchema.nullable(),
     localityKind: z.enum(LOCALITY_KINDS).nullable(),
     bbox: z.tuple([z.number(), z.number(), z.number(), z.number()]).nullable(),
     address: z.string().nullable(),

@@ -18,10 +18,15 @@ function normalizeNames(names: string[]): Set<string> {
 }
 
 /** Writes distinct names in sorted order, for example `cafe central|кафе централь|~old mill`. */
-export function encodeNameKeys(names: string[], alternativeNames: string[]): string {
+export function encodeNameKeys(
+  names: string[],
+  alternativeNames: string[],
+): string {
   const keys = normalizeNames(names);
   const unelidedNames = names.map(name => name.replace(ELISION_PATTERN, '$& '));
-  const alternativeKeys = [...normalizeNames([...alternativeNames, ...unelidedNames])]
+  const alternativeKeys = [
+    ...normalizeNames([...alternativeNames, ...unelidedNames]),
+  ]
     .filter(key => !keys.has(key))
     .map(key => ALTERNATIVE_MARKER + key);
   return [...keys, ...alternativeKeys].sort().join(KEY_SEPARATOR);

@@ -1,5 +1,9 @@
 import type { LatLng } from '../../geo';
-import { listDisplayableNames, transliterate, type NamedFeature } from '../../names';
+import {
+  listDisplayableNames,
+  transliterate,
+  type NamedFeature,
+} from '../../names';
 import { MICRODEGREES_PER_DEGREE } from '../../places';
 import { CUISINE_LABELS } from '../../places/cuisineLabels';
 import type { DocumentKind, LocalityKind, SearchDocument } from '../types';
@@ -32,7 +36,8 @@ export function toMicrodegrees(degrees: number): number {
 /** Adds the romanisation that a mapper's Latin name hides from display, since a visitor may type what they hear. */
 function listAlternativeNames(feature: IndexedFeature): string[] {
   const { nameLocal, alternativeNames, countryCode } = feature;
-  const romanisation = nameLocal && transliterate(nameLocal, 'Latn', countryCode);
+  const romanisation =
+    nameLocal && transliterate(nameLocal, 'Latn', countryCode);
   return romanisation ? [...alternativeNames, romanisation] : alternativeNames;
 }
 
@@ -43,7 +48,10 @@ function createDocument(
   tags: string[],
   prominence: number,
 ): SearchDocument {
-  const nameKeys = encodeNameKeys(listDisplayableNames(feature), listAlternativeNames(feature));
+  const nameKeys = encodeNameKeys(
+    listDisplayableNames(feature),
+    listAlternativeNames(feature),
+  );
   return {
     kind,
     sourceRef: feature.sourceRef,
@@ -73,8 +81,14 @@ export function createPlaceDocument(
   const { alternativeNames, brand } = place;
   return createDocument(
     'place',
-    { ...place, alternativeNames: brand ? [...alternativeNames, brand] : alternativeNames },
-    [place.category, ...place.cuisines.filter(cuisine => CUISINE_LABELS.has(cuisine))],
+    {
+      ...place,
+      alternativeNames: brand ? [...alternativeNames, brand] : alternativeNames,
+    },
+    [
+      place.category,
+      ...place.cuisines.filter(cuisine => CUISINE_LABELS.has(cuisine)),
+    ],
     computeProminence(place.importance),
   );
 }
@@ -83,14 +97,20 @@ export function createStreetDocument(
   street: IndexedFeature & { importance: number },
 ): SearchDocument {
   // The extra 1 puts a street before the bus stops that are named after it.
-  return createDocument('street', street, [], 1 + computeProminence(street.importance));
+  return createDocument(
+    'street',
+    street,
+    [],
+    1 + computeProminence(street.importance),
+  );
 }
 
 export function createLocalityDocument(
   locality: IndexedFeature & { kind: LocalityKind; population: number | null },
 ): SearchDocument {
   const { kind, population } = locality;
-  const hasOwnPopulation = population && ['city', 'town', 'village'].includes(kind);
+  const hasOwnPopulation =
+    population && ['city', 'town', 'village'].includes(kind);
   return createDocument(
     'locality',
     locality,

@@ -26,7 +26,10 @@ export function createWordTerm(word: string): string {
 }
 
 export function createReversedTerm(word: string): string {
-  return REVERSED_MARKER + [...word].reverse().slice(0, MAXIMUM_REVERSED_LENGTH).join('');
+  return (
+    REVERSED_MARKER +
+    [...word].reverse().slice(0, MAXIMUM_REVERSED_LENGTH).join('')
+  );
 }
 
 export function createTagTerm(tag: string): string {
@@ -64,5 +67,7 @@ export function listTerms(nameKeys: NameKey[], tags: string[]): string[] {
     const joinedToken = joinTokens(key.tokens);
     return joinedToken ? [...key.tokens, joinedToken] : key.tokens;
   });
-  return [...new Set([...tokens.flatMap(listTokenTerms), ...tags.map(createTagTerm)])].sort();
+  return [
+    ...new Set([...tokens.flatMap(listTokenTerms), ...tags.map(createTagTerm)]),
+  ].sort();
 }

@@ -1,11 +1,25 @@
-import { createPlaceholders, type SqliteDatabase, type SqlValue } from '../../chunks';
+import {
+  createPlaceholders,
+  type SqliteDatabase,
+  type SqlValue,
+} from '../../chunks';
 import { splitAtAntimeridian, type Bbox } from '../../geo';
 import { decodePolyline } from '../../routing';
 import { MICRODEGREES_PER_DEGREE } from '../../places';
 import { toMicrodegrees } from '../documents/searchDocument';
-import { formatExpression, type ExpressionSyntax } from '../query/termExpression';
+import {
+  formatExpression,
+  type ExpressionSyntax,
+} from '../query/termExpression';
 import { getOrderConstants } from '../ranking/score';
-import type { AddressRequest, AddressRow, Candidate, CandidateRequest, SearchSource, StreetShape } from '../types';
+import type {
+  AddressRequest,
+  AddressRow,
+  Candidate,
+  CandidateRequest,
+  SearchSource,
+  StreetShape,
+} from '../types';
 import { loadEntities, POINT_COLUMNS } from './sqliteEntities';
 import { POLYLINE_SEPARATOR } from './tables';
 
@@ -17,7 +31,10 @@ const FTS5_SYNTAX: ExpressionSyntax = {
   formatTerm: (term, isPrefix) => `"${term}"${isPrefix ? '*' : ''}`,
 };
 
-function combineConditions(conditions: (Condition | null | undefined | '')[], operator: 'AND' | 'OR'): Condition {
+function combineConditions(
+  conditions: (Condition | null | undefined | '')[],
+  operator: 'AND' | 'OR',
+): Condition {
   const present = conditions.filter(condition => Array.isArray(condition));
   return [
     `(${present.map(([sql]) => sql).join(` ${operator} `)})`,
@@ -28,12 +45,16 @@ function combineConditions(conditions: (Condition | null | undefined | '')[], op
 /** `sql` receives the west, east, south and north of the box. */
 function createBboxCondition(sql: string, bbox: Bbox): Condition {
   const conditions = splitAtAntimeridian(bbox).map(
-    ([west, south, east, north]): Condition => [sql, ...[west, east, south, north].map(toMicrodegrees)],
+    ([west, south, east, north]): Condition => [
+      sql,
+      ...[west, east, south, north].map(toMicrodegrees),
+    ],
   );
   return combineConditions(conditions, 'OR');
 }
 
-const POINT_IN_BBOX_SQL = 'item.lng BETWEEN ? AND ? AND item.lat BETWEEN ? AND ?';
+const POINT_IN_BBOX_SQL =
+  'item.lng BETWEEN ? AND ? AND item.lat BETWEEN ? AND ?';
 
 function findCandidates(
   database: SqliteDatabase,
@@ -41,7 +62,10 @@ function findCandidates(
 ): Promise<Candidate[]> {
   const [where, ...params] = combineConditions(
     [
-      expression && ['search_terms MATCH ?', formatExpression(expression, FTS5_SYNTAX)],
+      expression && [
+        'search_terms MATCH ?',
+        formatExpression(expression, FTS5_SYNTAX),
+      ],
       kinds && [`kind IN (${createPlaceholders(kinds.length)})`, ...kinds],
       bbox && createBboxCondition(POINT_IN_BBOX_SQL, bbox),
       countryCode && ['country_code = ?', countryCode],
@@ -61,15 +85,30 @@ function findCandidates(
      FROM ${from} WHERE ${where}
      ORDER BY (${latDelta} * ${latDelta} + ${lngDelta} * ${lngDelta} * ? + ?) / (prominence * prominence)
      LIMIT ?`,
-    [...params, center.lat, center.lat, center.lng, center.lng, lngScale, floor, limit],
+    [
+      ...params,
+      center.lat,
+      center.lat,
+      center.lng,
+      center.lng,
+      lngScale,
+      floor,
+      limit,
+    ],
   );
 }
 
-function findAddresses(database: SqliteDatabase, { bbox, street }: AddressRequest): Promise<AddressRow[]> {
+function findAddresses(
+  database: SqliteDatabase,
+  { bbox, street }: AddressRequest,
+): Promise<AddressRow[]> {
   const [where, ...params] = combineConditions(
     [
       createBboxCondition(POINT_IN_BBOX_SQL, bbox),
-      street && [`street IN (${createPlaceholders(street.names.length)})`, ...street.names],
+      street && [
+        `street IN (${createPlaceholders(street.names.length)})`,
+        ...street.names,
+      ],
       street && ['instr(house_number, ?) > 0', street.digits],
     ],
     'AND',
@@ -81,8 +120,14 @@ function findAddresses(database: SqliteDatabase, { bbox, street }: AddressReques
   );
 }
 
-async function findStreetShapes(database: SqliteDatabase, bbox: Bbox): Promise<StreetShape[]> {
-  const [where, ...params] = createBboxCondition('east >= ? AND west <= ? AND north >= ? AND south <= ?', bbox);
+async function findStreetShapes(
+  database: SqliteDatabase,
+  bbox: Bbox,
+): Promise<StreetShape[]> {
+  const [where, ...params] = createBboxCondition(
+    'east >= ? AND west <= ? AND north >= ? AND south <= ?',
+    bbox,
+  );
   const rows = await database.execute<{ sourceRef: string; polylines: string }>(
     `SELECT source_ref AS sourceRef, polylines FROM streets
      WHERE rowid IN (SELECT id FROM street_bounds WHERE ${where})`,
@@ -90,7 +135,9 @@ async function findStreetShapes(database: SqliteDatabase, bbox: Bbox): Promise<S
   );
   return rows.map(({ sourceRef, polylines }) => ({
     sourceRef,
-    lines: polylines.split(POLYLINE_SEPARATOR).map(polyline => decodePolyline(polyline)),
+    lines: polylines
+      .split(POLYLINE_SEPARATOR)
+      .map(polyline => decodePolyline(polyline)),
   }));
 }
 
@@ -98,7 +145,8 @@ async function findStreetShapes(database: SqliteDatabase, bbox: Bbox): Promise<S
 export function createSqliteSource(database: SqliteDatabase): SearchSource {
   return {
     findCandidates: request => findCandidates(database, request),
-    loadEntities: (kind, sourceRefs) => loadEntities(database, kind, sourceRefs),
+    loadEntities: (kind, sourceRefs) =>
+      loadEntities(database, kind, sourceRefs),
     findAddresses: request => findAddresses(database, request),
     findStreetShapes: bbox => findStreetShapes(database, bbox),
   };

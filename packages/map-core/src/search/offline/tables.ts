@@ -91,10 +91,17 @@ export const LOCALITY_TABLE: ChunkTable = {
     east: 'INTEGER NOT NULL',
     north: 'INTEGER NOT NULL',
   },
-  deviceSchema: ['CREATE UNIQUE INDEX localities_ref ON localities (source_ref)'],
+  deviceSchema: [
+    'CREATE UNIQUE INDEX localities_ref ON localities (source_ref)',
+  ],
 };
 
-export const SEARCH_TABLES = [SEARCH_DOCUMENT_TABLE, STREET_TABLE, ADDRESS_TABLE, LOCALITY_TABLE];
+export const SEARCH_TABLES = [
+  SEARCH_DOCUMENT_TABLE,
+  STREET_TABLE,
+  ADDRESS_TABLE,
+  LOCALITY_TABLE,
+];
 
 /** An encoded polyline holds no space. */
 export const POLYLINE_SEPARATOR = ' ';
@@ -108,12 +115,37 @@ export function decodeNames(encoded: string | null): Names {
 }
 
 export function encodeDocumentRow(document: SearchDocument): SqlValue[] {
-  const { kind, sourceRef, lat, lng, prominence, countryCode, tags, nameKeys, terms } = document;
-  return [kind, sourceRef, toMicrodegrees(lat), toMicrodegrees(lng), prominence, countryCode, tags, nameKeys, terms];
+  const {
+    kind,
+    sourceRef,
+    lat,
+    lng,
+    prominence,
+    countryCode,
+    tags,
+    nameKeys,
+    terms,
+  } = document;
+  return [
+    kind,
+    sourceRef,
+    toMicrodegrees(lat),
+    toMicrodegrees(lng),
+    prominence,
+    countryCode,
+    tags,
+    nameKeys,
+    terms,
+  ];
 }
 
 export function encodeStreetRow(
-  street: NamedFeature & LatLng & { sourceRef: string; localityRef: string | null; lines: LatLng[][] },
+  street: NamedFeature &
+    LatLng & {
+      sourceRef: string;
+      localityRef: string | null;
+      lines: LatLng[][];
+    },
 ): SqlValue[] {
   const { sourceRef, nameLocal, names, localityRef, lines } = street;
   return [
@@ -126,11 +158,30 @@ export function encodeStreetRow(
   ];
 }
 
-export function encodeAddressRow({ sourceRef, street, houseNumber, lat, lng }: AddressRow): SqlValue[] {
-  return [sourceRef, street, houseNumber, toMicrodegrees(lat), toMicrodegrees(lng)];
+export function encodeAddressRow({
+  sourceRef,
+  street,
+  houseNumber,
+  lat,
+  lng,
+}: AddressRow): SqlValue[] {
+  return [
+    sourceRef,
+    street,
+    houseNumber,
+    toMicrodegrees(lat),
+    toMicrodegrees(lng),
+  ];
 }
 
-export function encodeLocalityRow(locality: NamedFeature & { sourceRef: string; bbox: Bbox }): SqlValue[] {
+export function encodeLocalityRow(
+  locality: NamedFeature & { sourceRef: string; bbox: Bbox },
+): SqlValue[] {
   const { sourceRef, nameLocal, names, bbox } = locality;
-  return [sourceRef, nameLocal, encodeNames(names), ...bbox.map(toMicrodegrees)];
+  return [
+    sourceRef,
+    nameLocal,
+    encodeNames(names),
+    ...bbox.map(toMicrodegrees),
+  ];
 }

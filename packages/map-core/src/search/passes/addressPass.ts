@@ -1,9 +1,24 @@
 import { createBboxAround } from '../../geo';
-import { getLeadingDigits, listAddressReadings, matchHouseNumber, type AddressReading } from '../query/houseNumber';
+import {
+  getLeadingDigits,
+  listAddressReadings,
+  matchHouseNumber,
+  type AddressReading,
+} from '../query/houseNumber';
 import { parseQuery, type ParsedQuery } from '../query/parseQuery';
-import { computeScore, rankMatches, type CandidateMatch, type Match } from '../ranking/score';
+import {
+  computeScore,
+  rankMatches,
+  type CandidateMatch,
+  type Match,
+} from '../ranking/score';
 import type { AddressRow, SearchEntity } from '../types';
-import { findNameMatches, findTypoMatches, isShortQuery, type SearchScope } from './namePasses';
+import {
+  findNameMatches,
+  findTypoMatches,
+  isShortQuery,
+  type SearchScope,
+} from './namePasses';
 
 /** How far an address may lie from the middle of its street. */
 const STREET_RADIUS_M = 5000;
@@ -23,12 +38,30 @@ export function listStreetNames({ nameLocal, names }: SearchEntity): string[] {
 /** The address takes its names and locality from `street`. */
 export function createAddressEntity(
   { sourceRef, houseNumber, lat, lng }: AddressRow,
-  { nameLocal, names, countryCode, locality }: Omit<SearchEntity, 'kind' | 'sourceRef'>,
+  {
+    nameLocal,
+    names,
+    countryCode,
+    locality,
+  }: Omit<SearchEntity, 'kind' | 'sourceRef'>,
 ): SearchEntity {
-  return { kind: 'address', sourceRef, houseNumber, lat, lng, nameLocal, names, countryCode, locality };
+  return {
+    kind: 'address',
+    sourceRef,
+    houseNumber,
+    lat,
+    lng,
+    nameLocal,
+    names,
+    countryCode,
+    locality,
+  };
 }
 
-async function findStreetMatches(scope: SearchScope, words: string[]): Promise<CandidateMatch[]> {
+async function findStreetMatches(
+  scope: SearchScope,
+  words: string[],
+): Promise<CandidateMatch[]> {
   const query = parseQuery(words, true);
   if (isShortQuery(query) && !query.tokens.some(token => token.isStreetType)) {
     return [];
@@ -41,9 +74,13 @@ async function findStreetMatches(scope: SearchScope, words: string[]): Promise<C
   };
   const isAddressable = ({ target, coverage }: CandidateMatch): boolean =>
     target.kind === 'street' || (coverage === 1 && target.tags !== 'country');
-  const matches = (await findNameMatches(streetScope, query)).filter(isAddressable);
+  const matches = (await findNameMatches(streetScope, query)).filter(
+    isAddressable,
+  );
   if (!matches.some(({ quality }) => quality >= MINIMUM_STREET_QUALITY)) {
-    matches.push(...(await findTypoMatches({ ...streetScope, kinds: ['street'] }, query)));
+    matches.push(
+      ...(await findTypoMatches({ ...streetScope, kinds: ['street'] }, query)),
+    );
   }
   return rankMatches(matches).slice(0, MAXIMUM_STREET_COUNT);
 }
@@ -60,17 +97,33 @@ async function findHouseMatches(
   }
   const rows = await source.findAddresses({
     bbox: createBboxAround(street, STREET_RADIUS_M),
-    street: { names: listStreetNames(street), digits: getLeadingDigits(houseNumberWords) },
+    street: {
+      names: listStreetNames(street),
+      digits: getLeadingDigits(houseNumberWords),
+    },
   });
   const matches = rows.flatMap(row => {
-    const quality = streetMatch.quality * matchHouseNumber(houseNumberWords, row.houseNumber);
+    const quality =
+      streetMatch.quality * matchHouseNumber(houseNumberWords, row.houseNumber);
     const match = { quality, coverage: 1 };
-    const score = computeScore(match, { ...row, prominence: ADDRESS_PROMINENCE }, center);
-    return quality > 0 ? [{ ...match, score, target: createAddressEntity(row, street) }] : [];
+    const score = computeScore(
+      match,
+      { ...row, prominence: ADDRESS_PROMINENCE },
+      center,
+    );
+    return quality > 0
+      ? [{ ...match, score, target: createAddressEntity(row, street) }]
+      : [];
   });
   // A building and its entrances often repeat one address.
   return rankMatches(matches)
-    .filter(({ target }, index, ranked) => index === ranked.findIndex(other => other.target.houseNumber === target.houseNumber))
+    .filter(
+      ({ target }, index, ranked) =>
+        index ===
+        ranked.findIndex(
+          other => other.target.houseNumber === target.houseNumber,
+        ),
+    )
     .slice(0, MAXIMUM_ADDRESS_COUNT_PER_STREET);
 }
 
@@ -80,16 +133,25 @@ async function findReadingMatches(
 ): Promise<Match[]> {
   const matches: Match[] = [];
   for (const streetMatch of await findStreetMatches(scope, streetWords)) {
-    matches.push(...(await findHouseMatches(scope, streetMatch, houseNumberWords)));
+    matches.push(
+      ...(await findHouseMatches(scope, streetMatch, houseNumberWords)),
+    );
     if (streetMatch.target.kind === 'street') {
-      matches.push({ ...streetMatch, score: streetMatch.score - streetMatch.quality * (1 - STREET_ONLY_FACTOR) });
+      matches.push({
+        ...streetMatch,
+        score:
+          streetMatch.score - streetMatch.quality * (1 - STREET_ONLY_FACTOR),
+      });
     }
   }
   return matches;
 }
 
 /** Addresses are not indexed: the street is found by name, and then its house numbers are compared. */
-export async function findAddressMatches(scope: SearchScope, query: ParsedQuery): Promise<Match[]> {
+export async function findAddressMatches(
+  scope: SearchScope,
+  query: ParsedQuery,
+): Promise<Match[]> {
   const matches: Match[] = [];
   for (const reading of listAddressReadings(query.words)) {
     matches.push(...(await findReadingMatches(scope, reading)));

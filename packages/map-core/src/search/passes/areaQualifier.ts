@@ -1,10 +1,15 @@
 import { createBboxAround } from '../../geo';
 import { parseQuery, type ParsedQuery } from '../query/parseQuery';
 import { createPrefixExpression } from '../query/retrievalExpressions';
-import { matchAll, matchAny, type TermExpression } from '../query/termExpression';
-import { rankMatches, type CandidateMatch } from '../ranking/score';
+import { matchAny } from '../query/termExpression';
+import { rankMatches } from '../ranking/score';
 import type { Candidate } from '../types';
-import { findCandidates, isShortQuery, scoreCandidates, type SearchScope } from './namePasses';
+import {
+  findCandidates,
+  isShortQuery,
+  scoreCandidates,
+  type SearchScope,
+} from './namePasses';
 
 /** A query split into what is sought and where, as in `pharmacy Yerevan` or `Podgorica, Montenegro`. */
 export interface QualifiedQuery {
@@ -23,21 +28,50 @@ const MAXIMUM_AREA_COUNT = 2;
 const MINIMUM_AREA_QUALITY = 0.83;
 /** Prefers `New York` to `York` as the area of `pizza New York`. */
 const AREA_WORD_BONUS = 0.05;
-const PREPOSITIONS = new Set(['in', 'at', 'on', 'near', 'в', 'во', 'на', 'у', 'около', 'г', 'город']);
+const PREPOSITIONS = new Set([
+  'in',
+  'at',
+  'on',
+  'near',
+  'в',
+  'во',
+  'на',
+  'у',
+  'около',
+  'г',
+  'город',
+]);
 
 const DEFAULT_AREA_RADIUS_M = 2500;
-const AREA_RADII_M: Record<string, number> = { city: 20_000, town: 7000, island: 30_000 };
+const AREA_RADII_M: Record<string, number> = {
+  city: 20_000,
+  town: 7000,
+  island: 30_000,
+};
 
 function listSplits({ words, isPartial }: ParsedQuery): Split[] {
   const splits: Split[] = [];
-  for (let count = 1; count <= Math.min(MAXIMUM_AREA_WORD_COUNT, words.length - 1); count++) {
+  for (
+    let count = 1;
+    count <= Math.min(MAXIMUM_AREA_WORD_COUNT, words.length - 1);
+    count++
+  ) {
     splits.push(
-      { area: parseQuery(words.slice(-count), isPartial), subjectWords: words.slice(0, -count) },
-      { area: parseQuery(words.slice(0, count), false), subjectWords: words.slice(count) },
+      {
+        area: parseQuery(words.slice(-count), isPartial),
+        subjectWords: words.slice(0, -count),
+      },
+      {
+        area: parseQuery(words.slice(0, count), false),
+        subjectWords: words.slice(count),
+      },
     );
   }
   return splits.filter(
-    ({ area }) => !isShortQuery(area) && area.tags.size === 0 && !area.tokens.every(token => token.isStreetType || token.isNumber),
+    ({ area }) =>
+      !isShortQuery(area) &&
+      area.tags.size === 0 &&
+      !area.tokens.every(token => token.isStreetType || token.isNumber),
   );
 }
 
@@ -46,17 +80,34 @@ function narrowScope(scope: SearchScope, area: Candidate): SearchScope {
     return { ...scope, countryCode: area.countryCode ?? undefined };
   }
   const center = { lat: area.lat, lng: area.lng };
-  return { ...scope, center, bbox: createBboxAround(center, AREA_RADII_M[area.tags] ?? DEFAULT_AREA_RADIUS_M) };
+  return {
+    ...scope,
+    center,
+    bbox: createBboxAround(
+      center,
+      AREA_RADII_M[area.tags] ?? DEFAULT_AREA_RADIUS_M,
+    ),
+  };
 }
 
 /** Finds the localities and streets that the first or last words of `query` name. */
-export async function findQualifiedQueries(scope: SearchScope, query: ParsedQuery): Promise<QualifiedQuery[]> {
+export async function findQualifiedQueries(
+  scope: SearchScope,
+  query: ParsedQuery,
+): Promise<QualifiedQuery[]> {
   const splits = listSplits(query);
   if (splits.length === 0) {
     return [];
   }
-  const areaScope: SearchScope = { ...scope, kinds: ['locality', 'street'], candidateLimit: AREA_CANDIDATE_LIMIT };
-  const candidates = await findCandidates(areaScope, matchAny(splits.map(({ area }) => createPrefixExpression(area))));
+  const areaScope: SearchScope = {
+    ...scope,
+    kinds: ['locality', 'street'],
+    candidateLimit: AREA_CANDIDATE_LIMIT,
+  };
+  const candidates = await findCandidates(
+    areaScope,
+    matchAny(splits.map(({ area }) => createPrefixExpression(area))),
+  );
   const matches = splits.flatMap(({ area, subjectWords }) =>
     scoreCandidates(areaScope, area, candidates, 'strict')
       .filter(({ quality }) => quality >= MINIMUM_AREA_QUALITY)

@@ -26,7 +26,10 @@ const QUALIFIER_PENALTY = 0.08;
 /** Allows `street, city, country`. */
 const MAXIMUM_QUALIFIER_COUNT = 2;
 
-async function findLiteralMatches(scope: SearchScope, query: ParsedQuery): Promise<Match[]> {
+async function findLiteralMatches(
+  scope: SearchScope,
+  query: ParsedQuery,
+): Promise<Match[]> {
   const matches = await Promise.all([
     findNameMatches(scope, query),
     findCategoryMatches(scope, query),
@@ -35,28 +38,52 @@ async function findLiteralMatches(scope: SearchScope, query: ParsedQuery): Promi
   return matches.flat();
 }
 
-async function findQualifiedMatches(scope: SearchScope, query: ParsedQuery, depth = 1): Promise<Match[]> {
-  for (const { subject, scope: areaScope } of await findQualifiedQueries(scope, query)) {
+async function findQualifiedMatches(
+  scope: SearchScope,
+  query: ParsedQuery,
+  depth = 1,
+): Promise<Match[]> {
+  for (const { subject, scope: areaScope } of await findQualifiedQueries(
+    scope,
+    query,
+  )) {
     if (isShortQuery(subject)) {
       continue;
     }
     const matches = await findLiteralMatches(areaScope, subject);
-    if (depth < MAXIMUM_QUALIFIER_COUNT && getBestScore(matches) < CONCLUSIVE_LITERAL_SCORE) {
-      matches.push(...(await findQualifiedMatches(areaScope, subject, depth + 1)));
+    if (
+      depth < MAXIMUM_QUALIFIER_COUNT &&
+      getBestScore(matches) < CONCLUSIVE_LITERAL_SCORE
+    ) {
+      matches.push(
+        ...(await findQualifiedMatches(areaScope, subject, depth + 1)),
+      );
     }
     if (matches.length > 0) {
-      return matches.map(match => ({ ...match, score: match.score - QUALIFIER_PENALTY }));
+      return matches.map(match => ({
+        ...match,
+        score: match.score - QUALIFIER_PENALTY,
+      }));
     }
   }
   return [];
 }
 
-export async function findMatches(scope: SearchScope, query: ParsedQuery): Promise<Match[]> {
+export async function findMatches(
+  scope: SearchScope,
+  query: ParsedQuery,
+): Promise<Match[]> {
   const matches = await findLiteralMatches(scope, query);
-  if (getBestScore(matches) >= CONCLUSIVE_LITERAL_SCORE || query.words.join('').length <= 2) {
+  if (
+    getBestScore(matches) >= CONCLUSIVE_LITERAL_SCORE ||
+    query.words.join('').length <= 2
+  ) {
     return matches;
   }
-  const looserMatches = await Promise.all([findQualifiedMatches(scope, query), findTypoMatches(scope, query)]);
+  const looserMatches = await Promise.all([
+    findQualifiedMatches(scope, query),
+    findTypoMatches(scope, query),
+  ]);
   matches.push(...looserMatches.flat());
   if (getBestScore(matches) < CONCLUSIVE_TYPO_SCORE) {
     matches.push(...(await findExtraWordMatches(scope, query)));

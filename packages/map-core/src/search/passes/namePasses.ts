@@ -28,10 +28,17 @@ export function findCandidates(
   { source, candidateLimit, ...filter }: SearchScope,
   expression: TermExpression,
 ): Promise<Candidate[]> {
-  return source.findCandidates({ ...filter, expression, limit: candidateLimit });
+  return source.findCandidates({
+    ...filter,
+    expression,
+    limit: candidateLimit,
+  });
 }
 
-async function findNearbyCandidates(scope: SearchScope, expression: TermExpression): Promise<Candidate[]> {
+async function findNearbyCandidates(
+  scope: SearchScope,
+  expression: TermExpression,
+): Promise<Candidate[]> {
   if (scope.bbox) {
     return findCandidates(scope, expression);
   }
@@ -54,58 +61,102 @@ export function scoreCandidates(
 ): CandidateMatch[] {
   return candidates.flatMap(target => {
     const match = matchCandidate(query, target, mode);
-    return match.quality > 0 ? [{ ...match, target, score: computeScore(match, target, center) }] : [];
+    return match.quality > 0
+      ? [{ ...match, target, score: computeScore(match, target, center) }]
+      : [];
   });
 }
 
 export function isShortQuery(query: ParsedQuery): boolean {
   return selectRetrievalTokens(query).every(
-    ({ text, isUnspaced }) => text.length <= (isUnspaced ? 1 : MAXIMUM_SHORT_WORD_LENGTH),
+    ({ text, isUnspaced }) =>
+      text.length <= (isUnspaced ? 1 : MAXIMUM_SHORT_WORD_LENGTH),
   );
 }
 
-export function includesKind(scope: SearchScope, kind: Candidate['kind']): boolean {
+export function includesKind(
+  scope: SearchScope,
+  kind: Candidate['kind'],
+): boolean {
   return scope.kinds?.includes(kind) ?? true;
 }
 
-async function findPrefixCandidates(scope: SearchScope, query: ParsedQuery): Promise<Candidate[]> {
+async function findPrefixCandidates(
+  scope: SearchScope,
+  query: ParsedQuery,
+): Promise<Candidate[]> {
   const expression = createPrefixExpression(query);
   if (!isShortQuery(query)) {
     return findCandidates(scope, expression);
   }
   const candidates = await findNearbyCandidates(scope, expression);
-  if (candidates.length >= SUFFICIENT_CANDIDATE_COUNT || !includesKind(scope, 'locality')) {
+  if (
+    candidates.length >= SUFFICIENT_CANDIDATE_COUNT ||
+    !includesKind(scope, 'locality')
+  ) {
     return candidates;
   }
-  return [...candidates, ...(await findCandidates({ ...scope, kinds: ['locality'] }, expression))];
+  return [
+    ...candidates,
+    ...(await findCandidates({ ...scope, kinds: ['locality'] }, expression)),
+  ];
 }
 
 /** Matches names whose words equal or start with the typed words. */
-export async function findNameMatches(scope: SearchScope, query: ParsedQuery): Promise<CandidateMatch[]> {
+export async function findNameMatches(
+  scope: SearchScope,
+  query: ParsedQuery,
+): Promise<CandidateMatch[]> {
   const candidates = await findPrefixCandidates(scope, query);
   // Nearer prefix matches may have displaced the exact name.
   if (candidates.length >= scope.candidateLimit || isShortQuery(query)) {
     const knownRefs = new Set(candidates.map(candidate => candidate.sourceRef));
-    const wholeWordCandidates = await findCandidates(scope, createWholeWordExpression(query));
-    candidates.push(...wholeWordCandidates.filter(candidate => !knownRefs.has(candidate.sourceRef)));
+    const wholeWordCandidates = await findCandidates(
+      scope,
+      createWholeWordExpression(query),
+    );
+    candidates.push(
+      ...wholeWordCandidates.filter(
+        candidate => !knownRefs.has(candidate.sourceRef),
+      ),
+    );
   }
   return scoreCandidates(scope, query, candidates, 'strict');
 }
 
-export async function findCategoryMatches(scope: SearchScope, query: ParsedQuery): Promise<CandidateMatch[]> {
+export async function findCategoryMatches(
+  scope: SearchScope,
+  query: ParsedQuery,
+): Promise<CandidateMatch[]> {
   if (query.tags.size === 0 || !includesKind(scope, 'place')) {
     return [];
   }
-  const candidates = await findNearbyCandidates(scope, matchTags(query.tags.keys()));
+  const candidates = await findNearbyCandidates(
+    scope,
+    matchTags(query.tags.keys()),
+  );
   return scoreCandidates(scope, query, candidates, 'strict');
 }
 
-export async function findTypoMatches(scope: SearchScope, query: ParsedQuery): Promise<CandidateMatch[]> {
+export async function findTypoMatches(
+  scope: SearchScope,
+  query: ParsedQuery,
+): Promise<CandidateMatch[]> {
   const candidates = await findCandidates(scope, createTypoExpression(query));
   return scoreCandidates(scope, query, candidates, 'relaxed');
 }
 
-export async function findExtraWordMatches(scope: SearchScope, query: ParsedQuery): Promise<CandidateMatch[]> {
+export async function findExtraWordMatches(
+  scope: SearchScope,
+  query: ParsedQuery,
+): Promise<CandidateMatch[]> {
   const expression = createExtraWordExpression(query);
-  return expression ? scoreCandidates(scope, query, await findCandidates(scope, expression), 'relaxed') : [];
+  return expression
+    ? scoreCandidates(
+        scope,
+        query,
+        await findCandidates(scope, expression),
+        'relaxed',
+      )
+    : [];
 }

@@ -23,7 +23,12 @@ function indexPhrases(): Map<string, string[]> {
       ...LABEL_LANGUAGES.map(language => getCategoryLabel(category, language)),
       ...(CATEGORY_KEYWORDS[category]?.split(',') ?? []),
     ]),
-    ...[...CUISINE_LABELS].map(([cuisine, labels]) => [cuisine, cuisine, ...labels, ...(CUISINE_KEYWORDS[cuisine]?.split(',') ?? [])]),
+    ...[...CUISINE_LABELS].map(([cuisine, labels]) => [
+      cuisine,
+      cuisine,
+      ...labels,
+      ...(CUISINE_KEYWORDS[cuisine]?.split(',') ?? []),
+    ]),
   ];
   const index = new Map<string, string[]>();
   for (const [tag, ...keywords] of keywordsByTag) {
@@ -41,7 +46,8 @@ let tagsByPhrase: Map<string, string[]> | undefined;
 /** `phrase` is normalised words joined by spaces. `isPartial` allows it to be unfinished. */
 export function findTags(phrase: string, isPartial: boolean): TagQualities {
   tagsByPhrase ??= indexPhrases();
-  const exactTags = tagsByPhrase.get(phrase) ?? tagsByPhrase.get(phrase.replace(/s$/, ''));
+  const exactTags =
+    tagsByPhrase.get(phrase) ?? tagsByPhrase.get(phrase.replace(/s$/, ''));
   if (exactTags) {
     return new Map(exactTags.map(tag => [tag, EXACT_QUALITY]));
   }
@@ -50,10 +56,16 @@ export function findTags(phrase: string, isPartial: boolean): TagQualities {
   const qualities: TagQualities = new Map();
   tagsByPhrase.forEach((tags, keyword) => {
     // Only the last word may be unfinished: `car` does not name `car wash`.
-    if (allowsPrefix && keyword.startsWith(phrase) && !keyword.includes(' ', phrase.length)) {
+    if (
+      allowsPrefix &&
+      keyword.startsWith(phrase) &&
+      !keyword.includes(' ', phrase.length)
+    ) {
       tags.forEach(tag => qualities.set(tag, PREFIX_QUALITY));
     } else if (allowsTypo && isWithinEdits(phrase, keyword, 1)) {
-      tags.forEach(tag => qualities.set(tag, qualities.get(tag) ?? TYPO_QUALITY));
+      tags.forEach(tag =>
+        qualities.set(tag, qualities.get(tag) ?? TYPO_QUALITY),
+      );
     }
   });
   return qualities;

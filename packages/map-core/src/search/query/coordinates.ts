@@ -31,7 +31,10 @@ function parseAngle(parts: string[], isNegative: boolean): number {
   return (degrees + minutes / 60 + seconds / 3600) * (isNegative ? -1 : 1);
 }
 
-function findFirstMatch(patterns: RegExp[], text: string): string[] | undefined {
+function findFirstMatch(
+  patterns: RegExp[],
+  text: string,
+): string[] | undefined {
   return patterns.map(pattern => pattern.exec(text)?.slice(1)).find(Boolean);
 }
 

@@ -34,12 +34,21 @@ function removeAddressNoise(words: string[]): string[] {
 /** Every way to read a query as a street with a house number before or after it. */
 export function listAddressReadings(queryWords: string[]): AddressReading[] {
   const words = removeAddressNoise(queryWords);
-  const maximumCount = Math.min(MAXIMUM_HOUSE_NUMBER_WORD_COUNT, words.length - 1);
+  const maximumCount = Math.min(
+    MAXIMUM_HOUSE_NUMBER_WORD_COUNT,
+    words.length - 1,
+  );
   const readings: AddressReading[] = [];
   for (let count = 1; count <= maximumCount; count++) {
     readings.push(
-      { streetWords: words.slice(0, -count), houseNumberWords: words.slice(-count) },
-      { streetWords: words.slice(count), houseNumberWords: words.slice(0, count) },
+      {
+        streetWords: words.slice(0, -count),
+        houseNumberWords: words.slice(-count),
+      },
+      {
+        streetWords: words.slice(count),
+        houseNumberWords: words.slice(0, count),
+      },
     );
   }
   return readings.filter(({ houseNumberWords }) =>
@@ -60,7 +69,10 @@ export function getLeadingDigits(houseNumberWords: string[]): string {
 }
 
 /** Returns a quality in [0, 1], where 0 is no match. */
-export function matchHouseNumber(typedWords: string[], houseNumber: string): number {
+export function matchHouseNumber(
+  typedWords: string[],
+  houseNumber: string,
+): number {
   const typed = splitHouseNumber(typedWords).join(' ');
   const listedNumbers = [houseNumber, ...houseNumber.split(/[,;-]/)].map(text =>
     splitHouseNumber(splitWords(text)).join(' '),

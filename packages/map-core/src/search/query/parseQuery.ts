@@ -34,7 +34,8 @@ export function splitQueryWords(text: string): string[] {
 
 function createQueryToken(word: string, isUnfinished: boolean): QueryToken {
   const token = getToken(word);
-  const mayBeShortened = word.length >= MINIMUM_INNER_PREFIX_LENGTH && !token.isNumber;
+  const mayBeShortened =
+    word.length >= MINIMUM_INNER_PREFIX_LENGTH && !token.isNumber;
   return {
     ...token,
     allowsPrefix: isUnfinished || mayBeShortened,
@@ -51,7 +52,10 @@ export function parseQuery(words: string[], isPartial: boolean): ParsedQuery {
   for (let start = 0; start < words.length; start++) {
     const lastEnd = Math.min(words.length, start + MAXIMUM_PHRASE_WORD_COUNT);
     for (let end = start + 1; end <= lastEnd; end++) {
-      const tags = findTags(words.slice(start, end).join(' '), isPartial && end === words.length);
+      const tags = findTags(
+        words.slice(start, end).join(' '),
+        isPartial && end === words.length,
+      );
       for (const token of tokens.slice(start, end)) {
         tags.forEach((quality, tag) => token.tags.set(tag, quality));
       }
@@ -60,5 +64,11 @@ export function parseQuery(words: string[], isPartial: boolean): ParsedQuery {
       }
     }
   }
-  return { words, tokens, joinedToken: joinTokens(tokens), tags: queryTags, isPartial };
+  return {
+    words,
+    tokens,
+    joinedToken: joinTokens(tokens),
+    tags: queryTags,
+    isPartial,
+  };
 }

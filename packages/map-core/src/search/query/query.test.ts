@@ -20,7 +20,14 @@ describe('parseCoordinates', () => {
     expect(formatCoordinates(parseCoordinates(text)!)).toBe(expected);
   });
 
-  it.each(['12 14', '12,5', '95.0, 10.0', '10.0, 181.0', 'Main Street 1.5', 'geo:0,0?q=cafe'])('rejects %s', text => {
+  it.each([
+    '12 14',
+    '12,5',
+    '95.0, 10.0',
+    '10.0, 181.0',
+    'Main Street 1.5',
+    'geo:0,0?q=cafe',
+  ])('rejects %s', text => {
     expect(parseCoordinates(text)).toBeNull();
   });
 });
@@ -35,7 +42,12 @@ describe('listAddressReadings', () => {
     ['Main Street', []],
   ])('splits %s', (text, expected) => {
     const readings = listAddressReadings(splitQueryWords(text));
-    expect(readings.map(reading => `${reading.streetWords.join(' ')}|${reading.houseNumberWords.join(' ')}`)).toEqual(expected);
+    expect(
+      readings.map(
+        reading =>
+          `${reading.streetWords.join(' ')}|${reading.houseNumberWords.join(' ')}`,
+      ),
+    ).toEqual(expected);
   });
 });
 
@@ -48,7 +60,9 @@ describe('matchHouseNumber', () => {
     ['12', '120', 0.8],
     ['12', '112', 0],
   ])('gives %s against %s a quality of %d', (typed, houseNumber, expected) => {
-    expect(matchHouseNumber(splitQueryWords(typed), houseNumber)).toBe(expected);
+    expect(matchHouseNumber(splitQueryWords(typed), houseNumber)).toBe(
+      expected,
+    );
   });
 });
 
@@ -62,6 +76,8 @@ describe('parseQuery', () => {
     ['пицца', ['pizza']],
     ['Old Mill', []],
   ])('finds the tags of %s', (text, expected) => {
-    expect([...parseQuery(splitQueryWords(text), true).tags.keys()]).toEqual(expected);
+    expect([...parseQuery(splitQueryWords(text), true).tags.keys()]).toEqual(
+      expected,
+    );
   });
 });

@@ -14,7 +14,12 @@ import {
 } from '../documents/terms';
 import type { Token } from '../text/token';
 import type { ParsedQuery, QueryToken } from './parseQuery';
-import { matchAll, matchAny, matchTerm, type TermExpression } from './termExpression';
+import {
+  matchAll,
+  matchAny,
+  matchTerm,
+  type TermExpression,
+} from './termExpression';
 
 /** The longest words are selective enough, and more would only lengthen the expression. */
 const MAXIMUM_RETRIEVAL_TOKEN_COUNT = 4;
@@ -34,18 +39,27 @@ function matchSubstring(text: string): TermExpression {
     : matchAll(listBigrams(text).map(bigram => matchTerm(bigram)));
 }
 
-function matchWord({ text, phoneticKey, isUnspaced }: Token, isPrefix: boolean): TermExpression {
+function matchWord(
+  { text, phoneticKey, isUnspaced }: Token,
+  isPrefix: boolean,
+): TermExpression {
   if (isUnspaced) {
     return matchSubstring(text);
   }
-  return matchAny([text, phoneticKey].map(word => matchTerm(createWordTerm(word), isPrefix)));
+  return matchAny(
+    [text, phoneticKey].map(word => matchTerm(createWordTerm(word), isPrefix)),
+  );
 }
 
 export function matchTags(tags: Iterable<string>): TermExpression {
   return matchAny([...tags].map(tag => matchTerm(createTagTerm(tag))));
 }
 
-function matchToken(token: QueryToken, query: ParsedQuery, isPrefix = token.allowsPrefix): TermExpression {
+function matchToken(
+  token: QueryToken,
+  query: ParsedQuery,
+  isPrefix = token.allowsPrefix,
+): TermExpression {
   // A query that is only a category has a lookup of its own, which is limited by distance.
   const usesTags = token.tags.size > 0 && query.tags.size === 0;
   const synonyms = token.isStreetType ? [] : token.synonyms;
@@ -57,7 +71,11 @@ function matchToken(token: QueryToken, query: ParsedQuery, isPrefix = token.allo
 }
 
 /** Includes the two words in which letters are swapped across a cut, which damages two thirds. */
-function listTypoExpressions({ text, phoneticKey, isUnspaced }: Token): TermExpression[] {
+function listTypoExpressions({
+  text,
+  phoneticKey,
+  isUnspaced,
+}: Token): TermExpression[] {
   if (text.length < MINIMUM_TYPO_LENGTH) {
     return [];
   }
@@ -66,13 +84,29 @@ function listTypoExpressions({ text, phoneticKey, isUnspaced }: Token): TermExpr
     return [text.slice(0, middle), text.slice(middle + 1)].map(matchSubstring);
   }
   const letters = [...phoneticKey];
-  const firstCut = Math.max(MINIMUM_PART_LENGTH, Math.floor(letters.length / 3));
+  const firstCut = Math.max(
+    MINIMUM_PART_LENGTH,
+    Math.floor(letters.length / 3),
+  );
   const secondCut = Math.max(MINIMUM_PART_LENGTH, letters.length - firstCut);
-  const matchStart = (start: string[]): TermExpression => matchTerm(createWordTerm(start.join('')), true);
+  const matchStart = (start: string[]): TermExpression =>
+    matchTerm(createWordTerm(start.join('')), true);
   const matchEnd = (cut: number): TermExpression =>
-    matchTerm(createReversedTerm(letters.slice(Math.min(cut, letters.length - MINIMUM_PART_LENGTH)).join('')), true);
+    matchTerm(
+      createReversedTerm(
+        letters
+          .slice(Math.min(cut, letters.length - MINIMUM_PART_LENGTH))
+          .join(''),
+      ),
+      true,
+    );
   const matchSwapped = (cut: number): TermExpression =>
-    matchStart([...letters.slice(0, cut - 1), letters[cut], letters[cut - 1], ...letters.slice(cut + 1)]);
+    matchStart([
+      ...letters.slice(0, cut - 1),
+      letters[cut],
+      letters[cut - 1],
+      ...letters.slice(cut + 1),
+    ]);
   return [
     matchStart(letters.slice(0, secondCut)),
     matchEnd(firstCut),
@@ -84,29 +118,48 @@ function listTypoExpressions({ text, phoneticKey, isUnspaced }: Token): TermExpr
 
 /** Every word matches, whole or as a prefix. */
 export function createPrefixExpression(query: ParsedQuery): TermExpression {
-  const expression = matchAll(selectRetrievalTokens(query).map(token => matchToken(token, query)));
-  return query.joinedToken ? matchAny([expression, matchWord(query.joinedToken, true)]) : expression;
+  const expression = matchAll(
+    selectRetrievalTokens(query).map(token => matchToken(token, query)),
+  );
+  return query.joinedToken
+    ? matchAny([expression, matchWord(query.joinedToken, true)])
+    : expression;
 }
 
 /** Every word matches whole, street types included. */
-export function createWholeWordExpression({ tokens }: ParsedQuery): TermExpression {
+export function createWholeWordExpression({
+  tokens,
+}: ParsedQuery): TermExpression {
   return matchAll(tokens.map(token => matchWord(token, false)));
 }
 
 /** Every word matches with at most one typo. */
 export function createTypoExpression(query: ParsedQuery): TermExpression {
   const expression = matchAll(
-    selectRetrievalTokens(query).map(token => matchAny([matchToken(token, query), ...listTypoExpressions(token)])),
+    selectRetrievalTokens(query).map(token =>
+      matchAny([matchToken(token, query), ...listTypoExpressions(token)]),
+    ),
   );
-  return matchAny([expression, ...(query.joinedToken ? listTypoExpressions(query.joinedToken) : [])]);
+  return matchAny([
+    expression,
+    ...(query.joinedToken ? listTypoExpressions(query.joinedToken) : []),
+  ]);
 }
 
 /** All words but one match. Null when no distinctive word would remain. */
-export function createExtraWordExpression(query: ParsedQuery): TermExpression | null {
+export function createExtraWordExpression(
+  query: ParsedQuery,
+): TermExpression | null {
   const tokens = selectRetrievalTokens(query);
   const alternatives = tokens
     .map(omittedToken => tokens.filter(token => token !== omittedToken))
-    .filter(remaining => remaining.some(token => token.isUnspaced || token.text.length > MINIMUM_PART_LENGTH))
-    .map(remaining => matchAll(remaining.map(token => matchToken(token, query, false))));
+    .filter(remaining =>
+      remaining.some(
+        token => token.isUnspaced || token.text.length > MINIMUM_PART_LENGTH,
+      ),
+    )
+    .map(remaining =>
+      matchAll(remaining.map(token => matchToken(token, query, false))),
+    );
   return alternatives.length > 0 ? matchAny(alternatives) : null;
 }

@@ -21,12 +21,17 @@ export function matchAny(operands: TermExpression[]): TermExpression {
   return { operator: 'or', operands };
 }
 
-export function formatExpression(expression: TermExpression, syntax: ExpressionSyntax): string {
+export function formatExpression(
+  expression: TermExpression,
+  syntax: ExpressionSyntax,
+): string {
   if ('term' in expression) {
     return syntax.formatTerm(expression.term, expression.isPrefix);
   }
   const operands = [
-    ...new Set(expression.operands.map(operand => formatExpression(operand, syntax))),
+    ...new Set(
+      expression.operands.map(operand => formatExpression(operand, syntax)),
+    ),
   ];
   return operands.length === 1
     ? operands[0]

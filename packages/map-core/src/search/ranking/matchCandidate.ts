@@ -11,7 +11,12 @@ import type { ParsedQuery, QueryToken } from '../query/parseQuery';
 import { isWithinEdits } from '../text/editDistance';
 import type { Token } from '../text/token';
 import type { Candidate } from '../types';
-import { computePrefixQuality, matchToken, matchTokenWithTypo, TYPO_QUALITY } from './matchToken';
+import {
+  computePrefixQuality,
+  matchToken,
+  matchTokenWithTypo,
+  TYPO_QUALITY,
+} from './matchToken';
 
 /** `relaxed` allows typos and one extra word. */
 export type MatchMode = 'strict' | 'relaxed';
@@ -43,12 +48,18 @@ function getWeight(token: Token): number {
   return token.isStreetType ? STREET_TYPE_WEIGHT : token.text.length;
 }
 
-function findBestWord(typed: QueryToken, targets: Token[], mode: MatchMode): WordMatch {
+function findBestWord(
+  typed: QueryToken,
+  targets: Token[],
+  mode: MatchMode,
+): WordMatch {
   const best: WordMatch = { quality: 0, target: null };
   for (const target of targets) {
     const quality =
       matchToken(typed, target) ||
-      (mode === 'relaxed' ? matchTokenWithTypo(typed, target, typed.allowsPrefix) : 0);
+      (mode === 'relaxed'
+        ? matchTokenWithTypo(typed, target, typed.allowsPrefix)
+        : 0);
     if (quality > best.quality) {
       best.quality = quality;
       best.target = target;
@@ -88,9 +99,14 @@ function matchWords(
   if (!hasNameWord || extraWordCount > (mode === 'relaxed' ? 1 : 0)) {
     return NO_MATCH;
   }
-  const nameLength = key.tokens.reduce((sum, token) => sum + getWeight(token), 0);
+  const nameLength = key.tokens.reduce(
+    (sum, token) => sum + getWeight(token),
+    0,
+  );
   const coverage = Math.min(1, typedLength / nameLength);
-  const isInOrder = wordMatches.every(({ target }, index) => target === key.tokens[index]);
+  const isInOrder = wordMatches.every(
+    ({ target }, index) => target === key.tokens[index],
+  );
   return {
     coverage,
     quality:
@@ -102,7 +118,11 @@ function matchWords(
 }
 
 /** Compares the query and the name with their spaces removed. */
-function matchJoined(query: ParsedQuery, key: NameKey, mode: MatchMode): TextMatch {
+function matchJoined(
+  query: ParsedQuery,
+  key: NameKey,
+  mode: MatchMode,
+): TextMatch {
   const typed = query.words.join('');
   const name = key.tokens.map(token => token.text).join('');
   if (typed === name) {
@@ -110,7 +130,9 @@ function matchJoined(query: ParsedQuery, key: NameKey, mode: MatchMode): TextMat
   }
   if (query.isPartial && name.startsWith(typed)) {
     const coverage = typed.length / name.length;
-    const quality = computePrefixQuality(typed, name) * (1 - COVERAGE_WEIGHT * (1 - coverage));
+    const quality =
+      computePrefixQuality(typed, name) *
+      (1 - COVERAGE_WEIGHT * (1 - coverage));
     return { quality: quality * JOINED_FACTOR, coverage };
   }
   if (mode === 'strict' || typed.length < MINIMUM_JOINED_TYPO_LENGTH) {
@@ -121,24 +143,39 @@ function matchJoined(query: ParsedQuery, key: NameKey, mode: MatchMode): TextMat
   }
   const joinedName = query.tokens.length === 1 ? joinTokens(key.tokens) : null;
   return joinedName
-    ? { quality: matchTokenWithTypo(query.tokens[0], joinedName, false), coverage: 1 }
+    ? {
+        quality: matchTokenWithTypo(query.tokens[0], joinedName, false),
+        coverage: 1,
+      }
     : NO_MATCH;
 }
 
 function matchTags(token: QueryToken, tags: string[]): number {
-  return token.tags.size > 0 ? Math.max(...tags.map(tag => token.tags.get(tag) ?? 0)) : 0;
+  return token.tags.size > 0
+    ? Math.max(...tags.map(tag => token.tags.get(tag) ?? 0))
+    : 0;
 }
 
-export function matchCandidate(query: ParsedQuery, candidate: Candidate, mode: MatchMode): TextMatch {
+export function matchCandidate(
+  query: ParsedQuery,
+  candidate: Candidate,
+  mode: MatchMode,
+): TextMatch {
   const keys = decodeNameKeys(candidate.nameKeys);
   const tags = candidate.tags.split(' ');
   const tagQualities = query.tokens.map(token => matchTags(token, tags));
-  const wordMatchesByKey = keys.map(key => query.tokens.map(token => findBestWord(token, key.tokens, mode)));
+  const wordMatchesByKey = keys.map(key =>
+    query.tokens.map(token => findBestWord(token, key.tokens, mode)),
+  );
   const fallbackQualities = query.tokens.map((token, index) =>
     Math.max(
       tagQualities[index],
-      token.isStreetType && candidate.kind === 'street' ? OMITTED_STREET_TYPE_QUALITY : 0,
-      ...wordMatchesByKey.map(matches => matches[index].quality * OTHER_NAME_FACTOR),
+      token.isStreetType && candidate.kind === 'street'
+        ? OMITTED_STREET_TYPE_QUALITY
+        : 0,
+      ...wordMatchesByKey.map(
+        matches => matches[index].quality * OTHER_NAME_FACTOR,
+      ),
     ),
   );
 

@@ -1,6 +1,10 @@
 import { MINIMUM_TYPO_LENGTH } from '../documents/terms';
 import type { QueryToken } from '../query/parseQuery';
-import { isPrefixWithinOneEdit, isSubstringWithinOneEdit, isWithinEdits } from '../text/editDistance';
+import {
+  isPrefixWithinOneEdit,
+  isSubstringWithinOneEdit,
+  isWithinEdits,
+} from '../text/editDistance';
 import type { Token } from '../text/token';
 
 // Qualities are in [0, 1], where 0 is no match.
@@ -17,7 +21,9 @@ const MINIMUM_TYPO_PREFIX_LENGTH = 5;
 const MINIMUM_TWO_TYPO_LENGTH = 7;
 
 export function computePrefixQuality(typed: string, target: string): number {
-  return PREFIX_BASE_QUALITY + (PREFIX_LENGTH_BONUS * typed.length) / target.length;
+  return (
+    PREFIX_BASE_QUALITY + (PREFIX_LENGTH_BONUS * typed.length) / target.length
+  );
 }
 
 /** Compares a typed word with a word of a name, without typos. */
@@ -30,7 +36,10 @@ export function matchToken(typed: QueryToken, target: Token): number {
   }
   if (typed.isUnspaced) {
     const index = target.text.indexOf(typed.text);
-    return index < 0 ? 0 : computePrefixQuality(typed.text, target.text) * (index > 0 ? INFIX_FACTOR : 1);
+    return index < 0
+      ? 0
+      : computePrefixQuality(typed.text, target.text) *
+          (index > 0 ? INFIX_FACTOR : 1);
   }
   if (typed.phoneticKey === target.phoneticKey) {
     return PHONETIC_FACTOR;
@@ -42,12 +51,17 @@ export function matchToken(typed: QueryToken, target: Token): number {
     return computePrefixQuality(typed.text, target.text);
   }
   return target.phoneticKey.startsWith(typed.phoneticKey)
-    ? computePrefixQuality(typed.phoneticKey, target.phoneticKey) * PHONETIC_FACTOR
+    ? computePrefixQuality(typed.phoneticKey, target.phoneticKey) *
+        PHONETIC_FACTOR
     : 0;
 }
 
 /** Compares two words that `matchToken` rejects. A wrong digit is a different number, not a typo. */
-export function matchTokenWithTypo(typed: Token, target: Token, allowsPrefix: boolean): number {
+export function matchTokenWithTypo(
+  typed: Token,
+  target: Token,
+  allowsPrefix: boolean,
+): number {
   const { length } = typed.text;
   if (length < MINIMUM_TYPO_LENGTH || typed.isNumber) {
     return 0;
@@ -56,13 +70,19 @@ export function matchTokenWithTypo(typed: Token, target: Token, allowsPrefix: bo
     return TYPO_QUALITY;
   }
   if (typed.isUnspaced) {
-    return target.isUnspaced && isSubstringWithinOneEdit(typed.text, target.text) ? LOOSE_TYPO_QUALITY : 0;
+    return target.isUnspaced &&
+      isSubstringWithinOneEdit(typed.text, target.text)
+      ? LOOSE_TYPO_QUALITY
+      : 0;
   }
   if (isWithinEdits(typed.phoneticKey, target.phoneticKey, 1)) {
     return PHONETIC_TYPO_QUALITY;
   }
   const isLooseMatch =
-    (typed.phoneticKey.length >= MINIMUM_TWO_TYPO_LENGTH && isWithinEdits(typed.phoneticKey, target.phoneticKey, 2)) ||
-    (allowsPrefix && length >= MINIMUM_TYPO_PREFIX_LENGTH && isPrefixWithinOneEdit(typed.text, target.text));
+    (typed.phoneticKey.length >= MINIMUM_TWO_TYPO_LENGTH &&
+      isWithinEdits(typed.phoneticKey, target.phoneticKey, 2)) ||
+    (allowsPrefix &&
+      length >= MINIMUM_TYPO_PREFIX_LENGTH &&
+      isPrefixWithinOneEdit(typed.text, target.text));
   return isLooseMatch ? LOOSE_TYPO_QUALITY : 0;
 }

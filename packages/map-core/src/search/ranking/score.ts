@@ -1,4 +1,9 @@
-import { computeDistanceM, METRES_PER_DEGREE, RADIANS_PER_DEGREE, type LatLng } from '../../geo';
+import {
+  computeDistanceM,
+  METRES_PER_DEGREE,
+  RADIANS_PER_DEGREE,
+  type LatLng,
+} from '../../geo';
 import type { Candidate, SearchEntity } from '../types';
 import type { TextMatch } from './matchCandidate';
 
@@ -24,23 +29,38 @@ export function computeScore(
   target: LatLng & { prominence: number },
   center: LatLng,
 ): number {
-  const distanceM = Math.hypot(computeDistanceM(center, target), DISTANCE_FLOOR_M);
+  const distanceM = Math.hypot(
+    computeDistanceM(center, target),
+    DISTANCE_FLOOR_M,
+  );
   const effectiveDistanceM = distanceM / target.prominence ** coverage;
-  return quality - DISTANCE_WEIGHT * Math.log(1 + effectiveDistanceM / DISTANCE_SCALE_M);
+  return (
+    quality -
+    DISTANCE_WEIGHT * Math.log(1 + effectiveDistanceM / DISTANCE_SCALE_M)
+  );
 }
 
 /**
  * Constants for a source's order, which is the square of distance over prominence in plain arithmetic:
  * `(latDelta² + lngDelta² × lngScale + floor) / prominence²`, with deltas in degrees.
  */
-export function getOrderConstants(center: LatLng): { lngScale: number; floor: number } {
+export function getOrderConstants(center: LatLng): {
+  lngScale: number;
+  floor: number;
+} {
   return {
     lngScale: Math.cos(center.lat * RADIANS_PER_DEGREE) ** 2,
     floor: (DISTANCE_FLOOR_M / METRES_PER_DEGREE) ** 2,
   };
 }
 
-export function getTargetKey({ kind, sourceRef }: { kind: string; sourceRef: string }): string {
+export function getTargetKey({
+  kind,
+  sourceRef,
+}: {
+  kind: string;
+  sourceRef: string;
+}): string {
   return `${kind} ${sourceRef}`;
 }
 
@@ -50,7 +70,8 @@ export function rankMatches<Ranked extends Match>(matches: Ranked[]): Ranked[] {
   return [...matches]
     .sort(
       (first, second) =>
-        second.score - first.score || (getTargetKey(first.target) < getTargetKey(second.target) ? -1 : 1),
+        second.score - first.score ||
+        (getTargetKey(first.target) < getTargetKey(second.target) ? -1 : 1),
     )
     .filter(({ target }) => {
       const key = getTargetKey(target);

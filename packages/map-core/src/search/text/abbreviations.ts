@@ -49,7 +49,9 @@ export function isStreetTypeWord(word: string): boolean {
 
 /** Joins Russian contractions such as `пр-т` and `б-р`, which would otherwise split into two words. */
 export function joinContractions(text: string): string {
-  return text.replace(/(^|[\s,])(пр|б)-(кт|т|д|р)(?=$|[\s,.])/gi, (_, space: string, start: string, end: string) =>
-    `${space}${start}${end.toLowerCase() === 'т' ? 'кт' : end}`,
+  return text.replace(
+    /(^|[\s,])(пр|б)-(кт|т|д|р)(?=$|[\s,.])/gi,
+    (_, space: string, start: string, end: string) =>
+      `${space}${start}${end.toLowerCase() === 'т' ? 'кт' : end}`,
   );
 }

@@ -8,7 +8,10 @@ function isSuffixWithinEdits(
 ): boolean {
   let typedIndex = typedStart;
   let targetIndex = targetStart;
-  while (typedIndex < typed.length && typed[typedIndex] === target[targetIndex]) {
+  while (
+    typedIndex < typed.length &&
+    typed[typedIndex] === target[targetIndex]
+  ) {
     typedIndex++;
     targetIndex++;
   }

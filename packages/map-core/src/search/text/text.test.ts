@@ -38,7 +38,9 @@ describe('createPhoneticKey', () => {
     ['Abovyan', 'Աբովյան'],
     ['Sheraton', 'Шератон'],
   ])('is equal for %s and %s', (first, second) => {
-    const [firstKey, secondKey] = splitWords(`${first} ${second}`).map(createPhoneticKey);
+    const [firstKey, secondKey] = splitWords(`${first} ${second}`).map(
+      createPhoneticKey,
+    );
     expect(firstKey).toBe(secondKey);
   });
 
@@ -48,9 +50,15 @@ describe('createPhoneticKey', () => {
 });
 
 describe('edit distance', () => {
-  it.each(['bakry', 'bakerry', 'bakary', 'bkaery', 'akery', 'bakeryy'])('counts one edit from %s to bakery', typed => {
-    expect([isWithinEdits(typed, 'bakery', 0), isWithinEdits(typed, 'bakery', 1)]).toEqual([false, true]);
-  });
+  it.each(['bakry', 'bakerry', 'bakary', 'bkaery', 'akery', 'bakeryy'])(
+    'counts one edit from %s to bakery',
+    typed => {
+      expect([
+        isWithinEdits(typed, 'bakery', 0),
+        isWithinEdits(typed, 'bakery', 1),
+      ]).toEqual([false, true]);
+    },
+  );
 
   it('rejects two edits when one is allowed', () => {
     expect(isWithinEdits('bokary', 'bakery', 1)).toBe(false);
@@ -61,9 +69,17 @@ describe('edit distance', () => {
   });
 
   it('is symmetric', () => {
-    const word = fc.string({ unit: fc.constantFrom('a', 'b', 'c'), maxLength: 6 });
+    const word = fc.string({
+      unit: fc.constantFrom('a', 'b', 'c'),
+      maxLength: 6,
+    });
     fc.assert(
-      fc.property(word, word, (first, second) => isWithinEdits(first, second, 2) === isWithinEdits(second, first, 2)),
+      fc.property(
+        word,
+        word,
+        (first, second) =>
+          isWithinEdits(first, second, 2) === isWithinEdits(second, first, 2),
+      ),
       { seed: 1, numRuns: 2000 },
     );
   });
