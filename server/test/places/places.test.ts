@@ -184,3 +184,21 @@ describe('GET /places/{placeId}', () => {
     expect((await api.get('/places/1')).status).toBe(400);
   });
 });
+
+describe('GET /p/{placeId}', () => {
+  it("shows both names in the browser's language, as text", async () => {
+    const { id } = await insertPlace({
+      nameLocal: 'ტალღა <b>',
+      names: { ru: 'Волна' },
+    });
+    const { text } = await api.get(`/p/${id}`).set('Accept-Language', 'ru');
+    expect(text).toContain('<h1 dir="auto">Волна</h1>');
+    expect(text).toContain('ტალღა &lt;b>');
+    expect(text).toContain(`href="okolo://p/${id}"`);
+  });
+
+  it('shows the not-found page for a mistyped link', async () => {
+    const { status, type } = await api.get('/p/0000');
+    expect([status, type]).toEqual([404, 'text/html']);
+  });
+});

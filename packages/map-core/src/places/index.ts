@@ -1,4 +1,6 @@
 export * from './address';
+export * from './amenities';
+export * from './contacts';
 export * from './labels';
 export * from './localQueries';
 export * from './localTable';

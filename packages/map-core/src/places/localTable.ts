@@ -1,7 +1,8 @@
 import type { Category } from '../categories';
 import type { ChunkTable, SqlValue } from '../chunks';
-import type { NamedFeature } from '../names';
 import { createPlaceId } from '../osm';
+import { AMENITY_FACT_KEYS } from './amenities';
+import { CONTACT_FACT_KEYS } from './contacts';
 import type { PlaceAddress, PlaceDetail, PlaceSummary } from './types';
 
 export const MICRODEGREES_PER_DEGREE = 1e6;
@@ -9,6 +10,13 @@ export const IMPORTANCE_SCALE = 1000;
 
 /** A settlement's name repeats in each of its places, so only the interface languages are shipped. */
 const LOCALITY_NAME_KEYS = ['en', 'ru'];
+const DISPLAYED_FACT_KEYS = [
+  'description',
+  'description:en',
+  'description:ru',
+  ...AMENITY_FACT_KEYS,
+  ...CONTACT_FACT_KEYS,
+];
 
 export const PLACES_TABLE: ChunkTable = {
   name: 'places',
@@ -73,16 +81,13 @@ function decodeJson<Value extends object>(
   return text === null ? defaults : { ...defaults, ...JSON.parse(text) };
 }
 
-function dropRareTranslations({
-  nameLocal,
-  names,
-}: NamedFeature): NamedFeature {
-  return {
-    nameLocal,
-    names: Object.fromEntries(
-      Object.entries(names).filter(([key]) => LOCALITY_NAME_KEYS.includes(key)),
-    ),
-  };
+function pickKeys(
+  record: Record<string, string>,
+  keys: string[],
+): Record<string, string> {
+  return Object.fromEntries(
+    Object.entries(record).filter(([key]) => keys.includes(key)),
+  );
 }
 
 /** Returns the values of `PLACES_TABLE`, in column order. */
@@ -112,11 +117,14 @@ export function encodePlaceRow(place: PlaceDetail): SqlValue[] {
       website,
       brand,
       cuisines,
-      facts,
+      facts: pickKeys(facts, DISPLAYED_FACT_KEYS),
     }),
     address: encodeJson({
       ...address,
-      locality: address.locality && dropRareTranslations(address.locality),
+      locality: address.locality && {
+        ...address.locality,
+        names: pickKeys(address.locality.names, LOCALITY_NAME_KEYS),
+      },
     }),
     country_code: place.countryCode,
     time_zone: place.timeZone,

@@ -1,4 +1,7 @@
 import type { Feature } from '../../feature';
+import { placePageRoute } from './pageRoute';
 import { placeRoutes } from './routes';
 
-export const placesFeature: Feature = { routes: placeRoutes };
+export const placesFeature: Feature = {
+  routes: [...placeRoutes, placePageRoute],
+};

@@ -1,5 +1,10 @@
 import type { Category } from '@okolo/map-core/categories';
-import type { Bbox, LatLng } from '@okolo/map-core/geo';
+import {
+  createBboxAround,
+  splitAtAntimeridian,
+  type Bbox,
+  type LatLng,
+} from '@okolo/map-core/geo';
 import type { Names } from '@okolo/map-core/names';
 import {
   MAXIMUM_PIN_COUNT,
@@ -45,13 +50,18 @@ export async function findNearbyPlaces(
 ): Promise<NearbyPlace[]> {
   const point = sql`geography(st_point(${center.lng}, ${center.lat}, 4326))`;
   const distanceM = sql`(geography(location) <-> ${point})`;
+  // Without a filter the scan in distance order ends after `rowCount` rows, and a box would only tempt
+  // the planner to sort. With one, the box keeps the search for a rare category local.
+  const isInRange = categories
+    ? matchBboxes(splitAtAntimeridian(createBboxAround(center, radiusM)))
+    : sql`true`;
   // The index orders by distance alone, so ties are fetched whole and then ordered by id.
   const { rows } = await sql<NearbyPlace>`
     select * from (
       select ${SUMMARY_COLUMNS}, ${distanceM} as distance_m
       from places
       where ${IS_LISTED} and ${matchCategories(categories)}
-        and geography(location) && _st_expand(${point}, ${radiusM})
+        and ${isInRange}
         and ${after ? sql`(${distanceM}, id) > (${after[0]}, ${after[1]})` : sql`true`}
       order by distance_m
       fetch first ${rowCount} rows with ties

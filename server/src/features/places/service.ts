@@ -1,4 +1,5 @@
 import type { DisplayName } from '@okolo/map-core/names';
+import { getPlaceSourceRef } from '@okolo/map-core/osm';
 import {
   createPinPlan,
   getPlaceDisplayName,
@@ -68,4 +69,14 @@ export async function getPlace(
     throw createNotFoundError('place', placeId);
   }
   return place;
+}
+
+/** `linkId` comes from a link that may be mistyped. */
+export async function findPlaceByLink(
+  context: StorageContext,
+  linkId: string,
+): Promise<PlaceDetail | undefined> {
+  return getPlaceSourceRef(linkId) === null
+    ? undefined
+    : findPlace(context.database, linkId);
 }
