@@ -58,6 +58,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       region_ids integer[] not null default '{}'
     );
     create index on localities using gist (location);
+    create index on localities (country_code) where kind = 'country';
 
     create table places (
       id uuid primary key,

@@ -8,6 +8,7 @@ import type { ImportStage } from './importStage';
 import { createMapFeatureStage } from './mapFeatures/mapFeatureStage';
 import { createPlaceStage } from './places/placeStage';
 import { createWebcamStage } from './places/webcamStage';
+import { createSeaStage } from './sea/seaStage';
 
 /** A stage may read what the stages before it have written. */
 export function createImportStages(): ImportStage[] {
@@ -15,6 +16,7 @@ export function createImportStages(): ImportStage[] {
   return [
     createLocalityStage(),
     createMapFeatureStage(),
+    createSeaStage(),
     createStreetStage(streetNames),
     createAddressStage(streetNames),
     createPlaceStage(streetNames),

@@ -1,3 +1,4 @@
 import type { Feature } from '../../feature';
+import { regionRoutes } from './routes';
 
-export const regionsFeature: Feature = { routes: [] };
+export const regionsFeature: Feature = { routes: regionRoutes };

@@ -1,3 +1,4 @@
 import type { Feature } from '../../feature';
+import { tileRoutes } from './routes';
 
-export const tilesFeature: Feature = { routes: [] };
+export const tilesFeature: Feature = { routes: tileRoutes };

@@ -47,7 +47,8 @@ const MIN_ZOOMS_BY_POPULATION = [
   [80_000, 7],
   [30_000, 8],
 ];
-const CAPITAL_MIN_ZOOM = 4;
+/** A capital is labelled this many levels earlier than its population implies. */
+const CAPITAL_ZOOM_BONUS = 2;
 const CAPITAL_IMPORTANCE_BONUS = 0.1;
 const LARGEST_POPULATION = 30_000_000;
 const PEOPLE_PER_SQUARE_METRE = 0.0015;
@@ -103,10 +104,13 @@ export function computeLocalityMinZoom({
     MIN_ZOOMS_BY_POPULATION.find(
       ([threshold]) => (population ?? 0) >= threshold,
     );
-  return Math.min(
+  const zoom = Math.min(
     LOCALITY_RULES[kind].minZoom,
     step ? step[1] : Infinity,
-    isCapital ? CAPITAL_MIN_ZOOM : Infinity,
+  );
+  return Math.max(
+    MIN_ZOOMS_BY_POPULATION[0][1],
+    zoom - (isCapital ? CAPITAL_ZOOM_BONUS : 0),
   );
 }
 

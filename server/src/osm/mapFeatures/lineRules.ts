@@ -45,8 +45,8 @@ export function createWaterwayFeature({
   };
 }
 
-/** From this zoom level on, a region's own borders and sea replace those of the world overview. */
-export const REGION_DETAIL_ZOOM = 8;
+/** From this zoom level on, a region's own borders replace those of the world overview. */
+export const DETAILED_BORDER_MIN_ZOOM = 11;
 
 export function createBoundaryFeature({
   tags,
@@ -63,7 +63,7 @@ export function createBoundaryFeature({
   return {
     layer: 'boundary',
     properties: {},
-    minZoom: REGION_DETAIL_ZOOM,
+    minZoom: DETAILED_BORDER_MIN_ZOOM,
     geometry: encodeLines(lines, MERCATOR_SRID),
   };
 }
