@@ -1,13 +1,10 @@
 import { z } from 'zod';
 import { latLngSchema } from '../../http/commonSchemas';
 
-const bboxSchema = z
-  .array(z.number())
-  .length(4)
-  .meta({
-    description:
-      'West, south, east, north. West exceeds east across the antimeridian.',
-  });
+const bboxSchema = z.array(z.number()).length(4).meta({
+  description:
+    'West, south, east, north. West exceeds east across the antimeridian.',
+});
 
 export const countrySchema = z
   .object({
