@@ -18,6 +18,7 @@ const NATIVE_ONLY_LIBRARIES = [
   'react-native-keychain',
   'react-native-localize',
   'react-native-maps',
+  'react-native-permissions',
   'react-native-share',
   'react-native-video',
   'react-native-webview',

@@ -21,7 +21,7 @@ export function createApp(context: AppContext): Express {
   app.set('etag', false);
 
   app.use(createRequestLog(context.logger));
-  app.use(helmet());
+  app.use(helmet({ crossOriginResourcePolicy: { policy: 'same-site' } }));
   app.use(async (request, response, next) => {
     // Routes whose response is the same for everyone override this.
     response.set('Cache-Control', 'no-store');

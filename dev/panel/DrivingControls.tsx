@@ -1,0 +1,5 @@
+import type { SimulatedDevice } from '../simulatedDevice';
+
+export function DrivingControls(_props: { device: SimulatedDevice }): null {
+  return null;
+}

@@ -1,0 +1,28 @@
+import type { Account } from '../../src/auth/sessionStore';
+
+export interface DevState {
+  testLogins: { username: string; role: string; address: string }[];
+  messages: { to: string; text: string; code: string | null }[];
+  clockOffsetMs: number;
+}
+
+async function callDevRoute(method: string, path: string, body?: object): Promise<Response> {
+  return fetch(`${import.meta.env.API_URL}/dev/${path}`, {
+    method,
+    headers: body && { 'Content-Type': 'application/json' },
+    body: body && JSON.stringify(body),
+  });
+}
+
+export async function fetchDevState(): Promise<DevState> {
+  return (await callDevRoute('GET', 'state')).json();
+}
+
+export async function createTestSession(username: string): Promise<{ token: string; account: Account }> {
+  return (await callDevRoute('POST', 'sessions', { username })).json();
+}
+
+export async function setServerClockOffset(offsetMs: number): Promise<void> {
+  await callDevRoute('PUT', 'clock', { offsetMs });
+  await callDevRoute('POST', 'recurring-jobs');
+}

@@ -1,0 +1,3 @@
+export { common } from './common';
+export { auth } from './auth';
+export { profile } from './profile';

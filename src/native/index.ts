@@ -1,0 +1,8 @@
+import type { PlatformAdapters } from '../platform';
+import { createNativeCoreAdapters } from './core';
+
+export function createNativeAdapters(): PlatformAdapters {
+  return {
+    ...createNativeCoreAdapters(),
+  };
+}

@@ -1,0 +1,21 @@
+import { focusManager } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useAccountSynchronization } from '../api/account';
+import { useTripServices } from '../guidance/useTripServices';
+import { useIsForeground } from '../hooks/useIsForeground';
+import { useForegroundLocationTracking } from '../hooks/useUserLocation';
+import { useOfflineServices } from '../offline/useOfflineServices';
+import { useSocialServices } from '../screens/feed/useSocialServices';
+
+/** Work that runs for as long as a user is signed in, whichever screen is open. */
+export function SessionServices(): null {
+  const isForeground = useIsForeground();
+  useEffect(() => focusManager.setFocused(isForeground), [isForeground]);
+
+  useAccountSynchronization();
+  useForegroundLocationTracking();
+  useOfflineServices();
+  useTripServices();
+  useSocialServices();
+  return null;
+}

@@ -1,0 +1,5 @@
+import { createNavigationContainerRef } from '@react-navigation/native';
+import type { RootParamList } from './types';
+
+/** For navigation from outside a screen, such as a tapped notification. */
+export const navigationRef = createNavigationContainerRef<RootParamList>();

@@ -1,0 +1,3 @@
+import type { CoreAdapters } from './core';
+
+export type PlatformAdapters = CoreAdapters;

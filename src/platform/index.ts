@@ -1,0 +1,15 @@
+import { createContext, useContext } from 'react';
+import type { PlatformAdapters } from './adapters';
+
+export type { PlatformAdapters };
+export type * from './core';
+
+export const PlatformContext = createContext<PlatformAdapters | null>(null);
+
+export function usePlatform(): PlatformAdapters {
+  const adapters = useContext(PlatformContext);
+  if (!adapters) {
+    throw new Error('usePlatform requires a PlatformContext provider');
+  }
+  return adapters;
+}

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { signOut } from '../../../auth/session';
+import { confirmAction, ListRow } from '../../../components/common';
+import { usePlatform } from '../../../platform';
+
+export function SignOutRow(): ReactElement {
+  const { t } = useTranslation('profile');
+  const platform = usePlatform();
+
+  async function confirmSignOut(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: t('signOut.title'),
+      message: t('signOut.message'),
+      confirmLabel: t('signOut.action'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await signOut(platform);
+    }
+  }
+
+  return <ListRow icon="log-out-outline" title={t('signOut.action')} isDestructive trailingIcon={null} hasDivider={false} onPress={confirmSignOut} />;
+}
