@@ -79,7 +79,7 @@ module.exports = {
       { argsIgnorePattern: '^_', ignoreRestSiblings: true },
     ],
     'no-bitwise': 'off',
-    'no-void': ['error', { allowAsStatement: true }],
+    'no-void': 'off',
     'react/no-unstable-nested-components': ['error', { allowAsProps: true }],
   },
   overrides: [

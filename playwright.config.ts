@@ -1,9 +1,24 @@
 import { defineConfig, type Project } from '@playwright/test';
-import { API_PORT, API_URL, CHROMIUM_PATH, DATABASE_URL, PREVIEW_PORT, PREVIEW_URL } from './e2e/support/environment';
+import {
+  API_PORT,
+  API_URL,
+  CHROMIUM_PATH,
+  DATABASE_URL,
+  PREVIEW_PORT,
+  PREVIEW_URL,
+} from './e2e/support/environment';
 import type { AppOptions } from './e2e/support/fixtures';
 
-function createScreenshotProject(name: string, use: Project<AppOptions>['use']): Project<AppOptions> {
-  return { name: `screenshots-${name}`, testMatch: 'screenshots/*.screens.ts', timeout: 300_000, use: { deviceScaleFactor: 1.5, ...use } };
+function createScreenshotProject(
+  name: string,
+  use: Project<AppOptions>['use'],
+): Project<AppOptions> {
+  return {
+    name: `screenshots-${name}`,
+    testMatch: 'screenshots/*.screens.ts',
+    timeout: 300_000,
+    use: { deviceScaleFactor: 1.5, ...use },
+  };
 }
 
 export default defineConfig<AppOptions>({
@@ -23,26 +38,46 @@ export default defineConfig<AppOptions>({
     timezoneId: 'Asia/Tbilisi',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: CHROMIUM_PATH, args: ['--use-angle=swiftshader', '--enable-unsafe-swiftshader'] },
+    launchOptions: {
+      executablePath: CHROMIUM_PATH,
+      args: ['--use-angle=swiftshader', '--enable-unsafe-swiftshader'],
+    },
   },
   projects: [
     { name: 'e2e', testMatch: '**/*.spec.ts' },
-    createScreenshotProject('light-en', { colorScheme: 'light', language: 'en' }),
+    createScreenshotProject('light-en', {
+      colorScheme: 'light',
+      language: 'en',
+    }),
     createScreenshotProject('dark-ru', { colorScheme: 'dark', language: 'ru' }),
-    createScreenshotProject('dark-en-wide', { colorScheme: 'dark', language: 'en', viewport: { width: 430, height: 932 } }),
-    createScreenshotProject('light-ru-narrow', { colorScheme: 'light', language: 'ru', viewport: { width: 320, height: 640 }, fontScale: 1.3 }),
+    createScreenshotProject('dark-en-wide', {
+      colorScheme: 'dark',
+      language: 'en',
+      viewport: { width: 430, height: 932 },
+    }),
+    createScreenshotProject('light-ru-narrow', {
+      colorScheme: 'light',
+      language: 'ru',
+      viewport: { width: 320, height: 640 },
+      fontScale: 1.3,
+    }),
   ],
   webServer: [
     {
       command: 'npm --prefix server run -s dev -- --reset',
       url: `${API_URL}/health`,
-      env: { PORT: String(API_PORT), DATABASE_URL, WRITE_LIMIT_PER_MINUTE: '10000' },
+      env: {
+        PORT: String(API_PORT),
+        DATABASE_URL,
+        WRITE_LIMIT_PER_MINUTE: '10000',
+      },
       reuseExistingServer: !process.env.CI,
       gracefulShutdown: { signal: 'SIGTERM', timeout: 3000 },
       timeout: 300_000,
     },
     {
-      command: 'vite build --config dev/vite.config.mts --logLevel error && vite preview --config dev/vite.config.mts',
+      command:
+        'vite build --config dev/vite.config.mts --logLevel error && vite preview --config dev/vite.config.mts',
       url: PREVIEW_URL,
       env: { PORT: String(API_PORT), PREVIEW_PORT: String(PREVIEW_PORT) },
       timeout: 300_000,

@@ -31,7 +31,9 @@ export interface DeviceState extends DeviceSettings {
 
 export type SimulatedDevice = StoreApi<DeviceState>;
 
-export function createSimulatedDevice(settings: Partial<DeviceSettings> = {}): SimulatedDevice {
+export function createSimulatedDevice(
+  settings: Partial<DeviceSettings> = {},
+): SimulatedDevice {
   return createStore<DeviceState>(() => ({
     location: TOWN_CENTER,
     locationPermission: 'granted',
@@ -46,7 +48,10 @@ export function createSimulatedDevice(settings: Partial<DeviceSettings> = {}): S
   }));
 }
 
-export function recordDeviceEvent(device: SimulatedDevice, event: DeviceEvent): void {
+export function recordDeviceEvent(
+  device: SimulatedDevice,
+  event: DeviceEvent,
+): void {
   device.setState(({ events }) => ({ events: [...events, event] }));
 }
 

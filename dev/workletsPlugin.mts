@@ -5,16 +5,32 @@ import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { Plugin } from 'vite';
 
-const CACHE_DIRECTORY = path.join(import.meta.dirname, '../node_modules/.cache/worklets');
-const WORKLET_SYNTAX = /['"]worklet['"]|\buse(Animated(Style|Props|Reaction|ScrollHandler)|DerivedValue)\(|\bGesture\./;
+const CACHE_DIRECTORY = path.join(
+  import.meta.dirname,
+  '../node_modules/.cache/worklets',
+);
+const WORKLET_SYNTAX =
+  /['"]worklet['"]|\buse(Animated(Style|Props|Reaction|ScrollHandler)|DerivedValue)\(|\bGesture\./;
 
-async function compileWorklets(code: string, filename: string): Promise<string> {
+async function compileWorklets(
+  code: string,
+  filename: string,
+): Promise<string> {
   const result = await transformAsync(code, {
     filename,
     babelrc: false,
     configFile: false,
-    parserOpts: { plugins: filename.endsWith('.ts') ? ['typescript'] : ['jsx', 'typescript'] },
-    plugins: [['react-native-worklets/plugin', { disableSourceMaps: true, omitNativeOnlyData: true }]],
+    parserOpts: {
+      plugins: filename.endsWith('.ts')
+        ? ['typescript']
+        : ['jsx', 'typescript'],
+    },
+    plugins: [
+      [
+        'react-native-worklets/plugin',
+        { disableSourceMaps: true, omitNativeOnlyData: true },
+      ],
+    ],
   });
   return result?.code ?? code;
 }
@@ -27,7 +43,10 @@ export function createWorkletsPlugin(): Plugin {
     transform: {
       filter: { id: /\.[jt]sx?$/, code: WORKLET_SYNTAX },
       async handler(code, filename) {
-        const cachePath = path.join(CACHE_DIRECTORY, createHash('sha256').update(code).digest('hex'));
+        const cachePath = path.join(
+          CACHE_DIRECTORY,
+          createHash('sha256').update(code).digest('hex'),
+        );
         if (existsSync(cachePath)) {
           return { code: await readFile(cachePath, 'utf8'), map: null };
         }

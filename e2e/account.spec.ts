@@ -9,7 +9,9 @@ test('signs in by phone after an incorrect code', async ({ app, page }) => {
   await app.getField('Sign-in code').waitFor();
   const code = await getLatestCode('+995555102030');
 
-  await app.getField('Sign-in code').fill(code === '000000' ? '111111' : '000000');
+  await app
+    .getField('Sign-in code')
+    .fill(code === '000000' ? '111111' : '000000');
   await expect(app.getText("That code isn't right")).toBeVisible();
   await app.getField('Sign-in code').fill(code);
   await expect(app.getField('Username')).toBeVisible();
@@ -23,7 +25,9 @@ test('signing out ends the server session', async ({ app }) => {
   await app.tapButton('Sign out');
 
   await expect(app.getField('E-mail address')).toBeVisible();
-  await expect(() => expect(user.callApi('GET', '/account')).rejects.toThrow('401')).toPass();
+  await expect(() =>
+    expect(user.callApi('GET', '/account')).rejects.toThrow('401'),
+  ).toPass();
 });
 
 test('the language setting survives a restart', async ({ app, page }) => {
@@ -36,13 +40,22 @@ test('the language setting survives a restart', async ({ app, page }) => {
   await expect(page.getByRole('tab', { name: 'Карта' })).toBeVisible();
 });
 
-test('withdrawing the location consent offline stops tracking and reaches the server later', async ({ app, page }) => {
+test('withdrawing the location consent offline stops tracking and reaches the server later', async ({
+  app,
+  page,
+}) => {
   const user = await app.launchSignedIn();
   await app.openLink('okolo://settings');
   await app.setAirplaneMode(true);
   await page.getByRole('switch', { name: 'Location' }).click();
-  await expect.poll(() => page.evaluate(() => window.simulatedDevice.getState().locationWatchers)).toEqual([]);
+  await expect
+    .poll(() =>
+      page.evaluate(() => window.simulatedDevice.getState().locationWatchers),
+    )
+    .toEqual([]);
 
   await app.setAirplaneMode(false);
-  await expect.poll(async () => (await user.callApi('GET', '/account')).consents[0]).toMatchObject({ kind: 'location', granted: false });
+  await expect
+    .poll(async () => (await user.callApi('GET', '/account')).consents[0])
+    .toMatchObject({ kind: 'location', granted: false });
 });

@@ -18,7 +18,9 @@ import { deviceStorage } from './storage/persistedStore';
 import { ThemeContext, themes } from './styles';
 
 function applyLanguage({ deviceInfo }: PlatformAdapters): void {
-  const language = useSettingsStore.getState().language ?? selectInterfaceLanguage(deviceInfo.languageTags);
+  const language =
+    useSettingsStore.getState().language ??
+    selectInterfaceLanguage(deviceInfo.languageTags);
   if (language !== i18n.language) {
     void i18n.changeLanguage(language);
   }
@@ -33,15 +35,27 @@ async function loadStoredState(adapters: PlatformAdapters): Promise<void> {
 function RootNavigator(): ReactElement {
   const token = useSessionStore(session => session.token);
   const account = useStoredAccountStore(state => state.account);
-  return token && account ? <SignedInApp key={account.id} account={account} /> : <AuthNavigator hasSession={token !== null} />;
+  return token && account ? (
+    <SignedInApp key={account.id} account={account} />
+  ) : (
+    <AuthNavigator hasSession={token !== null} />
+  );
 }
 
-export function App({ adapters }: { adapters: PlatformAdapters }): ReactElement {
+export function App({
+  adapters,
+}: {
+  adapters: PlatformAdapters;
+}): ReactElement {
   const [isReady, setIsReady] = useState(false);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const themePreference = useSettingsStore(settings => settings.theme);
-  const theme = themes[themePreference === 'system' ? systemScheme : themePreference];
-  const rootStyle = useMemo(() => [styles.root, { backgroundColor: theme.colors.surface }], [theme]);
+  const theme =
+    themes[themePreference === 'system' ? systemScheme : themePreference];
+  const rootStyle = useMemo(
+    () => [styles.root, { backgroundColor: theme.colors.surface }],
+    [theme],
+  );
 
   useEffect(() => {
     applyLanguage(adapters);
@@ -59,7 +73,11 @@ export function App({ adapters }: { adapters: PlatformAdapters }): ReactElement 
       <ThemeContext value={theme}>
         <GestureHandlerRootView style={rootStyle}>
           <SafeAreaProvider>
-            <StatusBar barStyle={theme.scheme === 'dark' ? 'light-content' : 'dark-content'} />
+            <StatusBar
+              barStyle={
+                theme.scheme === 'dark' ? 'light-content' : 'dark-content'
+              }
+            />
             <ErrorBoundary>{isReady && <RootNavigator />}</ErrorBoundary>
             <OverlayHost />
           </SafeAreaProvider>

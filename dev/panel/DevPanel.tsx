@@ -14,13 +14,22 @@ const POLL_INTERVAL_MS = 1000;
 function useDevState(): DevState | null {
   const [state, setState] = useState<DevState | null>(null);
   useEffect(() => {
-    const interval = setInterval(() => fetchDevState().then(setState, () => setState(null)), POLL_INTERVAL_MS);
+    const interval = setInterval(
+      () => fetchDevState().then(setState, () => setState(null)),
+      POLL_INTERVAL_MS,
+    );
     return () => clearInterval(interval);
   }, []);
   return state;
 }
 
-export function DevPanel({ device, adapters }: { device: SimulatedDevice; adapters: PlatformAdapters }): ReactElement {
+export function DevPanel({
+  device,
+  adapters,
+}: {
+  device: SimulatedDevice;
+  adapters: PlatformAdapters;
+}): ReactElement {
   const devState = useDevState();
   const events = useStore(device, state => state.events);
 
@@ -36,7 +45,11 @@ export function DevPanel({ device, adapters }: { device: SimulatedDevice; adapte
         {!devState && <small>Waiting for the server…</small>}
         <div className="controls">
           {devState?.testLogins.map(({ username, role, address }) => (
-            <button key={username} title={address} onClick={() => signInAs(username)}>
+            <button
+              key={username}
+              title={address}
+              onClick={() => signInAs(username)}
+            >
               {username} <small>{role}</small>
             </button>
           ))}
@@ -52,13 +65,23 @@ export function DevPanel({ device, adapters }: { device: SimulatedDevice; adapte
       </section>
       <LocationControls device={device} />
       <DrivingControls device={device} />
-      <DeviceControls device={device} serverClockOffsetMs={devState?.clockOffsetMs} />
+      <DeviceControls
+        device={device}
+        serverClockOffsetMs={devState?.clockOffsetMs}
+      />
       <section>
         <h2>Speech, notifications and sharing</h2>
         <ul>
           {[...events].reverse().map(({ kind, text, url }, index) => (
             <li key={events.length - index}>
-              <small>{kind}</small> {text} {url && <button onClick={() => device.setState({ incomingLink: { url } })}>Open</button>}
+              <small>{kind}</small> {text}{' '}
+              {url && (
+                <button
+                  onClick={() => device.setState({ incomingLink: { url } })}
+                >
+                  Open
+                </button>
+              )}
             </li>
           ))}
         </ul>

@@ -9,12 +9,21 @@ import type { SimulatedDevice } from '../simulatedDevice';
 const STEP_M = 100;
 const DIRECTIONS = { '←': [-1, 0], '↑': [0, 1], '↓': [0, -1], '→': [1, 0] };
 
-export function LocationControls({ device }: { device: SimulatedDevice }): ReactElement {
+export function LocationControls({
+  device,
+}: {
+  device: SimulatedDevice;
+}): ReactElement {
   const { location, locationPermission, locationWatchers } = useStore(device);
-  const coordinates = location ? `${location.lat.toFixed(5)}, ${location.lng.toFixed(5)}` : '';
+  const coordinates = location
+    ? `${location.lat.toFixed(5)}, ${location.lng.toFixed(5)}`
+    : '';
 
   function moveToCoordinates(text: string): void {
-    const [lat, lng] = text.split(/[\s,]+/).filter(Boolean).map(Number);
+    const [lat, lng] = text
+      .split(/[\s,]+/)
+      .filter(Boolean)
+      .map(Number);
     if (Math.abs(lat) <= 90 && Math.abs(lng) <= 180) {
       device.setState({ location: { lat, lng } });
     }
@@ -30,17 +39,46 @@ export function LocationControls({ device }: { device: SimulatedDevice }): React
     <section>
       <h2>Location</h2>
       <div className="controls">
-        <input key={coordinates} aria-label="Latitude, longitude" defaultValue={coordinates} onKeyDown={event => event.key === 'Enter' && moveToCoordinates(event.currentTarget.value)} />
+        <input
+          key={coordinates}
+          aria-label="Latitude, longitude"
+          defaultValue={coordinates}
+          onKeyDown={event =>
+            event.key === 'Enter' &&
+            moveToCoordinates(event.currentTarget.value)
+          }
+        />
         {Object.entries(DIRECTIONS).map(([arrow, [east, north]]) => (
-          <button key={arrow} onClick={() => device.setState({ location: offsetPoint(location ?? TOWN_CENTER, east * STEP_M, north * STEP_M) })}>
+          <button
+            key={arrow}
+            onClick={() =>
+              device.setState({
+                location: offsetPoint(
+                  location ?? TOWN_CENTER,
+                  east * STEP_M,
+                  north * STEP_M,
+                ),
+              })
+            }
+          >
             {arrow}
           </button>
         ))}
       </div>
       <div className="controls">
-        <button onClick={() => device.setState({ location: TOWN_CENTER })}>Sample town</button>
-        <button onClick={() => device.setState({ location: null })}>No signal</button>
-        <select aria-label="Permission" value={locationPermission} onChange={event => changePermission(event.target.value as PermissionStatus)}>
+        <button onClick={() => device.setState({ location: TOWN_CENTER })}>
+          Sample town
+        </button>
+        <button onClick={() => device.setState({ location: null })}>
+          No signal
+        </button>
+        <select
+          aria-label="Permission"
+          value={locationPermission}
+          onChange={event =>
+            changePermission(event.target.value as PermissionStatus)
+          }
+        >
           <option value="granted">Permission granted</option>
           <option value="requestable">Not asked yet</option>
           <option value="blocked">Permission denied</option>
@@ -48,7 +86,8 @@ export function LocationControls({ device }: { device: SimulatedDevice }): React
       </div>
       <small>
         Watchers: {locationWatchers.length}
-        {locationWatchers.some(watcher => watcher.continuesInBackground) && ', in the background too'}
+        {locationWatchers.some(watcher => watcher.continuesInBackground) &&
+          ', in the background too'}
       </small>
     </section>
   );

@@ -6,7 +6,11 @@ export interface DevState {
   clockOffsetMs: number;
 }
 
-async function callDevRoute(method: string, path: string, body?: object): Promise<Response> {
+async function callDevRoute(
+  method: string,
+  path: string,
+  body?: object,
+): Promise<Response> {
   return fetch(`${import.meta.env.API_URL}/dev/${path}`, {
     method,
     headers: body && { 'Content-Type': 'application/json' },
@@ -18,7 +22,9 @@ export async function fetchDevState(): Promise<DevState> {
   return (await callDevRoute('GET', 'state')).json();
 }
 
-export async function createTestSession(username: string): Promise<{ token: string; account: Account }> {
+export async function createTestSession(
+  username: string,
+): Promise<{ token: string; account: Account }> {
   return (await callDevRoute('POST', 'sessions', { username })).json();
 }
 

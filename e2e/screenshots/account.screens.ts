@@ -11,7 +11,9 @@ test('sign-in', async ({ app }) => {
   await app.getField(app.translate('auth:code.label')).fill('123456');
   await app.captureScreen('auth-code-incorrect');
 
-  await app.getField(app.translate('auth:code.label')).fill(await getLatestCode(address));
+  await app
+    .getField(app.translate('auth:code.label'))
+    .fill(await getLatestCode(address));
   await app.getField(app.translate('auth:signUp.username')).fill('ana-sails');
   await app.captureScreen('auth-sign-up');
 });

@@ -12,11 +12,23 @@ export interface AppOptions {
   fontScale: number;
 }
 
-const ACCESSIBILITY_RULES = ['aria-command-name', 'aria-toggle-field-name', 'aria-progressbar-name', 'button-name', 'color-contrast', 'label'];
+const ACCESSIBILITY_RULES = [
+  'aria-command-name',
+  'aria-toggle-field-name',
+  'aria-progressbar-name',
+  'button-name',
+  'color-contrast',
+  'label',
+];
 const NETWORK_IDLE_MS = 600;
 
 const translations = createInstance();
-translations.init({ resources: { en: { ...en }, ru: { ...ru } }, defaultNS: 'common', initAsync: false, interpolation: { escapeValue: false } });
+translations.init({
+  resources: { en: { ...en }, ru: { ...ru } },
+  defaultNS: 'common',
+  initAsync: false,
+  interpolation: { escapeValue: false },
+});
 
 /** Operates the preview as a user, and the simulated phone around it. */
 export class AppDriver {
@@ -34,7 +46,10 @@ export class AppDriver {
         this.lastRequestTimeMs = Date.now();
       }
     };
-    page.on('request', countRequest(1)).on('requestfinished', countRequest(-1)).on('requestfailed', countRequest(-1));
+    page
+      .on('request', countRequest(1))
+      .on('requestfinished', countRequest(-1))
+      .on('requestfailed', countRequest(-1));
   }
 
   /** The text of `namespace:key` in this run's language. */
@@ -43,20 +58,34 @@ export class AppDriver {
   }
 
   /** Starts the app signed out. */
-  async launch(device: Partial<DeviceSettings> = {}, storedValues: Record<string, unknown> = {}) {
+  async launch(
+    device: Partial<DeviceSettings> = {},
+    storedValues: Record<string, unknown> = {},
+  ) {
     const values = {
       simulatedDevice: device,
-      'storage/device/settings': { state: { language: this.options.language }, version: 0 },
+      'storage/device/settings': {
+        state: { language: this.options.language },
+        version: 0,
+      },
       ...storedValues,
     };
     await this.page.addInitScript(
       ([entries, fontScale]) => {
         if (window === window.top && !localStorage.getItem('simulatedDevice')) {
           for (const [key, value] of Object.entries(entries)) {
-            localStorage.setItem(key, typeof value === 'string' ? value : JSON.stringify(value));
+            localStorage.setItem(
+              key,
+              typeof value === 'string' ? value : JSON.stringify(value),
+            );
           }
         }
-        addEventListener('DOMContentLoaded', () => document.body.style.setProperty('text-size-adjust', `${fontScale * 100}%`));
+        addEventListener('DOMContentLoaded', () =>
+          document.body.style.setProperty(
+            'text-size-adjust',
+            `${fontScale * 100}%`,
+          ),
+        );
       },
       [values, this.options.fontScale] as const,
     );
@@ -64,11 +93,17 @@ export class AppDriver {
   }
 
   /** Starts the app signed in, on the Map tab. Without `username` the user is new. */
-  async launchSignedIn({ device, ...userOptions }: TestUserOptions & { device?: Partial<DeviceSettings> } = {}) {
+  async launchSignedIn({
+    device,
+    ...userOptions
+  }: TestUserOptions & { device?: Partial<DeviceSettings> } = {}) {
     const user = await createTestUser(userOptions);
     await this.launch(device, {
       'secure/app.okolo.sessionToken': user.token,
-      'storage/device/account': { state: { account: user.account }, version: 0 },
+      'storage/device/account': {
+        state: { account: user.account },
+        version: 0,
+      },
     });
     await this.page.getByRole('tablist').waitFor();
     return user;
@@ -81,7 +116,9 @@ export class AppDriver {
 
   /** The button whose label is, or starts with, `label`. */
   getButton(label: string) {
-    const pattern = new RegExp(`^${label.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')}($|[,.:] )`);
+    const pattern = new RegExp(
+      `^${label.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')}($|[,.:] )`,
+    );
     return this.page.getByRole('button', { name: pattern }).last();
   }
 
@@ -99,7 +136,9 @@ export class AppDriver {
   }
 
   openTab(tab: 'map' | 'feed' | 'explore' | 'messages' | 'profile') {
-    return this.page.getByRole('tab', { name: this.translate(`tabs.${tab}`), exact: true }).click();
+    return this.page
+      .getByRole('tab', { name: this.translate(`tabs.${tab}`), exact: true })
+      .click();
   }
 
   goBack() {
@@ -107,22 +146,32 @@ export class AppDriver {
   }
 
   openLink(url: string) {
-    return this.page.evaluate(incomingLink => window.simulatedDevice.setState({ incomingLink }), { url });
+    return this.page.evaluate(
+      incomingLink => window.simulatedDevice.setState({ incomingLink }),
+      { url },
+    );
   }
 
   updateDevice(settings: Partial<DeviceSettings>) {
-    return this.page.evaluate(values => window.simulatedDevice.setState(values), settings);
+    return this.page.evaluate(
+      values => window.simulatedDevice.setState(values),
+      settings,
+    );
   }
 
   async listDeviceEvents(kind: DeviceEvent['kind']) {
-    const events = await this.page.evaluate(() => window.simulatedDevice.getState().events);
+    const events = await this.page.evaluate(
+      () => window.simulatedDevice.getState().events,
+    );
     return events.filter(event => event.kind === kind).map(event => event.text);
   }
 
   /** The browser blocks every request to the server, whatever the phone reports. */
   async setServerReachable(isReachable: boolean) {
     const context = this.page.context();
-    await (isReachable ? context.unroute(`${API_URL}/**`) : context.route(`${API_URL}/**`, route => route.abort()));
+    await (isReachable
+      ? context.unroute(`${API_URL}/**`)
+      : context.route(`${API_URL}/**`, route => route.abort()));
   }
 
   async setAirplaneMode(isAirplaneMode: boolean) {
@@ -132,7 +181,11 @@ export class AppDriver {
 
   /** Advances the phone's and the server's clock. The fixture resets the server's after the test. */
   async advanceClock(durationMs: number) {
-    const clockOffsetMs = durationMs + (await this.page.evaluate(() => window.simulatedDevice.getState().clockOffsetMs));
+    const clockOffsetMs =
+      durationMs +
+      (await this.page.evaluate(
+        () => window.simulatedDevice.getState().clockOffsetMs,
+      ));
     await callApi('PUT', '/dev/clock', { offsetMs: clockOffsetMs });
     await this.updateDevice({ clockOffsetMs });
   }
@@ -142,15 +195,34 @@ export class AppDriver {
     const deadlineMs = Date.now() + 5000;
     do {
       await this.page.waitForTimeout(NETWORK_IDLE_MS / 2);
-    } while (Date.now() < deadlineMs && (this.pendingRequestCount > 0 || Date.now() - this.lastRequestTimeMs < NETWORK_IDLE_MS));
+    } while (
+      Date.now() < deadlineMs &&
+      (this.pendingRequestCount > 0 ||
+        Date.now() - this.lastRequestTimeMs < NETWORK_IDLE_MS)
+    );
   }
 
   /** Saves build/screenshots/<variant>/<name>.png, and checks labels and contrast. */
   async captureScreen(name: string) {
     await this.waitForNetworkIdle();
     const variant = this.testInfo.project.name.replace('screenshots-', '');
-    await this.page.screenshot({ path: `build/screenshots/${variant}/${name}.png`, animations: 'disabled' });
-    const { violations } = await new AxeBuilder({ page: this.page }).setLegacyMode().withRules(ACCESSIBILITY_RULES).analyze();
-    expect.soft(violations.flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html.slice(-160)}`)), `accessibility of ${name}`).toEqual([]);
+    await this.page.screenshot({
+      path: `build/screenshots/${variant}/${name}.png`,
+      animations: 'disabled',
+    });
+    const { violations } = await new AxeBuilder({ page: this.page })
+      .setLegacyMode()
+      // The code field's input is invisible; its cells show the digits.
+      .exclude('input[autocomplete=sms-otp]')
+      .withRules(ACCESSIBILITY_RULES)
+      .analyze();
+    expect
+      .soft(
+        violations.flatMap(({ id, nodes }) =>
+          nodes.map(node => `${id}: ${node.html.slice(-160)}`),
+        ),
+        `accessibility of ${name}`,
+      )
+      .toEqual([]);
   }
 }

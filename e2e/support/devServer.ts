@@ -2,10 +2,18 @@ import { randomUUID } from 'node:crypto';
 import { API_URL } from './environment';
 
 /** Calls the API and returns the parsed body. Throws on an error status. */
-export async function callApi(method: string, path: string, body?: object, token?: string) {
+export async function callApi(
+  method: string,
+  path: string,
+  body?: object,
+  token?: string,
+) {
   const response = await fetch(API_URL + path, {
     method,
-    headers: { 'Content-Type': 'application/json', ...(token && { Authorization: `Bearer ${token}` }) },
+    headers: {
+      'Content-Type': 'application/json',
+      ...(token && { Authorization: `Bearer ${token}` }),
+    },
     body: body && JSON.stringify(body),
   });
   const text = await response.text();
@@ -29,7 +37,12 @@ export async function createTestUser(options: TestUserOptions = {}) {
     grantedConsents: ['location'],
     ...options,
   });
-  return { token, account, callApi: (method: string, path: string, body?: object) => callApi(method, path, body, token) };
+  return {
+    token,
+    account,
+    callApi: (method: string, path: string, body?: object) =>
+      callApi(method, path, body, token),
+  };
 }
 
 export type TestUser = Awaited<ReturnType<typeof createTestUser>>;

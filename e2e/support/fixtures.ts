@@ -15,8 +15,15 @@ export const test = baseTest.extend<AppOptions & AppFixtures>({
   fontScale: [1, { option: true }],
   app: async ({ page, language, fontScale }, provide, testInfo) => {
     const pageErrors: string[] = [];
-    page.on('pageerror', error => pageErrors.push(error.stack ?? error.message));
-    page.on('console', message => /^(Type|Reference)?Error\b/.test(message.text()) && console.error(message.text()));
+    page.on('pageerror', error =>
+      pageErrors.push(error.stack ?? error.message),
+    );
+    page.on(
+      'console',
+      message =>
+        /^(Type|Reference)?Error\b/.test(message.text()) &&
+        console.error(message.text()),
+    );
     await provide(new AppDriver(page, { language, fontScale }, testInfo));
     await callApi('PUT', '/dev/clock', { offsetMs: 0 });
     expect(pageErrors).toEqual([]);

@@ -21,4 +21,6 @@ export interface Feature {
   userData?: UserDataCategory[];
   /** Runs once before `httpServer` listens. */
   start?(context: AppContext, httpServer: Server): void | Promise<void>;
+  /** Runs at the start of a graceful shutdown, to close connections that would outlast it. */
+  stop?(context: AppContext): void;
 }

@@ -46,6 +46,7 @@ export async function runServer(
 
   await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
   context.logger.info('server stopping');
+  features.forEach(feature => feature.stop?.(context));
   await Promise.all([stopHttpServer(httpServer), jobRunner.stop()]);
   await closeStorageContext(context);
 }

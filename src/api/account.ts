@@ -1,6 +1,15 @@
-import { useMutation, useQuery, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+} from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { updateStoredAccount, useAccount, type Account } from '../auth/sessionStore';
+import {
+  updateStoredAccount,
+  useAccount,
+  type Account,
+} from '../auth/sessionStore';
 import { useIsForeground } from '../hooks/useIsForeground';
 import { createPersistedStore, userStorage } from '../storage/persistedStore';
 import { useConnectivityStore } from './connectivity';
@@ -12,20 +21,34 @@ export type ConsentKind = Schema<'ConsentKind'>;
 export const accountQueryKey = ['account'];
 
 /** Choices that the server has not confirmed yet. They take effect at once, offline too. */
-const usePendingConsentStore = createPersistedStore<Partial<Record<ConsentKind, boolean>>>(userStorage, 'pendingConsents', {});
+const usePendingConsentStore = createPersistedStore<
+  Partial<Record<ConsentKind, boolean>>
+>(userStorage, 'pendingConsents', {});
 
 async function sendPendingConsents(): Promise<void> {
-  for (const [kind, granted] of Object.entries(usePendingConsentStore.getState()) as [ConsentKind, boolean?][]) {
+  for (const [kind, granted] of Object.entries(
+    usePendingConsentStore.getState(),
+  ) as [ConsentKind, boolean?][]) {
     if (granted !== undefined) {
-      updateStoredAccount(await api.put('/account/consents/{kind}', { params: { kind }, body: { granted } }));
-      usePendingConsentStore.setState(pending => (pending[kind] === granted ? { [kind]: undefined } : pending));
+      updateStoredAccount(
+        await api.put('/account/consents/{kind}', {
+          params: { kind },
+          body: { granted },
+        }),
+      );
+      usePendingConsentStore.setState(pending =>
+        pending[kind] === granted ? { [kind]: undefined } : pending,
+      );
     }
   }
 }
 
 export function useHasConsent(kind: ConsentKind): boolean {
   const { consents } = useAccount();
-  return usePendingConsentStore(pending => pending[kind]) ?? consents.some(consent => consent.kind === kind && consent.granted);
+  return (
+    usePendingConsentStore(pending => pending[kind]) ??
+    consents.some(consent => consent.kind === kind && consent.granted)
+  );
 }
 
 export function useSetConsent(): (kind: ConsentKind, granted: boolean) => void {
@@ -36,8 +59,15 @@ export function useSetConsent(): (kind: ConsentKind, granted: boolean) => void {
   };
 }
 
-export function useUpdateAccount(): UseMutationResult<Account, Error, RequestBody<'updateAccount'>> {
-  return useMutation({ mutationFn: body => api.patch('/account', { body }), onSuccess: updateStoredAccount });
+export function useUpdateAccount(): UseMutationResult<
+  Account,
+  Error,
+  RequestBody<'updateAccount'>
+> {
+  return useMutation({
+    mutationFn: body => api.patch('/account', { body }),
+    onSuccess: updateStoredAccount,
+  });
 }
 
 /** Keeps the stored account current, and claims the day's sign-in points. Mounted once. */
@@ -62,7 +92,9 @@ export function useAccountSynchronization(): void {
     // A failed check-in is repeated at the next foreground or reconnection.
     meta: { isErrorShownInline: true },
     mutationFn: () => api.post('/points/check-in'),
-    onSuccess: ({ awardedPoints }) => awardedPoints > 0 && queryClient.invalidateQueries({ queryKey: accountQueryKey }),
+    onSuccess: ({ awardedPoints }) =>
+      awardedPoints > 0 &&
+      queryClient.invalidateQueries({ queryKey: accountQueryKey }),
   });
   useEffect(() => {
     if (isForeground && isConnected) {

@@ -17,18 +17,36 @@ export class ApiError extends Error {
 }
 
 export function convertToApiError(error: unknown): unknown {
-  if (!isAxiosError<Partial<ErrorResponse> | undefined>(error) || error.code === 'ERR_CANCELED') {
+  if (
+    !isAxiosError<Partial<ErrorResponse> | undefined>(error) ||
+    error.code === 'ERR_CANCELED'
+  ) {
     return error;
   }
   if (!error.response) {
-    return new ApiError(0, error.code === 'ETIMEDOUT' ? 'timeout' : 'network_error', error.message);
+    return new ApiError(
+      0,
+      error.code === 'ETIMEDOUT' ? 'timeout' : 'network_error',
+      error.message,
+    );
   }
   // A response without a code comes from a proxy in front of the server.
-  const { code = 'unavailable', message = error.message, fields, retryAfterS } = error.response.data || {};
-  return new ApiError(error.response.status, code, message, { fields, retryAfterS });
+  const {
+    code = 'unavailable',
+    message = error.message,
+    fields,
+    retryAfterS,
+  } = error.response.data || {};
+  return new ApiError(error.response.status, code, message, {
+    fields,
+    retryAfterS,
+  });
 }
 
-export function hasErrorCode(error: unknown, ...codes: string[]): error is ApiError {
+export function hasErrorCode(
+  error: unknown,
+  ...codes: string[]
+): error is ApiError {
   return error instanceof ApiError && codes.includes(error.code);
 }
 

@@ -7,7 +7,11 @@ interface Connectivity extends NetworkState {
   isServerReachable: boolean;
 }
 
-export const useConnectivityStore = create<Connectivity>(() => ({ isConnected: true, isWifi: false, isServerReachable: true }));
+export const useConnectivityStore = create<Connectivity>(() => ({
+  isConnected: true,
+  isWifi: false,
+  isServerReachable: true,
+}));
 
 export function recordServerReachability(isServerReachable: boolean): void {
   if (useConnectivityStore.getState().isServerReachable !== isServerReachable) {
@@ -15,9 +19,14 @@ export function recordServerReachability(isServerReachable: boolean): void {
   }
 }
 
-export function startConnectivityTracking(networkMonitor: NetworkMonitor): Unsubscribe {
+export function startConnectivityTracking(
+  networkMonitor: NetworkMonitor,
+): Unsubscribe {
   return networkMonitor.subscribe(state => {
-    useConnectivityStore.setState({ ...state, isServerReachable: state.isConnected });
+    useConnectivityStore.setState({
+      ...state,
+      isServerReachable: state.isConnected,
+    });
     onlineManager.setOnline(state.isConnected);
   });
 }

@@ -11,19 +11,34 @@ function stubResponses(...responses) {
       throw new AxiosError('timeout exceeded', 'ETIMEDOUT', config);
     }
     if (response.status >= 400) {
-      throw new AxiosError('request failed', 'ERR_BAD_REQUEST', config, null, response);
+      throw new AxiosError(
+        'request failed',
+        'ERR_BAD_REQUEST',
+        config,
+        null,
+        response,
+      );
     }
     return { ...response, config };
   };
   return requests;
 }
 
-beforeEach(() => useSessionStore.setState({ token: 'token', hasExpired: false }));
+beforeEach(() =>
+  useSessionStore.setState({ token: 'token', hasExpired: false }),
+);
 
 it('retries a timed-out write once with the same idempotency key', async () => {
-  const requests = stubResponses('timeout', { status: 200, data: { awardedPoints: 5 } });
-  await expect(api.post('/points/check-in')).resolves.toEqual({ awardedPoints: 5 });
-  expect(requests[1].headers['Idempotency-Key']).toBe(requests[0].headers['Idempotency-Key']);
+  const requests = stubResponses('timeout', {
+    status: 200,
+    data: { awardedPoints: 5 },
+  });
+  await expect(api.post('/points/check-in')).resolves.toEqual({
+    awardedPoints: 5,
+  });
+  expect(requests[1].headers['Idempotency-Key']).toBe(
+    requests[0].headers['Idempotency-Key'],
+  );
 });
 
 it('reports a timeout after the retry', async () => {
@@ -44,11 +59,18 @@ it('expires the session when the server rejects the token', async () => {
 });
 
 it('names the retry time of a 429', async () => {
-  stubResponses({ status: 429, data: { code: 'rate_limited', retryAfterS: 130 } });
-  expect(await api.get('/account').catch(getErrorMessage)).toBe('Too many attempts. Try again in 3 min.');
+  stubResponses({
+    status: 429,
+    data: { code: 'rate_limited', retryAfterS: 130 },
+  });
+  expect(await api.get('/account').catch(getErrorMessage)).toBe(
+    'Too many attempts. Try again in 3 min.',
+  );
 });
 
 it("translates a code from a feature's namespace", async () => {
   stubResponses({ status: 409, data: { code: 'username_taken' } });
-  expect(await api.get('/account').catch(getErrorMessage)).toBe('This username is taken');
+  expect(await api.get('/account').catch(getErrorMessage)).toBe(
+    'This username is taken',
+  );
 });

@@ -1,4 +1,9 @@
-import { useInfiniteQuery, type InfiniteData, type QueryKey, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import {
+  useInfiniteQuery,
+  type InfiniteData,
+  type QueryKey,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
 
 export interface Page<Item> {
   items: Item[];
@@ -10,26 +15,44 @@ export type PagedQuery<Item> = UseInfiniteQueryResult<PagedData<Item>>;
 
 interface PagedQueryOptions<Item> {
   queryKey: QueryKey;
-  fetchPage(cursor: string | undefined, signal: AbortSignal): Promise<Page<Item>>;
+  fetchPage(
+    cursor: string | undefined,
+    signal: AbortSignal,
+  ): Promise<Page<Item>>;
   enabled?: boolean;
 }
 
 /** A cursor-paged list, for `PagedList`. */
-export function usePagedQuery<Item>({ queryKey, fetchPage, enabled }: PagedQueryOptions<Item>): PagedQuery<Item> {
+export function usePagedQuery<Item>({
+  queryKey,
+  fetchPage,
+  enabled,
+}: PagedQueryOptions<Item>): PagedQuery<Item> {
   return useInfiniteQuery({
     queryKey,
     enabled,
-    queryFn: ({ pageParam, signal }) => fetchPage(pageParam ?? undefined, signal),
+    queryFn: ({ pageParam, signal }) =>
+      fetchPage(pageParam ?? undefined, signal),
     initialPageParam: null as string | null,
     getNextPageParam: page => page.nextCursor,
   });
 }
 
-export function listPagedItems<Item>(data: PagedData<Item> | undefined): Item[] {
+export function listPagedItems<Item>(
+  data: PagedData<Item> | undefined,
+): Item[] {
   return data?.pages.flatMap(page => page.items) ?? [];
 }
 
 /** Maps or filters the cached items of a list, for an optimistic update. */
-export function updatePagedItems<Item>(data: PagedData<Item> | undefined, update: (items: Item[]) => Item[]): PagedData<Item> | undefined {
-  return data && { ...data, pages: data.pages.map(page => ({ ...page, items: update(page.items) })) };
+export function updatePagedItems<Item>(
+  data: PagedData<Item> | undefined,
+  update: (items: Item[]) => Item[],
+): PagedData<Item> | undefined {
+  return (
+    data && {
+      ...data,
+      pages: data.pages.map(page => ({ ...page, items: update(page.items) })),
+    }
+  );
 }

@@ -1,6 +1,9 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { MutationCache, QueryClient, type Query } from '@tanstack/react-query';
-import type { PersistedClient, PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
+import type {
+  PersistedClient,
+  PersistQueryClientOptions,
+} from '@tanstack/react-query-persist-client';
 import { showErrorToast } from '../components/common/overlayStore';
 import { userStorage } from '../storage/persistedStore';
 import { hasErrorCode } from './apiError';
@@ -34,7 +37,8 @@ export function createQueryClient(): QueryClient {
         refetchOnReconnect: true,
         staleTime: 15_000,
         gcTime: CACHE_LIFETIME_MS,
-        retry: (failureCount, error) => failureCount < 1 && hasErrorCode(error, 'internal_error'),
+        retry: (failureCount, error) =>
+          failureCount < 1 && hasErrorCode(error, 'internal_error'),
       },
       mutations: { networkMode: 'always' },
     },
@@ -45,23 +49,40 @@ export function createQueryClient(): QueryClient {
 function serializeCache(client: PersistedClient): string {
   let totalLength = 0;
   const queries = [...client.clientState.queries]
-    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
+    .sort(
+      (first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt,
+    )
     .filter(query => {
       const length = JSON.stringify(query).length;
       const isWithinLimit = totalLength + length <= MAXIMUM_CACHE_LENGTH;
       totalLength += isWithinLimit ? length : 0;
       return isWithinLimit;
     })
-    .map(query => ({ ...query, state: { ...query.state, status: 'success', error: null, fetchFailureReason: null } }));
+    .map(query => ({
+      ...query,
+      state: {
+        ...query.state,
+        status: 'success',
+        error: null,
+        fetchFailureReason: null,
+      },
+    }));
   return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
 }
 
 function shouldPersistQuery({ meta, state }: Query): boolean {
-  return !meta?.isEphemeral && state.data !== undefined && !hasErrorCode(state.error, 'not_found', 'forbidden');
+  return (
+    !meta?.isEphemeral &&
+    state.data !== undefined &&
+    !hasErrorCode(state.error, 'not_found', 'forbidden')
+  );
 }
 
 /** `isOwnerSignedIn` guards the delayed writes, which must not reach the storage of the next user. */
-export function createPersistOptions(appVersion: string, isOwnerSignedIn: () => boolean): Omit<PersistQueryClientOptions, 'queryClient'> {
+export function createPersistOptions(
+  appVersion: string,
+  isOwnerSignedIn: () => boolean,
+): Omit<PersistQueryClientOptions, 'queryClient'> {
   return {
     persister: createAsyncStoragePersister({
       key: 'queryCache',
@@ -69,13 +90,19 @@ export function createPersistOptions(appVersion: string, isOwnerSignedIn: () => 
       throttleTime: 2000,
       storage: {
         getItem: key => userStorage.getItem(key),
-        setItem: (key, value) => isOwnerSignedIn() && userStorage.setItem(key, value),
+        setItem: (key, value) =>
+          isOwnerSignedIn() && userStorage.setItem(key, value),
         removeItem: key => userStorage.removeItem(key),
       },
     }),
     maxAge: CACHE_LIFETIME_MS,
     buster: appVersion,
-    dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery, shouldDehydrateMutation: () => false },
-    hydrateOptions: { defaultOptions: { queries: { gcTime: CACHE_LIFETIME_MS } } },
+    dehydrateOptions: {
+      shouldDehydrateQuery: shouldPersistQuery,
+      shouldDehydrateMutation: () => false,
+    },
+    hydrateOptions: {
+      defaultOptions: { queries: { gcTime: CACHE_LIFETIME_MS } },
+    },
   };
 }

@@ -11,7 +11,10 @@ const useDraftStore = createPersistedStore(userStorage, 'draft', { text: '' });
 httpClient.defaults.adapter = async config => ({ status: 204, config });
 
 async function signInWithDraft() {
-  const platform = { secureStore: createInMemoryStore(), keyValueStore: createInMemoryStore() };
+  const platform = {
+    secureStore: createInMemoryStore(),
+    keyValueStore: createInMemoryStore(),
+  };
   await beginSession(platform, 'token', ana);
   useDraftStore.setState({ text: 'Hello' });
   await userStorage.flush();
@@ -36,12 +39,16 @@ it('hides a draft from the next user', async () => {
 it('leaves no token or user data after sign-out', async () => {
   const platform = await signInWithDraft();
   await signOut(platform);
-  expect([await platform.secureStore.getAllKeys(), await platform.keyValueStore.getAllKeys()]).toEqual([[], []]);
+  expect([
+    await platform.secureStore.getAllKeys(),
+    await platform.keyValueStore.getAllKeys(),
+  ]).toEqual([[], []]);
 });
 
 it('starts signed out and erases nothing when the keystore fails', async () => {
   const platform = await signInWithDraft();
-  platform.secureStore.getItem = () => Promise.reject(new Error('decryption failed'));
+  platform.secureStore.getItem = () =>
+    Promise.reject(new Error('decryption failed'));
   await restoreSession(platform);
   expect(useSessionStore.getState().token).toBeNull();
   expect(await platform.keyValueStore.getAllKeys()).toEqual(['user/ana/draft']);
@@ -49,5 +56,7 @@ it('starts signed out and erases nothing when the keystore fails', async () => {
 
 it('hydrates a store that is created after its scope opened', async () => {
   await signInWithDraft();
-  expect(createPersistedStore(userStorage, 'draft', { text: '' }).getState().text).toBe('Hello');
+  expect(
+    createPersistedStore(userStorage, 'draft', { text: '' }).getState().text,
+  ).toBe('Hello');
 });

@@ -3,7 +3,11 @@ import { api } from '../api/httpClient';
 import { useSettingsStore } from '../config/settings';
 import type { PlatformAdapters } from '../platform';
 import { userStorage } from '../storage/persistedStore';
-import { useSessionStore, useStoredAccountStore, type Account } from './sessionStore';
+import {
+  useSessionStore,
+  useStoredAccountStore,
+  type Account,
+} from './sessionStore';
 
 const TOKEN_KEY = 'app.okolo.sessionToken';
 
@@ -11,7 +15,10 @@ type SessionPlatform = Pick<PlatformAdapters, 'secureStore' | 'keyValueStore'>;
 
 const signOutListeners = new Set<() => unknown>();
 
-function openUserStorage({ keyValueStore }: SessionPlatform, userId: string): Promise<void> {
+function openUserStorage(
+  { keyValueStore }: SessionPlatform,
+  userId: string,
+): Promise<void> {
   return userStorage.open(keyValueStore, `user/${userId}/`);
 }
 
@@ -23,18 +30,27 @@ export async function restoreSession(platform: SessionPlatform): Promise<void> {
   const { account } = useStoredAccountStore.getState();
   if (account) {
     await openUserStorage(platform, account.id);
-    useSessionStore.setState({ token: await platform.secureStore.getItem(TOKEN_KEY).catch(() => null) });
+    useSessionStore.setState({
+      token: await platform.secureStore.getItem(TOKEN_KEY).catch(() => null),
+    });
   }
 }
 
-export async function enterAccount(platform: SessionPlatform, account: Account): Promise<void> {
+export async function enterAccount(
+  platform: SessionPlatform,
+  account: Account,
+): Promise<void> {
   await openUserStorage(platform, account.id);
   useSettingsStore.setState({ language: account.language });
   useStoredAccountStore.setState({ account });
 }
 
 /** `account` is null when the address has not completed sign-up. */
-export async function beginSession(platform: SessionPlatform, token: string, account: Account | null): Promise<void> {
+export async function beginSession(
+  platform: SessionPlatform,
+  token: string,
+  account: Account | null,
+): Promise<void> {
   useStoredAccountStore.setState({ account: null });
   await platform.secureStore.setItem(TOKEN_KEY, token);
   if (account) {
@@ -45,12 +61,17 @@ export async function beginSession(platform: SessionPlatform, token: string, acc
 
 /** Ends the session and erases the user's private data from the phone. Works offline. */
 export async function signOut(platform: SessionPlatform): Promise<void> {
-  await Promise.allSettled([...signOutListeners].map(async listener => listener()));
+  await Promise.allSettled(
+    [...signOutListeners].map(async listener => listener()),
+  );
   // Offline, the server session stays until it expires or is ended from another phone.
   api.delete('/auth/session').catch(() => {});
   useSessionStore.setState({ token: null, hasExpired: false });
   useStoredAccountStore.setState({ account: null });
-  await Promise.all([userStorage.erase(), platform.secureStore.removeItem(TOKEN_KEY)]);
+  await Promise.all([
+    userStorage.erase(),
+    platform.secureStore.removeItem(TOKEN_KEY),
+  ]);
 }
 
 /** Runs `cleanUp` when the user signs out, for private data outside `userStorage`: files, reminders. */

@@ -11,14 +11,21 @@ interface SessionState {
   hasExpired: boolean;
 }
 
-export const useSessionStore = create<SessionState>(() => ({ token: null, hasExpired: false }));
+export const useSessionStore = create<SessionState>(() => ({
+  token: null,
+  hasExpired: false,
+}));
 
 /** The last account that the server returned, so that the app starts signed in while offline. */
-export const useStoredAccountStore = createPersistedStore<{ account: Account | null }>(deviceStorage, 'account', { account: null });
+export const useStoredAccountStore = createPersistedStore<{
+  account: Account | null;
+}>(deviceStorage, 'account', { account: null });
 
 /** Ignores a late response for a user who is no longer signed in. */
 export function updateStoredAccount(account: Account): void {
-  useStoredAccountStore.setState(state => (state.account?.id === account.id ? { account } : state));
+  useStoredAccountStore.setState(state =>
+    state.account?.id === account.id ? { account } : state,
+  );
 }
 
 /** The user's drafts and unsent items stay on the phone until the same user signs in again. */

@@ -15,13 +15,17 @@ interface Settings {
   currencyCode: string | null;
 }
 
-export const useSettingsStore = createPersistedStore<Settings>(deviceStorage, 'settings', {
-  language: null,
-  nameLanguage: null,
-  theme: 'system',
-  unitSystem: null,
-  currencyCode: null,
-});
+export const useSettingsStore = createPersistedStore<Settings>(
+  deviceStorage,
+  'settings',
+  {
+    language: null,
+    nameLanguage: null,
+    theme: 'system',
+    unitSystem: null,
+    currencyCode: null,
+  },
+);
 
 export function useLanguage(): InterfaceLanguage {
   return useTranslation().i18n.language as InterfaceLanguage;
@@ -35,7 +39,10 @@ export function useNameLanguage(): string {
 
 export function useUnitSystem(): UnitSystem {
   const { usesMetricSystem } = usePlatform().deviceInfo;
-  return useSettingsStore(settings => settings.unitSystem) ?? (usesMetricSystem ? 'metric' : 'imperial');
+  return (
+    useSettingsStore(settings => settings.unitSystem) ??
+    (usesMetricSystem ? 'metric' : 'imperial')
+  );
 }
 
 export function useCurrencyCode(): string {

@@ -8,7 +8,13 @@ export function useFormatters(): Formatters {
   const unitSystem = useUnitSystem();
   const { clock, deviceInfo } = usePlatform();
   return useMemo(
-    () => createFormatters({ language, unitSystem, uses24HourClock: deviceInfo.uses24HourClock, getNow: () => clock.now() }),
+    () =>
+      createFormatters({
+        language,
+        unitSystem,
+        uses24HourClock: deviceInfo.uses24HourClock,
+        getNow: () => clock.now(),
+      }),
     [language, unitSystem, clock, deviceInfo],
   );
 }

@@ -7,5 +7,8 @@ function subscribeToAppState(onChange: () => void): () => void {
 }
 
 export function useIsForeground(): boolean {
-  return useSyncExternalStore(subscribeToAppState, () => AppState.currentState !== 'background');
+  return useSyncExternalStore(
+    subscribeToAppState,
+    () => AppState.currentState !== 'background',
+  );
 }

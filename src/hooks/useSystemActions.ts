@@ -22,7 +22,8 @@ export function useSystemActions(): SystemActions {
         showToast(t('copied'));
       },
       shareText: text => shareSheet.shareText(text).catch(showErrorToast),
-      openUrl: url => links.openUrl(url).catch(() => showToast(t('cannotOpenLink'))),
+      openUrl: url =>
+        links.openUrl(url).catch(() => showToast(t('cannotOpenLink'))),
       getPublicUrl: path => config.apiUrl + path,
     }),
     [t, clipboard, shareSheet, links, config],

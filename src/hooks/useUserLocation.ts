@@ -2,7 +2,11 @@ import { computeDistanceM, type LatLng } from '@okolo/map-core/geo';
 import { useEffect } from 'react';
 import { create } from 'zustand';
 import { useHasConsent, useSetConsent } from '../api/account';
-import { usePlatform, type LocationFix, type PermissionStatus } from '../platform';
+import {
+  usePlatform,
+  type LocationFix,
+  type PermissionStatus,
+} from '../platform';
 import { useIsForeground } from './useIsForeground';
 
 const COARSE_LOCATION_STEP_M = 50;
@@ -14,13 +18,20 @@ interface LocationState {
   coarseLocation: LatLng | null;
 }
 
-export const useLocationStore = create<LocationState>(() => ({ permission: null, fix: null, coarseLocation: null }));
+export const useLocationStore = create<LocationState>(() => ({
+  permission: null,
+  fix: null,
+  coarseLocation: null,
+}));
 
 function recordFix(fix: LocationFix): void {
   useLocationStore.setState(({ coarseLocation }) => ({
     fix,
     coarseLocation:
-      coarseLocation && computeDistanceM(coarseLocation, fix) < COARSE_LOCATION_STEP_M ? coarseLocation : { lat: fix.lat, lng: fix.lng },
+      coarseLocation &&
+      computeDistanceM(coarseLocation, fix) < COARSE_LOCATION_STEP_M
+        ? coarseLocation
+        : { lat: fix.lat, lng: fix.lng },
   }));
 }
 
@@ -72,11 +83,25 @@ export function useForegroundLocationTracking(): void {
 
   useEffect(() => {
     if (isForeground) {
-      void locationProvider.getPermission().then(permission => useLocationStore.setState({ permission }));
+      void locationProvider
+        .getPermission()
+        .then(permission => useLocationStore.setState({ permission }));
     }
   }, [locationProvider, isForeground]);
 
-  useEffect(() => (isOn && isForeground ? locationProvider.watchLocation(recordFix) : undefined), [locationProvider, isOn, isForeground]);
+  useEffect(
+    () =>
+      isOn && isForeground
+        ? locationProvider.watchLocation(recordFix)
+        : undefined,
+    [locationProvider, isOn, isForeground],
+  );
 
-  useEffect(() => (isOn ? () => useLocationStore.setState({ fix: null, coarseLocation: null }) : undefined), [isOn]);
+  useEffect(
+    () =>
+      isOn
+        ? () => useLocationStore.setState({ fix: null, coarseLocation: null })
+        : undefined,
+    [isOn],
+  );
 }

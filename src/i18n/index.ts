@@ -8,7 +8,10 @@ export const INTERFACE_LANGUAGES = ['en', 'ru'] as const;
 export type InterfaceLanguage = (typeof INTERFACE_LANGUAGES)[number];
 
 /** Each language's name in that language. */
-export const LANGUAGE_NAMES: Record<InterfaceLanguage, string> = { en: 'English', ru: 'Русский' };
+export const LANGUAGE_NAMES: Record<InterfaceLanguage, string> = {
+  en: 'English',
+  ru: 'Русский',
+};
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -31,7 +34,11 @@ void i18n.use(initReactI18next).init({
 });
 
 /** The first of the device's languages that the interface has, or English. */
-export function selectInterfaceLanguage(languageTags: string[]): InterfaceLanguage {
-  const languages = languageTags.map(tag => INTERFACE_LANGUAGES.find(language => language === tag.split('-')[0]));
+export function selectInterfaceLanguage(
+  languageTags: string[],
+): InterfaceLanguage {
+  const languages = languageTags.map(tag =>
+    INTERFACE_LANGUAGES.find(language => language === tag.split('-')[0]),
+  );
   return languages.find(Boolean) ?? 'en';
 }

@@ -11,11 +11,18 @@ import type { AuthParamList } from './types';
 
 const Stack = createNativeStackNavigator<AuthParamList>();
 
-export function AuthNavigator({ hasSession }: { hasSession: boolean }): ReactElement {
+export function AuthNavigator({
+  hasSession,
+}: {
+  hasSession: boolean;
+}): ReactElement {
   const [queryClient] = useState(createQueryClient);
   return (
     <QueryClientProvider client={queryClient}>
-      <NavigationContainer theme={useNavigationTheme()} documentTitle={{ enabled: false }}>
+      <NavigationContainer
+        theme={useNavigationTheme()}
+        documentTitle={{ enabled: false }}
+      >
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           {hasSession ? (
             <Stack.Screen name="SignUp" component={SignUpScreen} />

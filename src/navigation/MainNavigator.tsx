@@ -1,6 +1,12 @@
 import { CommonActions, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { memo, useEffect, useState, type ComponentType, type ReactElement } from 'react';
+import {
+  memo,
+  useEffect,
+  useState,
+  type ComponentType,
+  type ReactElement,
+} from 'react';
 import { resolveDeepLink, usePendingLinkStore } from './deepLinks';
 import { featureScreens, type FeatureParamList } from './featureScreens';
 import { navigationRef } from './navigationRef';
@@ -24,18 +30,32 @@ function usePendingLinkNavigation(isReady: boolean): void {
   }, [isReady, url]);
 }
 
-export const MainNavigator = memo(function MainNavigatorContent(): ReactElement {
-  const [isReady, setIsReady] = useState(false);
-  usePendingLinkNavigation(isReady);
+export const MainNavigator = memo(
+  function MainNavigatorContent(): ReactElement {
+    const [isReady, setIsReady] = useState(false);
+    usePendingLinkNavigation(isReady);
 
-  return (
-    <NavigationContainer ref={navigationRef} theme={useNavigationTheme()} documentTitle={{ enabled: false }} onReady={() => setIsReady(true)}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="Tabs" component={TabNavigator} />
-        {Object.entries(featureScreens).map(([name, { component, options }]) => (
-          <Stack.Screen key={name} name={name as keyof FeatureParamList} component={component as ComponentType} options={options} />
-        ))}
-      </Stack.Navigator>
-    </NavigationContainer>
-  );
-});
+    return (
+      <NavigationContainer
+        ref={navigationRef}
+        theme={useNavigationTheme()}
+        documentTitle={{ enabled: false }}
+        onReady={() => setIsReady(true)}
+      >
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          {Object.entries(featureScreens).map(
+            ([name, { component, options }]) => (
+              <Stack.Screen
+                key={name}
+                name={name as keyof FeatureParamList}
+                component={component as ComponentType}
+                options={options}
+              />
+            ),
+          )}
+        </Stack.Navigator>
+      </NavigationContainer>
+    );
+  },
+);

@@ -1,7 +1,11 @@
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, useState, type ReactElement } from 'react';
 import { createPersistOptions, createQueryClient } from '../api/queryClient';
-import { AccountContext, useStoredAccountStore, type Account } from '../auth/sessionStore';
+import {
+  AccountContext,
+  useStoredAccountStore,
+  type Account,
+} from '../auth/sessionStore';
 import { usePlatform } from '../platform';
 import { MainNavigator } from './MainNavigator';
 import { SessionServices } from './SessionServices';
@@ -11,13 +15,19 @@ export function SignedInApp({ account }: { account: Account }): ReactElement {
   const { appVersion } = usePlatform().deviceInfo;
   const [queryClient] = useState(createQueryClient);
   const [persistOptions] = useState(() =>
-    createPersistOptions(appVersion, () => useStoredAccountStore.getState().account?.id === account.id),
+    createPersistOptions(
+      appVersion,
+      () => useStoredAccountStore.getState().account?.id === account.id,
+    ),
   );
   useEffect(() => () => queryClient.clear(), [queryClient]);
 
   return (
     <AccountContext value={account}>
-      <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+      <PersistQueryClientProvider
+        client={queryClient}
+        persistOptions={persistOptions}
+      >
         <SessionServices />
         <MainNavigator />
       </PersistQueryClientProvider>

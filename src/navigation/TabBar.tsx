@@ -13,27 +13,61 @@ const TABS = {
   Profile: { labelKey: 'tabs.profile', icon: 'person-circle' },
 } as const;
 
-export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactElement {
+export function TabBar({
+  state,
+  descriptors,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
 
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom - spacing.sm, spacing.xs) }]}>
+    <View
+      role="tablist"
+      style={[
+        styles.bar,
+        { paddingBottom: Math.max(insets.bottom - spacing.sm, spacing.xs) },
+      ]}
+    >
       {state.routes.map((route, index) => {
         const { labelKey, icon } = TABS[route.name as keyof typeof TABS];
         const isSelected = state.index === index;
         const color = isSelected ? 'primary' : 'onSurfaceVariant';
         const selectTab = (): void => {
-          navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+          navigation.emit({
+            type: 'tabPress',
+            target: route.key,
+            canPreventDefault: true,
+          });
           navigation.navigate(route.name);
         };
         return (
-          <Touchable key={route.key} role="tab" label={t(labelKey)} aria-selected={isSelected} onPress={selectTab} style={styles.tab}>
+          <Touchable
+            key={route.key}
+            role="tab"
+            label={t(labelKey)}
+            aria-selected={isSelected}
+            onPress={selectTab}
+            style={styles.tab}
+          >
             <View>
-              <Icon name={isSelected ? icon : `${icon}-outline`} size={24} color={color} />
-              <CountBadge count={Number(descriptors[route.key].options.tabBarBadge ?? 0)} style={styles.badge} />
+              <Icon
+                name={isSelected ? icon : `${icon}-outline`}
+                size={24}
+                color={color}
+              />
+              <CountBadge
+                count={Number(descriptors[route.key].options.tabBarBadge ?? 0)}
+                style={styles.badge}
+              />
             </View>
-            <AppText variant="label" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+            <AppText
+              variant="label"
+              color={color}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.2}
+            >
               {t(labelKey)}
             </AppText>
           </Touchable>
@@ -44,7 +78,18 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
 }
 
 const useStyles = defineStyles(({ colors }) => ({
-  bar: { flexDirection: 'row', backgroundColor: colors.surface, borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.outline },
-  tab: { flex: 1, alignItems: 'center', gap: 3, paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  bar: {
+    flexDirection: 'row',
+    backgroundColor: colors.surface,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.outline,
+  },
+  tab: {
+    flex: 1,
+    alignItems: 'center',
+    gap: 3,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
+  },
   badge: { position: 'absolute', top: -4, left: 15 },
 }));

@@ -10,7 +10,10 @@ const screens = {
 it.each([
   ['okolo://p/42', { name: 'Place', params: { placeId: '42' } }],
   ['https://okolo.example/p/42', { name: 'Place', params: { placeId: '42' } }],
-  ['https://okolo.example/@ana-kite', { name: 'Person', params: { username: 'ana-kite' } }],
+  [
+    'https://okolo.example/@ana-kite',
+    { name: 'Person', params: { username: 'ana-kite' } },
+  ],
   ['okolo://Settings', undefined],
   ['okolo://', undefined],
 ])('resolves %s', (url, expected) => {

@@ -1,4 +1,8 @@
-import { DarkTheme, DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
+import {
+  DarkTheme,
+  DefaultTheme,
+  type Theme as NavigationTheme,
+} from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTheme } from '../styles';
 
@@ -8,7 +12,14 @@ export function useNavigationTheme(): NavigationTheme {
     const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
     return {
       ...baseTheme,
-      colors: { ...baseTheme.colors, primary: colors.primary, background: colors.surface, card: colors.surface, text: colors.onSurface, border: colors.outline },
+      colors: {
+        ...baseTheme.colors,
+        primary: colors.primary,
+        background: colors.surface,
+        card: colors.surface,
+        text: colors.onSurface,
+        border: colors.outline,
+      },
     };
   }, [scheme, colors]);
 }

@@ -9,4 +9,7 @@ export interface ScreenDefinition {
   options?: NativeStackNavigationOptions;
 }
 
-export type ScreenRegistry<ParamList> = Record<keyof ParamList, ScreenDefinition>;
+export type ScreenRegistry<ParamList> = Record<
+  keyof ParamList,
+  ScreenDefinition
+>;

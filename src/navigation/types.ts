@@ -1,5 +1,11 @@
-import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
-import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+import {
+  useNavigation,
+  type NavigatorScreenParams,
+} from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
 import type { FeatureParamList } from './featureScreens';
 
 export type TabParamList = {
@@ -8,9 +14,12 @@ export type TabParamList = {
   Profile: undefined;
 };
 
-export type RootParamList = { Tabs: NavigatorScreenParams<TabParamList> | undefined } & FeatureParamList;
+export type RootParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+} & FeatureParamList;
 
-export type ScreenProps<Name extends keyof RootParamList> = NativeStackScreenProps<RootParamList, Name>;
+export type ScreenProps<Name extends keyof RootParamList> =
+  NativeStackScreenProps<RootParamList, Name>;
 export type AppNavigation = NativeStackNavigationProp<RootParamList>;
 
 export function useAppNavigation(): AppNavigation {
@@ -23,4 +32,5 @@ export type AuthParamList = {
   SignUp: undefined;
 };
 
-export type AuthScreenProps<Name extends keyof AuthParamList> = NativeStackScreenProps<AuthParamList, Name>;
+export type AuthScreenProps<Name extends keyof AuthParamList> =
+  NativeStackScreenProps<AuthParamList, Name>;

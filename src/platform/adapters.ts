@@ -1,3 +1,11 @@
 import type { CoreAdapters } from './core';
+import type { MapAdapters } from './map';
+import type { OfflineAdapters } from './offline';
+import type { TripAdapters } from './trip';
+import type { MediaAdapters } from './media';
 
-export type PlatformAdapters = CoreAdapters;
+export type PlatformAdapters = CoreAdapters &
+  MapAdapters &
+  OfflineAdapters &
+  TripAdapters &
+  MediaAdapters;

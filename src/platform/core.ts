@@ -38,7 +38,10 @@ export interface LocationProvider {
   getPermission(): Promise<PermissionStatus>;
   requestPermission(): Promise<PermissionStatus>;
   /** Delivers about one fix a second. Only a trip sets `continuesInBackground`. */
-  watchLocation(listener: (fix: LocationFix) => void, options?: { continuesInBackground?: boolean }): Unsubscribe;
+  watchLocation(
+    listener: (fix: LocationFix) => void,
+    options?: { continuesInBackground?: boolean },
+  ): Unsubscribe;
 }
 
 export interface SpeechOptions {

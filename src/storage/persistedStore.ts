@@ -5,19 +5,33 @@
  * therefore synchronous, also for a store whose module Metro evaluates late.
  */
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
-import { createJSONStorage, persist, type PersistOptions, type StateStorage } from 'zustand/middleware';
+import {
+  createJSONStorage,
+  persist,
+  type PersistOptions,
+  type StateStorage,
+} from 'zustand/middleware';
 import type { KeyValueStore } from '../platform';
 
 export class StorageScope implements StateStorage {
   private values = new Map<string, string>();
-  private target: { keyValueStore: KeyValueStore; prefix: string } | null = null;
+  private target: { keyValueStore: KeyValueStore; prefix: string } | null =
+    null;
   private lastWrite: Promise<void> = Promise.resolve();
   private readonly reloadCallbacks: (() => void)[] = [];
 
   async open(keyValueStore: KeyValueStore, prefix: string): Promise<void> {
-    const keys = (await keyValueStore.getAllKeys()).filter(key => key.startsWith(prefix));
+    const keys = (await keyValueStore.getAllKeys()).filter(key =>
+      key.startsWith(prefix),
+    );
     const entries = await Promise.all(
-      keys.map(async key => [key.slice(prefix.length), (await keyValueStore.getItem(key)) ?? 'null'] as const),
+      keys.map(
+        async key =>
+          [
+            key.slice(prefix.length),
+            (await keyValueStore.getItem(key)) ?? 'null',
+          ] as const,
+      ),
     );
     this.replaceValues(new Map(entries));
     this.target = { keyValueStore, prefix };
@@ -51,13 +65,17 @@ export class StorageScope implements StateStorage {
   setItem(name: string, value: string): void {
     if (this.values.get(name) !== value) {
       this.values.set(name, value);
-      this.enqueueWrite(name, (keyValueStore, key) => keyValueStore.setItem(key, value));
+      this.enqueueWrite(name, (keyValueStore, key) =>
+        keyValueStore.setItem(key, value),
+      );
     }
   }
 
   removeItem(name: string): void {
     this.values.delete(name);
-    this.enqueueWrite(name, (keyValueStore, key) => keyValueStore.removeItem(key));
+    this.enqueueWrite(name, (keyValueStore, key) =>
+      keyValueStore.removeItem(key),
+    );
   }
 
   private replaceValues(values: Map<string, string>): void {
@@ -66,10 +84,14 @@ export class StorageScope implements StateStorage {
     this.reloadCallbacks.forEach(callback => callback());
   }
 
-  private enqueueWrite(name: string, write: (keyValueStore: KeyValueStore, key: string) => Promise<void>): void {
+  private enqueueWrite(
+    name: string,
+    write: (keyValueStore: KeyValueStore, key: string) => Promise<void>,
+  ): void {
     const { target } = this;
     if (target) {
-      const runWrite = (): Promise<void> => write(target.keyValueStore, target.prefix + name);
+      const runWrite = (): Promise<void> =>
+        write(target.keyValueStore, target.prefix + name);
       this.lastWrite = this.lastWrite.then(runWrite, runWrite);
     }
   }
@@ -91,7 +113,10 @@ export function createPersistedStore<State extends object>(
     persist(() => initialState, {
       name,
       storage: createJSONStorage(() => scope),
-      merge: storedState => ({ ...initialState, ...(storedState as Partial<State> | undefined) }),
+      merge: storedState => ({
+        ...initialState,
+        ...(storedState as Partial<State> | undefined),
+      }),
       ...options,
     }),
   );

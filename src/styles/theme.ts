@@ -1,6 +1,14 @@
 import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
-import { darkAccents, darkColors, lightAccents, lightColors, type Accent, type AccentName, type Colors } from './tokens';
+import {
+  darkAccents,
+  darkColors,
+  lightAccents,
+  lightColors,
+  type Accent,
+  type AccentName,
+  type Colors,
+} from './tokens';
 
 export type ColorScheme = 'light' | 'dark';
 
@@ -22,10 +30,14 @@ export function useTheme(): Theme {
 }
 
 /** Returns a hook that gives the styles of the current theme. Each scheme's styles are created once. */
-export function defineStyles<Styles extends StyleSheet.NamedStyles<Styles>>(createStyles: (theme: Theme) => Styles): () => Styles {
+export function defineStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  createStyles: (theme: Theme) => Styles,
+): () => Styles {
   const stylesByScheme: Partial<Record<ColorScheme, Styles>> = {};
   return function useStyles() {
     const theme = useTheme();
-    return (stylesByScheme[theme.scheme] ??= StyleSheet.create(createStyles(theme)));
+    return (stylesByScheme[theme.scheme] ??= StyleSheet.create(
+      createStyles(theme),
+    ));
   };
 }

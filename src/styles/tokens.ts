@@ -85,19 +85,56 @@ export const darkAccents: Record<AccentName, Accent> = {
   slate: { ...lightAccents.slate, content: '#B4C0D3', container: '#282E38' },
 };
 
-export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 };
-export const radius = { sheet: 28, card: 22, image: 20, control: 16, tile: 12, full: 999 };
+export const spacing = {
+  xs: 4,
+  sm: 8,
+  md: 12,
+  lg: 16,
+  xl: 20,
+  xxl: 24,
+  xxxl: 32,
+};
+export const radius = {
+  sheet: 28,
+  card: 22,
+  image: 20,
+  control: 16,
+  tile: 12,
+  full: 999,
+};
 export const MINIMUM_TOUCH_SIZE = 44;
 
 /** For what floats over the map or a list. */
-export const floatingShadow = { boxShadow: '0 2px 12px rgba(20, 20, 30, 0.16)' };
+export const floatingShadow = {
+  boxShadow: '0 2px 12px rgba(20, 20, 30, 0.16)',
+};
 
-export const fonts = { regular: 'Inter-Regular', medium: 'Inter-Medium', semiBold: 'Inter-SemiBold', bold: 'Inter-Bold' };
+export const fonts = {
+  regular: 'Inter-Regular',
+  medium: 'Inter-Medium',
+  semiBold: 'Inter-SemiBold',
+  bold: 'Inter-Bold',
+};
 
 export const typography = {
-  display: { fontFamily: fonts.bold, fontSize: 28, lineHeight: 34, letterSpacing: -0.6 },
-  title: { fontFamily: fonts.bold, fontSize: 20, lineHeight: 26, letterSpacing: -0.3 },
-  heading: { fontFamily: fonts.semiBold, fontSize: 17, lineHeight: 22, letterSpacing: -0.2 },
+  display: {
+    fontFamily: fonts.bold,
+    fontSize: 28,
+    lineHeight: 34,
+    letterSpacing: -0.6,
+  },
+  title: {
+    fontFamily: fonts.bold,
+    fontSize: 20,
+    lineHeight: 26,
+    letterSpacing: -0.3,
+  },
+  heading: {
+    fontFamily: fonts.semiBold,
+    fontSize: 17,
+    lineHeight: 22,
+    letterSpacing: -0.2,
+  },
   bodyLarge: { fontFamily: fonts.regular, fontSize: 17, lineHeight: 24 },
   body: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 21 },
   bodyStrong: { fontFamily: fonts.semiBold, fontSize: 15, lineHeight: 21 },

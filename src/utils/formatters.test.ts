@@ -20,11 +20,15 @@ it.each([
 });
 
 it('uses a decimal comma in Russian', () => {
-  expect(createTestFormatters({ language: 'ru' }).formatDistance(1940)).toBe('1,9 км');
+  expect(createTestFormatters({ language: 'ru' }).formatDistance(1940)).toBe(
+    '1,9 км',
+  );
 });
 
 it('uses miles in the imperial system', () => {
-  expect(createTestFormatters({ unitSystem: 'imperial' }).formatDistance(4023)).toBe('2.5 mi');
+  expect(
+    createTestFormatters({ unitSystem: 'imperial' }).formatDistance(4023),
+  ).toBe('2.5 mi');
 });
 
 it.each([

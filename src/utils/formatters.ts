@@ -30,22 +30,37 @@ export interface Formatters {
   formatRelativeTime(date: DateInput): string;
 }
 
-export function createFormatters({ language, unitSystem, uses24HourClock, getNow }: FormatOptions): Formatters {
+export function createFormatters({
+  language,
+  unitSystem,
+  uses24HourClock,
+  getNow,
+}: FormatOptions): Formatters {
   const t = i18n.getFixedT(language, 'common');
   const numberFormats: Intl.NumberFormat[] = [];
 
   function formatNumber(value: number, maximumFractionDigits = 0): string {
-    numberFormats[maximumFractionDigits] ??= new Intl.NumberFormat(language, { maximumFractionDigits });
+    numberFormats[maximumFractionDigits] ??= new Intl.NumberFormat(language, {
+      maximumFractionDigits,
+    });
     return numberFormats[maximumFractionDigits].format(value);
   }
 
-  function formatQuantity(value: number, unit: Unit, maximumFractionDigits = 0): string {
-    return t(`units.${unit}`, { value: formatNumber(value, maximumFractionDigits) });
+  function formatQuantity(
+    value: number,
+    unit: Unit,
+    maximumFractionDigits = 0,
+  ): string {
+    return t(`units.${unit}`, {
+      value: formatNumber(value, maximumFractionDigits),
+    });
   }
 
   function formatDistance(distanceM: number): string {
     const [shortUnit, shortUnitM, longUnit, longUnitM] =
-      unitSystem === 'metric' ? (['metres', 1, 'kilometres', 1000] as const) : (['feet', METRES_PER_FOOT, 'miles', METRES_PER_MILE] as const);
+      unitSystem === 'metric'
+        ? (['metres', 1, 'kilometres', 1000] as const)
+        : (['feet', METRES_PER_FOOT, 'miles', METRES_PER_MILE] as const);
     const shortValue = Math.round(distanceM / shortUnitM / 10) * 10;
     if (shortValue < 1000) {
       return formatQuantity(shortValue, shortUnit);
@@ -60,19 +75,25 @@ export function createFormatters({ language, unitSystem, uses24HourClock, getNow
       return formatQuantity(minuteCount, 'minutes');
     }
     const hoursText = formatQuantity(Math.floor(minuteCount / 60), 'hours');
-    return minuteCount % 60 === 0 ? hoursText : `${hoursText} ${formatQuantity(minuteCount % 60, 'minutes')}`;
+    return minuteCount % 60 === 0
+      ? hoursText
+      : `${hoursText} ${formatQuantity(minuteCount % 60, 'minutes')}`;
   }
 
   function formatFileSize(sizeBytes: number): string {
     if (sizeBytes >= 1e9) {
       return formatQuantity(sizeBytes / 1e9, 'gigabytes', 1);
     }
-    return sizeBytes >= 1e6 ? formatQuantity(sizeBytes / 1e6, 'megabytes', 1) : formatQuantity(Math.ceil(sizeBytes / 1e3), 'kilobytes');
+    return sizeBytes >= 1e6
+      ? formatQuantity(sizeBytes / 1e6, 'megabytes', 1)
+      : formatQuantity(Math.ceil(sizeBytes / 1e3), 'kilobytes');
   }
 
   function formatDate(date: DateInput): string {
     const value = moment(date).locale(language);
-    return value.format(value.isSame(getNow(), 'year') ? 'D MMM' : 'D MMM YYYY');
+    return value.format(
+      value.isSame(getNow(), 'year') ? 'D MMM' : 'D MMM YYYY',
+    );
   }
 
   function formatRelativeTime(date: DateInput): string {
@@ -88,7 +109,12 @@ export function createFormatters({ language, unitSystem, uses24HourClock, getNow
     if (dayCount > 0) {
       return t('time.ago', { duration: formatQuantity(dayCount, 'days') });
     }
-    return t('time.ago', { duration: hourCount > 0 ? formatQuantity(hourCount, 'hours') : formatQuantity(minuteCount, 'minutes') });
+    return t('time.ago', {
+      duration:
+        hourCount > 0
+          ? formatQuantity(hourCount, 'hours')
+          : formatQuantity(minuteCount, 'minutes'),
+    });
   }
 
   return {
@@ -98,6 +124,9 @@ export function createFormatters({ language, unitSystem, uses24HourClock, getNow
     formatFileSize,
     formatDate,
     formatRelativeTime,
-    formatTime: date => moment(date).locale(language).format(uses24HourClock || language === 'ru' ? 'HH:mm' : 'h:mm A'),
+    formatTime: date =>
+      moment(date)
+        .locale(language)
+        .format(uses24HourClock || language === 'ru' ? 'HH:mm' : 'h:mm A'),
   };
 }

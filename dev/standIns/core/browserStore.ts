@@ -5,6 +5,9 @@ export function createBrowserStore(prefix: string): KeyValueStore {
     getItem: async key => localStorage.getItem(prefix + key),
     setItem: async (key, value) => localStorage.setItem(prefix + key, value),
     removeItem: async key => localStorage.removeItem(prefix + key),
-    getAllKeys: async () => Object.keys(localStorage).filter(key => key.startsWith(prefix)).map(key => key.slice(prefix.length)),
+    getAllKeys: async () =>
+      Object.keys(localStorage)
+        .filter(key => key.startsWith(prefix))
+        .map(key => key.slice(prefix.length)),
   };
 }

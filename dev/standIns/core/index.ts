@@ -1,5 +1,9 @@
 import type { CoreAdapters, DeviceInfo } from '../../../src/platform';
-import { getDeviceTime, recordDeviceEvent, type SimulatedDevice } from '../../simulatedDevice';
+import {
+  getDeviceTime,
+  recordDeviceEvent,
+  type SimulatedDevice,
+} from '../../simulatedDevice';
 import { createBrowserStore } from './browserStore';
 import { createSimulatedLocationProvider } from './simulatedLocationProvider';
 import { createSimulatedNetworkMonitor } from './simulatedNetwork';
@@ -18,7 +22,10 @@ function readDeviceInfo(): DeviceInfo {
   };
 }
 
-export function createCoreStandIns(device: SimulatedDevice, apiUrl: string): CoreAdapters {
+export function createCoreStandIns(
+  device: SimulatedDevice,
+  apiUrl: string,
+): CoreAdapters {
   return {
     config: { apiUrl },
     secureStore: createBrowserStore('secure/'),
@@ -27,17 +34,27 @@ export function createCoreStandIns(device: SimulatedDevice, apiUrl: string): Cor
     locationProvider: createSimulatedLocationProvider(device),
     speechSynthesizer: createSimulatedSpeechSynthesizer(device),
     networkMonitor: createSimulatedNetworkMonitor(device),
-    clipboard: { setText: text => recordDeviceEvent(device, { kind: 'clipboard', text }) },
+    clipboard: {
+      setText: text => recordDeviceEvent(device, { kind: 'clipboard', text }),
+    },
     shareSheet: {
-      shareText: async text => recordDeviceEvent(device, { kind: 'share', text }),
-      shareFile: async ({ path }) => recordDeviceEvent(device, { kind: 'share', text: path }),
+      shareText: async text =>
+        recordDeviceEvent(device, { kind: 'share', text }),
+      shareFile: async ({ path }) =>
+        recordDeviceEvent(device, { kind: 'share', text: path }),
     },
     links: {
       getInitialUrl: async () => null,
       subscribe: listener =>
-        device.subscribe(({ incomingLink }, previous) => incomingLink && incomingLink !== previous.incomingLink && listener(incomingLink.url)),
+        device.subscribe(
+          ({ incomingLink }, previous) =>
+            incomingLink &&
+            incomingLink !== previous.incomingLink &&
+            listener(incomingLink.url),
+        ),
       openUrl: async text => recordDeviceEvent(device, { kind: 'link', text }),
-      openSystemSettings: async () => recordDeviceEvent(device, { kind: 'link', text: 'System settings' }),
+      openSystemSettings: async () =>
+        recordDeviceEvent(device, { kind: 'link', text: 'System settings' }),
     },
     deviceInfo: readDeviceInfo(),
   };

@@ -1,7 +1,9 @@
 import type { LocationProvider } from '../../../src/platform';
 import { getDeviceTime, type SimulatedDevice } from '../../simulatedDevice';
 
-export function createSimulatedLocationProvider(device: SimulatedDevice): LocationProvider {
+export function createSimulatedLocationProvider(
+  device: SimulatedDevice,
+): LocationProvider {
   return {
     getPermission: async () => device.getState().locationPermission,
     async requestPermission() {
@@ -14,17 +16,30 @@ export function createSimulatedLocationProvider(device: SimulatedDevice): Locati
       function deliverFix(): void {
         const { location, locationPermission } = device.getState();
         if (location && locationPermission === 'granted') {
-          listener({ accuracyM: 8, heading: null, speedMps: null, timestampMs: getDeviceTime(device), ...location });
+          listener({
+            accuracyM: 8,
+            heading: null,
+            speedMps: null,
+            timestampMs: getDeviceTime(device),
+            ...location,
+          });
         }
       }
       const watcher = { continuesInBackground };
-      device.setState(({ locationWatchers }) => ({ locationWatchers: [...locationWatchers, watcher] }));
+      device.setState(({ locationWatchers }) => ({
+        locationWatchers: [...locationWatchers, watcher],
+      }));
       const firstFixTimeout = setTimeout(deliverFix);
-      const unsubscribe = device.subscribe((state, previous) => state.location !== previous.location && deliverFix());
+      const unsubscribe = device.subscribe(
+        (state, previous) =>
+          state.location !== previous.location && deliverFix(),
+      );
       return () => {
         clearTimeout(firstFixTimeout);
         unsubscribe();
-        device.setState(({ locationWatchers }) => ({ locationWatchers: locationWatchers.filter(other => other !== watcher) }));
+        device.setState(({ locationWatchers }) => ({
+          locationWatchers: locationWatchers.filter(other => other !== watcher),
+        }));
       };
     },
   };

@@ -1,6 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { typography, useTheme, type ColorName, type TextVariant } from '../../styles';
+import {
+  typography,
+  useTheme,
+  type ColorName,
+  type TextVariant,
+} from '../../styles';
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -10,16 +15,32 @@ export interface AppTextProps extends TextProps {
   isNumeric?: boolean;
 }
 
-export function AppText({ variant = 'body', color = 'onSurface', isCentered, isNumeric, style, ...props }: AppTextProps): ReactElement {
+export function AppText({
+  variant = 'body',
+  color = 'onSurface',
+  isCentered,
+  isNumeric,
+  style,
+  ...props
+}: AppTextProps): ReactElement {
   const { colors } = useTheme();
   return (
     <Text
       maxFontSizeMultiplier={1.8}
-      style={[variantStyles[variant], { color: colors[color] }, isCentered && styles.centered, isNumeric && styles.numeric, style]}
+      style={[
+        variantStyles[variant],
+        { color: colors[color] },
+        isCentered && styles.centered,
+        isNumeric && styles.numeric,
+        style,
+      ]}
       {...props}
     />
   );
 }
 
 const variantStyles = StyleSheet.create(typography);
-const styles = StyleSheet.create({ centered: { textAlign: 'center' }, numeric: { fontVariant: ['tabular-nums'] } });
+const styles = StyleSheet.create({
+  centered: { textAlign: 'center' },
+  numeric: { fontVariant: ['tabular-nums'] },
+});

@@ -1,6 +1,12 @@
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { defineStyles, radius, spacing, useTheme, type ColorName } from '../../styles';
+import {
+  defineStyles,
+  radius,
+  spacing,
+  useTheme,
+  type ColorName,
+} from '../../styles';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
@@ -22,7 +28,12 @@ interface BadgeProps {
 }
 
 /** A status that cannot be pressed. */
-export function Badge({ label, tone = 'neutral', icon, style }: BadgeProps): ReactElement {
+export function Badge({
+  label,
+  tone = 'neutral',
+  icon,
+  style,
+}: BadgeProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const { container, content } = TONES[tone];
@@ -36,14 +47,26 @@ export function Badge({ label, tone = 'neutral', icon, style }: BadgeProps): Rea
   );
 }
 
-export function CountBadge({ count, style }: { count: number; style?: StyleProp<ViewStyle> }): ReactElement | null {
+export function CountBadge({
+  count,
+  style,
+}: {
+  count: number;
+  style?: StyleProp<ViewStyle>;
+}): ReactElement | null {
   const styles = useStyles();
   if (count === 0) {
     return null;
   }
   return (
     <View style={[styles.count, style]}>
-      <AppText variant="label" color="onPrimary" isNumeric numberOfLines={1} maxFontSizeMultiplier={1.2}>
+      <AppText
+        variant="label"
+        color="onPrimary"
+        isNumeric
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+      >
         {count > 99 ? '99+' : count}
       </AppText>
     </View>
@@ -51,6 +74,22 @@ export function CountBadge({ count, style }: { count: number; style?: StyleProp<
 }
 
 const useStyles = defineStyles(({ colors }) => ({
-  badge: { flexDirection: 'row', alignItems: 'center', alignSelf: 'flex-start', gap: spacing.xs, paddingHorizontal: 10, paddingVertical: spacing.xs, borderRadius: radius.full },
-  count: { minWidth: 18, minHeight: 18, alignItems: 'center', justifyContent: 'center', paddingHorizontal: 5, borderRadius: radius.full, backgroundColor: colors.primary },
+  badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    gap: spacing.xs,
+    paddingHorizontal: 10,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.full,
+  },
+  count: {
+    minWidth: 18,
+    minHeight: 18,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 5,
+    borderRadius: radius.full,
+    backgroundColor: colors.primary,
+  },
 }));

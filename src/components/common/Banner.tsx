@@ -15,22 +15,45 @@ interface BannerProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Banner({ icon, title, message, tone = 'neutral', onPress, style }: BannerProps): ReactElement {
+export function Banner({
+  icon,
+  title,
+  message,
+  tone = 'neutral',
+  onPress,
+  style,
+}: BannerProps): ReactElement {
   const { colors } = useTheme();
   const { container, content } = TONES[tone];
-  const bannerStyle = [styles.banner, { backgroundColor: colors[container] }, style];
+  const bannerStyle = [
+    styles.banner,
+    { backgroundColor: colors[container] },
+    style,
+  ];
   const children = (
     <>
       <Icon name={icon} size={22} color={content} />
       <View style={styles.text}>
-        {title ? <AppText variant="bodyStrong" color={content}>{title}</AppText> : null}
-        {message ? <AppText variant="caption" color={content}>{message}</AppText> : null}
+        {title ? (
+          <AppText variant="bodyStrong" color={content}>
+            {title}
+          </AppText>
+        ) : null}
+        {message ? (
+          <AppText variant="caption" color={content}>
+            {message}
+          </AppText>
+        ) : null}
       </View>
       {onPress && <Icon name="chevron-forward" size={18} color={content} />}
     </>
   );
   return onPress ? (
-    <Touchable label={[title, message].filter(Boolean).join('. ')} onPress={() => onPress()} style={bannerStyle}>
+    <Touchable
+      label={[title, message].filter(Boolean).join('. ')}
+      onPress={() => onPress()}
+      style={bannerStyle}
+    >
       {children}
     </Touchable>
   ) : (
@@ -41,6 +64,13 @@ export function Banner({ icon, title, message, tone = 'neutral', onPress, style 
 }
 
 const styles = StyleSheet.create({
-  banner: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md, borderRadius: radius.control },
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radius.control,
+  },
   text: { flex: 1 },
 });

@@ -1,6 +1,17 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { MINIMUM_TOUCH_SIZE, radius, spacing, useTheme, type ColorName } from '../../styles';
+import {
+  ActivityIndicator,
+  StyleSheet,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import {
+  MINIMUM_TOUCH_SIZE,
+  radius,
+  spacing,
+  useTheme,
+  type ColorName,
+} from '../../styles';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -11,7 +22,10 @@ const VARIANTS = {
   tonal: { background: 'primaryContainer', content: 'primary' },
   destructive: { background: 'errorContainer', content: 'error' },
   text: { background: null, content: 'primary' },
-} satisfies Record<string, { background: ColorName | null; content: ColorName }>;
+} satisfies Record<
+  string,
+  { background: ColorName | null; content: ColorName }
+>;
 
 export interface ButtonProps {
   label: string;
@@ -25,7 +39,16 @@ export interface ButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Button({ label, onPress, variant = 'primary', icon, isCompact, isPending, isDisabled, style }: ButtonProps): ReactElement {
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  isCompact,
+  isPending,
+  isDisabled,
+  style,
+}: ButtonProps): ReactElement {
   const { colors } = useTheme();
   const { background, content } = VARIANTS[variant];
   return (
@@ -34,10 +57,26 @@ export function Button({ label, onPress, variant = 'primary', icon, isCompact, i
       onPress={() => onPress()}
       disabled={isDisabled || isPending}
       aria-busy={isPending}
-      style={[styles.button, isCompact && styles.compact, background && { backgroundColor: colors[background] }, isDisabled && styles.disabled, style]}
+      style={[
+        styles.button,
+        isCompact && styles.compact,
+        background && { backgroundColor: colors[background] },
+        isDisabled && styles.disabled,
+        style,
+      ]}
     >
-      {isPending ? <ActivityIndicator size="small" color={colors[content]} aria-hidden /> : icon && <Icon name={icon} size={18} color={content} />}
-      <AppText variant="bodyStrong" color={content} isCentered numberOfLines={2} style={styles.label}>
+      {isPending ? (
+        <ActivityIndicator size="small" color={colors[content]} aria-hidden />
+      ) : (
+        icon && <Icon name={icon} size={18} color={content} />
+      )}
+      <AppText
+        variant="bodyStrong"
+        color={content}
+        isCentered
+        numberOfLines={2}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>

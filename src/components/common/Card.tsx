@@ -7,7 +7,11 @@ interface CardProps extends ViewProps {
   variant?: 'filled' | 'outlined' | 'hero';
 }
 
-export function Card({ variant = 'filled', style, ...props }: CardProps): ReactElement {
+export function Card({
+  variant = 'filled',
+  style,
+  ...props
+}: CardProps): ReactElement {
   const styles = useStyles();
   return <View style={[styles.card, styles[variant], style]} {...props} />;
 }

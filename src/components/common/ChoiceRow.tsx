@@ -12,16 +12,31 @@ interface ChoiceRowProps<Value> {
 }
 
 /** A row that shows the current value, and opens a sheet with the alternatives. */
-export function ChoiceRow<Value>({ icon, title, options, value, onChange }: ChoiceRowProps<Value>): ReactElement {
+export function ChoiceRow<Value>({
+  icon,
+  title,
+  options,
+  value,
+  onChange,
+}: ChoiceRowProps<Value>): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <ListRow icon={icon} title={title} subtitle={options.find(option => option.value === value)?.label} onPress={() => setIsOpen(true)} />
+      <ListRow
+        icon={icon}
+        title={title}
+        subtitle={options.find(option => option.value === value)?.label}
+        onPress={() => setIsOpen(true)}
+      />
       <OptionSheet
         isVisible={isOpen}
         title={title}
         onClose={() => setIsOpen(false)}
-        options={options.map(option => ({ ...option, isSelected: option.value === value, onSelect: () => onChange(option.value) }))}
+        options={options.map(option => ({
+          ...option,
+          isSelected: option.value === value,
+          onSelect: () => onChange(option.value),
+        }))}
       />
     </>
   );

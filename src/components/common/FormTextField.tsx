@@ -1,14 +1,36 @@
 import type { ReactElement } from 'react';
-import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
+import {
+  useController,
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+} from 'react-hook-form';
 import { TextField, type TextFieldProps } from './TextField';
 
-interface FormTextFieldProps<Values extends FieldValues, Output> extends TextFieldProps {
+interface FormTextFieldProps<
+  Values extends FieldValues,
+  Output,
+> extends TextFieldProps {
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, string>;
 }
 
 /** A TextField bound to a react-hook-form field. The valibot schema supplies translated messages. */
-export function FormTextField<Values extends FieldValues, Output>({ control, name, error, ...props }: FormTextFieldProps<Values, Output>): ReactElement {
+export function FormTextField<Values extends FieldValues, Output>({
+  control,
+  name,
+  error,
+  ...props
+}: FormTextFieldProps<Values, Output>): ReactElement {
   const { field, fieldState } = useController({ control, name });
-  return <TextField ref={field.ref} value={field.value} onChangeText={field.onChange} onBlur={field.onBlur} error={fieldState.error?.message ?? error} {...props} />;
+  return (
+    <TextField
+      ref={field.ref}
+      value={field.value}
+      onChangeText={field.onChange}
+      onBlur={field.onBlur}
+      error={fieldState.error?.message ?? error}
+      {...props}
+    />
+  );
 }

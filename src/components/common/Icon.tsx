@@ -1,4 +1,7 @@
-import { Ionicons, type IoniconsIconName } from '@react-native-vector-icons/ionicons/static';
+import {
+  Ionicons,
+  type IoniconsIconName,
+} from '@react-native-vector-icons/ionicons/static';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme, type AccentName, type ColorName } from '../../styles';
@@ -13,9 +16,21 @@ interface IconProps {
   tint?: string;
 }
 
-export function Icon({ name, size = 20, color = 'onSurface', tint }: IconProps): ReactElement {
+export function Icon({
+  name,
+  size = 20,
+  color = 'onSurface',
+  tint,
+}: IconProps): ReactElement {
   const { colors } = useTheme();
-  return <Ionicons name={name} size={size} color={tint ?? colors[color]} aria-hidden />;
+  return (
+    <Ionicons
+      name={name}
+      size={size}
+      color={tint ?? colors[color]}
+      aria-hidden
+    />
+  );
 }
 
 interface IconTileProps {
@@ -25,14 +40,32 @@ interface IconTileProps {
 }
 
 /** An icon on a rounded square, as it leads a row or a section. */
-export function IconTile({ name, size = 40, accent }: IconTileProps): ReactElement {
+export function IconTile({
+  name,
+  size = 40,
+  accent,
+}: IconTileProps): ReactElement {
   const { colors, accents } = useTheme();
-  const { container, content } = accent ? accents[accent] : { container: colors.surfaceVariant, content: colors.onSurface };
+  const { container, content } = accent
+    ? accents[accent]
+    : { container: colors.surfaceVariant, content: colors.onSurface };
   return (
-    <View style={[styles.tile, { width: size, height: size, borderRadius: size * 0.32, backgroundColor: container }]}>
+    <View
+      style={[
+        styles.tile,
+        {
+          width: size,
+          height: size,
+          borderRadius: size * 0.32,
+          backgroundColor: container,
+        },
+      ]}
+    >
       <Icon name={name} size={Math.round(size * 0.48)} tint={content} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ tile: { alignItems: 'center', justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  tile: { alignItems: 'center', justifyContent: 'center' },
+});

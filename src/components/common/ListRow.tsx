@@ -21,13 +21,31 @@ export interface ListRowProps {
 }
 
 /** A row without horizontal padding: its parent supplies the screen margin. */
-export function ListRow({ title, subtitle, icon, accent, leading, trailing, trailingIcon = 'chevron-forward', onPress, isDestructive, hasDivider = true }: ListRowProps): ReactElement {
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  accent,
+  leading,
+  trailing,
+  trailingIcon = 'chevron-forward',
+  onPress,
+  isDestructive,
+  hasDivider = true,
+}: ListRowProps): ReactElement {
   const styles = useStyles();
   const content = (
     <>
-      {leading ?? (icon && <IconTile name={icon} accent={isDestructive ? 'coral' : accent} />)}
+      {leading ??
+        (icon && (
+          <IconTile name={icon} accent={isDestructive ? 'coral' : accent} />
+        ))}
       <View style={styles.text}>
-        <AppText variant="bodyStrong" color={isDestructive ? 'error' : 'onSurface'} numberOfLines={2}>
+        <AppText
+          variant="bodyStrong"
+          color={isDestructive ? 'error' : 'onSurface'}
+          numberOfLines={2}
+        >
           {title}
         </AppText>
         {subtitle ? (
@@ -36,13 +54,19 @@ export function ListRow({ title, subtitle, icon, accent, leading, trailing, trai
           </AppText>
         ) : null}
       </View>
-      {onPress && !trailing && trailingIcon && <Icon name={trailingIcon} size={18} color="onSurfaceVariant" />}
+      {onPress && !trailing && trailingIcon && (
+        <Icon name={trailingIcon} size={18} color="onSurfaceVariant" />
+      )}
     </>
   );
   return (
     <View style={[styles.row, hasDivider && styles.divider]}>
       {onPress ? (
-        <Touchable label={subtitle ? `${title}, ${subtitle}` : title} onPress={() => onPress()} style={styles.content}>
+        <Touchable
+          label={subtitle ? `${title}, ${subtitle}` : title}
+          onPress={() => onPress()}
+          style={styles.content}
+        >
           {content}
         </Touchable>
       ) : (
@@ -55,7 +79,17 @@ export function ListRow({ title, subtitle, icon, accent, leading, trailing, trai
 
 const useStyles = defineStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  divider: { borderBottomWidth: StyleSheet.hairlineWidth, borderBottomColor: colors.outline },
-  content: { flex: 1, minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 11 },
+  divider: {
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.outline,
+  },
+  content: {
+    flex: 1,
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: 11,
+  },
   text: { flex: 1 },
 }));

@@ -13,12 +13,18 @@ export interface SheetOption {
   onSelect(): void;
 }
 
-interface OptionSheetProps extends Pick<SheetProps, 'isVisible' | 'title' | 'onClose'> {
+interface OptionSheetProps extends Pick<
+  SheetProps,
+  'isVisible' | 'title' | 'onClose'
+> {
   options: SheetOption[];
 }
 
 /** A menu of actions, or a choice of one value. `onSelect` runs after the sheet has closed. */
-export function OptionSheet({ options, ...sheetProps }: OptionSheetProps): ReactElement {
+export function OptionSheet({
+  options,
+  ...sheetProps
+}: OptionSheetProps): ReactElement {
   const selectedOption = useRef<SheetOption | null>(null);
 
   function runSelectedOption(): void {

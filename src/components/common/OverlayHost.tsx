@@ -1,11 +1,28 @@
 import { useEffect, useId, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Modal, Pressable, StyleSheet, View } from 'react-native';
+import {
+  AccessibilityInfo,
+  Modal,
+  Pressable,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { defineStyles, floatingShadow, MINIMUM_TOUCH_SIZE, radius, spacing } from '../../styles';
+import {
+  defineStyles,
+  floatingShadow,
+  MINIMUM_TOUCH_SIZE,
+  radius,
+  spacing,
+} from '../../styles';
 import { AppText } from './AppText';
 import { Button } from './Button';
-import { answerConfirmation, useOverlayStore, type Confirmation, type Toast } from './overlayStore';
+import {
+  answerConfirmation,
+  useOverlayStore,
+  type Confirmation,
+  type Toast,
+} from './overlayStore';
 import { Touchable } from './Touchable';
 
 const TOAST_DURATION_MS = 4500;
@@ -49,21 +66,49 @@ function ToastView({ toast }: { toast: Toast }): ReactElement {
   );
 }
 
-function ConfirmationDialog({ title, message, confirmLabel, cancelLabel, isDestructive }: Confirmation): ReactElement {
+function ConfirmationDialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive,
+}: Confirmation): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const cancel = (): void => answerConfirmation(false);
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={cancel} aria-label={title}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={cancel}
+      aria-label={title}
+    >
       <View style={styles.scrim}>
-        <Pressable aria-hidden tabIndex={-1} onPress={cancel} style={StyleSheet.absoluteFill} />
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={cancel}
+          style={StyleSheet.absoluteFill}
+        />
         <View style={styles.dialog}>
           <AppText role="heading" variant="title">
             {title}
           </AppText>
-          {message ? <AppText color="onSurfaceVariant">{message}</AppText> : null}
-          <Button label={confirmLabel} variant={isDestructive ? 'destructive' : 'primary'} onPress={() => answerConfirmation(true)} style={styles.confirmButton} />
-          <Button label={cancelLabel ?? t('cancel')} variant="secondary" onPress={cancel} />
+          {message ? (
+            <AppText color="onSurfaceVariant">{message}</AppText>
+          ) : null}
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? 'destructive' : 'primary'}
+            onPress={() => answerConfirmation(true)}
+            style={styles.confirmButton}
+          />
+          <Button
+            label={cancelLabel ?? t('cancel')}
+            variant="secondary"
+            onPress={cancel}
+          />
         </View>
       </View>
     </Modal>
@@ -79,8 +124,13 @@ export function OverlayHost(): ReactElement | null {
   const { toast, confirmation, hostIds } = useOverlayStore();
 
   useEffect(() => {
-    useOverlayStore.setState(state => ({ hostIds: [...state.hostIds, hostId] }));
-    return () => useOverlayStore.setState(state => ({ hostIds: state.hostIds.filter(id => id !== hostId) }));
+    useOverlayStore.setState(state => ({
+      hostIds: [...state.hostIds, hostId],
+    }));
+    return () =>
+      useOverlayStore.setState(state => ({
+        hostIds: state.hostIds.filter(id => id !== hostId),
+      }));
   }, [hostId]);
 
   if (hostIds[hostIds.length - 1] !== hostId) {
@@ -108,9 +158,23 @@ const useStyles = defineStyles(({ colors }) => ({
     backgroundColor: colors.inverseSurface,
     ...floatingShadow,
   },
-  toastMessage: { flexShrink: 1, paddingVertical: spacing.md, pointerEvents: 'none' },
+  toastMessage: {
+    flexShrink: 1,
+    paddingVertical: spacing.md,
+    pointerEvents: 'none',
+  },
   toastAction: { minHeight: MINIMUM_TOUCH_SIZE, justifyContent: 'center' },
-  scrim: { flex: 1, justifyContent: 'center', padding: spacing.xxl, backgroundColor: colors.scrim },
-  dialog: { gap: spacing.sm, padding: spacing.xl, borderRadius: radius.sheet, backgroundColor: colors.surface },
+  scrim: {
+    flex: 1,
+    justifyContent: 'center',
+    padding: spacing.xxl,
+    backgroundColor: colors.scrim,
+  },
+  dialog: {
+    gap: spacing.sm,
+    padding: spacing.xl,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.surface,
+  },
   confirmButton: { marginTop: spacing.md },
 }));

@@ -1,18 +1,36 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, RefreshControl, StyleSheet, View } from 'react-native';
+import {
+  ActivityIndicator,
+  RefreshControl,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { listPagedItems, type PagedQuery } from '../../api/paging';
 import { spacing, useTheme } from '../../styles';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { SkeletonList } from './Skeleton';
-import { EmptyState, ErrorState, isAccessError, StaleDataNotice, type EmptyStateProps } from './StateViews';
+import {
+  EmptyState,
+  ErrorState,
+  isAccessError,
+  StaleDataNotice,
+  type EmptyStateProps,
+} from './StateViews';
 
 /** A shorter list ends visibly without a note. */
 const END_NOTE_MINIMUM_ITEM_COUNT = 10;
 
-interface PagedListProps<Item> extends Pick<FlashListProps<Item>, 'getItemType' | 'extraData' | 'ItemSeparatorComponent' | 'numColumns'> {
+interface PagedListProps<Item> extends Pick<
+  FlashListProps<Item>,
+  'getItemType' | 'extraData' | 'ItemSeparatorComponent' | 'numColumns'
+> {
   query: PagedQuery<Item>;
   getKey(item: Item): string;
   /** Rows are recycled, so they must not keep state that belongs to one item. */
@@ -26,13 +44,29 @@ interface PagedListProps<Item> extends Pick<FlashListProps<Item>, 'getItemType' 
   ref?: Ref<FlashListRef<Item>>;
 }
 
-function ListFooter<Item>({ query, itemCount }: { query: PagedQuery<Item>; itemCount: number }): ReactElement {
+function ListFooter<Item>({
+  query,
+  itemCount,
+}: {
+  query: PagedQuery<Item>;
+  itemCount: number;
+}): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
     <View style={styles.footer}>
-      {query.isFetchingNextPage && <ActivityIndicator color={colors.primary} aria-label={t('loading')} />}
-      {query.isFetchNextPageError && !query.isFetchingNextPage && <Button label={t('retry')} icon="refresh" variant="tonal" isCompact onPress={query.fetchNextPage} />}
+      {query.isFetchingNextPage && (
+        <ActivityIndicator color={colors.primary} aria-label={t('loading')} />
+      )}
+      {query.isFetchNextPageError && !query.isFetchingNextPage && (
+        <Button
+          label={t('retry')}
+          icon="refresh"
+          variant="tonal"
+          isCompact
+          onPress={query.fetchNextPage}
+        />
+      )}
       {!query.hasNextPage && itemCount >= END_NOTE_MINIMUM_ITEM_COUNT && (
         <AppText variant="caption" color="onSurfaceVariant">
           {t('listEnd')}
@@ -43,7 +77,16 @@ function ListFooter<Item>({ query, itemCount }: { query: PagedQuery<Item>; itemC
 }
 
 /** A virtualised list with pull to refresh, paging, an end, and the loading, empty, error and offline states. */
-export function PagedList<Item>({ query, getKey, renderItem, emptyState, header, skeleton = <SkeletonList />, isFullWidth, ...listProps }: PagedListProps<Item>): ReactElement {
+export function PagedList<Item>({
+  query,
+  getKey,
+  renderItem,
+  emptyState,
+  header,
+  skeleton = <SkeletonList />,
+  isFullWidth,
+  ...listProps
+}: PagedListProps<Item>): ReactElement {
   const { colors } = useTheme();
   const [isRefreshing, setIsRefreshing] = useState(false);
   const data = isAccessError(query.error) ? undefined : query.data;
@@ -61,21 +104,42 @@ export function PagedList<Item>({ query, getKey, renderItem, emptyState, header,
     }
   }
 
-  const unloadedState = query.error && !query.isFetching ? <ErrorState error={query.error} onRetry={query.refetch} /> : skeleton;
+  const unloadedState =
+    query.error && !query.isFetching ? (
+      <ErrorState error={query.error} onRetry={query.refetch} />
+    ) : (
+      skeleton
+    );
   return (
     <FlashList
       data={items}
       keyExtractor={getKey}
-      renderItem={({ item }) => <View style={!isFullWidth && styles.row}>{renderItem(item)}</View>}
+      renderItem={({ item }) => (
+        <View style={!isFullWidth && styles.row}>{renderItem(item)}</View>
+      )}
       ListHeaderComponent={
         <>
           {header}
           {data && <StaleDataNotice error={query.error} />}
         </>
       }
-      ListEmptyComponent={<View style={styles.state}>{data ? <EmptyState {...emptyState} /> : unloadedState}</View>}
-      ListFooterComponent={<ListFooter query={query} itemCount={items.length} />}
-      refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refreshList} tintColor={colors.primary} colors={[colors.primary]} progressBackgroundColor={colors.surface} />}
+      ListEmptyComponent={
+        <View style={styles.state}>
+          {data ? <EmptyState {...emptyState} /> : unloadedState}
+        </View>
+      }
+      ListFooterComponent={
+        <ListFooter query={query} itemCount={items.length} />
+      }
+      refreshControl={
+        <RefreshControl
+          refreshing={isRefreshing}
+          onRefresh={refreshList}
+          tintColor={colors.primary}
+          colors={[colors.primary]}
+          progressBackgroundColor={colors.surface}
+        />
+      }
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}
       keyboardShouldPersistTaps="handled"

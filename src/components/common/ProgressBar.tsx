@@ -10,14 +10,33 @@ interface ProgressBarProps {
   trackColor?: ColorName;
 }
 
-export function ProgressBar({ progress, label, color = 'primary', trackColor = 'outline' }: ProgressBarProps): ReactElement {
+export function ProgressBar({
+  progress,
+  label,
+  color = 'primary',
+  trackColor = 'outline',
+}: ProgressBarProps): ReactElement {
   const { colors } = useTheme();
   const percentage = Math.round(Math.min(1, Math.max(0, progress)) * 100);
   return (
-    <View role="progressbar" aria-label={label} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percentage} style={[styles.track, { backgroundColor: colors[trackColor] }]}>
-      <View style={[styles.track, { width: `${percentage}%`, backgroundColor: colors[color] }]} />
+    <View
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percentage}
+      style={[styles.track, { backgroundColor: colors[trackColor] }]}
+    >
+      <View
+        style={[
+          styles.track,
+          { width: `${percentage}%`, backgroundColor: colors[color] },
+        ]}
+      />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ track: { height: 6, borderRadius: radius.full, overflow: 'hidden' } });
+const styles = StyleSheet.create({
+  track: { height: 6, borderRadius: radius.full, overflow: 'hidden' },
+});

@@ -1,6 +1,12 @@
 import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import {
+  TextInput,
+  View,
+  type StyleProp,
+  type TextInputProps,
+  type ViewStyle,
+} from 'react-native';
 import { defineStyles, fonts, radius, spacing, useTheme } from '../../styles';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -13,7 +19,10 @@ interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
 }
 
-export function SearchField({ style, ...inputProps }: SearchFieldProps): ReactElement {
+export function SearchField({
+  style,
+  ...inputProps
+}: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors, scheme } = useTheme();
@@ -32,12 +41,34 @@ export function SearchField({ style, ...inputProps }: SearchFieldProps): ReactEl
         style={styles.input}
         {...inputProps}
       />
-      {inputProps.value !== '' && <IconButton icon="close-circle" color="onSurfaceVariant" label={t('clear')} onPress={() => inputProps.onChangeText('')} />}
+      {inputProps.value !== '' && (
+        <IconButton
+          icon="close-circle"
+          color="onSurfaceVariant"
+          label={t('clear')}
+          onPress={() => inputProps.onChangeText('')}
+        />
+      )}
     </View>
   );
 }
 
 const useStyles = defineStyles(({ colors }) => ({
-  field: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingLeft: 14, borderRadius: radius.full, backgroundColor: colors.surfaceVariant },
-  input: { flex: 1, minWidth: 0, minHeight: 46, padding: 0, fontFamily: fonts.regular, fontSize: 16, color: colors.onSurface },
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingLeft: 14,
+    borderRadius: radius.full,
+    backgroundColor: colors.surfaceVariant,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 46,
+    padding: 0,
+    fontFamily: fonts.regular,
+    fontSize: 16,
+    color: colors.onSurface,
+  },
 }));

@@ -10,14 +10,22 @@ interface SectionHeaderProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function SectionHeader({ title, action, style }: SectionHeaderProps): ReactElement {
+export function SectionHeader({
+  title,
+  action,
+  style,
+}: SectionHeaderProps): ReactElement {
   return (
     <View style={[styles.header, style]}>
       <AppText role="heading" variant="heading" style={styles.title}>
         {title}
       </AppText>
       {action && (
-        <Touchable label={`${action.label}: ${title}`} onPress={() => action.onPress()} style={styles.action}>
+        <Touchable
+          label={`${action.label}: ${title}`}
+          onPress={() => action.onPress()}
+          style={styles.action}
+        >
           <AppText variant="bodyStrong" color="primary">
             {action.label}
           </AppText>
@@ -28,7 +36,17 @@ export function SectionHeader({ title, action, style }: SectionHeaderProps): Rea
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 36, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  header: {
+    minHeight: 36,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
   title: { flex: 1 },
-  action: { minHeight: MINIMUM_TOUCH_SIZE, minWidth: MINIMUM_TOUCH_SIZE, alignItems: 'flex-end', justifyContent: 'center' },
+  action: {
+    minHeight: MINIMUM_TOUCH_SIZE,
+    minWidth: MINIMUM_TOUCH_SIZE,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
 });

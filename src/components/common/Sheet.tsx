@@ -1,6 +1,20 @@
-import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { defineStyles, radius, spacing } from '../../styles';
 import { AppText } from './AppText';
@@ -20,7 +34,15 @@ export interface SheetProps {
 }
 
 /** A modal sheet at the bottom of the screen, clear of the keyboard. */
-export function Sheet({ isVisible, title, onClose, onDismissed, isTall, footer, children }: SheetProps): ReactElement {
+export function Sheet({
+  isVisible,
+  title,
+  onClose,
+  onDismissed,
+  isTall,
+  footer,
+  children,
+}: SheetProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -36,20 +58,56 @@ export function Sheet({ isVisible, title, onClose, onDismissed, isTall, footer, 
   }, [isVisible]);
 
   return (
-    <Modal visible={isVisible} transparent animationType="fade" statusBarTranslucent navigationBarTranslucent onRequestClose={onClose} onDismiss={onDismissed} aria-label={title}>
-      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top + spacing.xxl }]}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <View style={[styles.sheet, isTall && styles.tall, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}>
+    <Modal
+      visible={isVisible}
+      transparent
+      animationType="fade"
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+      onDismiss={onDismissed}
+      aria-label={title}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, { paddingTop: insets.top + spacing.xxl }]}
+      >
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+        <View
+          style={[
+            styles.sheet,
+            isTall && styles.tall,
+            { paddingBottom: Math.max(insets.bottom, spacing.lg) },
+          ]}
+        >
           <View style={styles.header}>
-            <AppText role="heading" variant="title" numberOfLines={2} style={styles.title}>
+            <AppText
+              role="heading"
+              variant="title"
+              numberOfLines={2}
+              style={styles.title}
+            >
               {title}
             </AppText>
-            <IconButton icon="close" variant="filled" label={t('close')} onPress={onClose} />
+            <IconButton
+              icon="close"
+              variant="filled"
+              label={t('close')}
+              onPress={onClose}
+            />
           </View>
           {isTall ? (
             <View style={styles.tall}>{children}</View>
           ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
               {children}
             </ScrollView>
           )}
@@ -63,10 +121,25 @@ export function Sheet({ isVisible, title, onClose, onDismissed, isTall, footer, 
 
 const useStyles = defineStyles(({ colors }) => ({
   scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
-  sheet: { flexShrink: 1, borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet, backgroundColor: colors.surface },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.surface,
+  },
   tall: { flex: 1 },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.lg, paddingBottom: spacing.sm },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.lg,
+    paddingBottom: spacing.sm,
+  },
   title: { flex: 1 },
   content: { gap: spacing.lg, paddingHorizontal: spacing.lg },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+  },
 }));

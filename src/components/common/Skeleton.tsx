@@ -9,14 +9,31 @@ interface SkeletonProps {
   borderRadius?: number;
 }
 
-export function Skeleton({ width = '100%', height, borderRadius = radius.tile }: SkeletonProps): ReactElement {
+export function Skeleton({
+  width = '100%',
+  height,
+  borderRadius = radius.tile,
+}: SkeletonProps): ReactElement {
   const { colors } = useTheme();
-  return <View style={{ width, height, borderRadius, backgroundColor: colors.surfaceVariant }} />;
+  return (
+    <View
+      style={{
+        width,
+        height,
+        borderRadius,
+        backgroundColor: colors.surfaceVariant,
+      }}
+    />
+  );
 }
 
 const TITLE_WIDTHS: DimensionValue[] = ['62%', '48%', '70%', '55%'];
 
-export function SkeletonList({ rowCount = 6 }: { rowCount?: number }): ReactElement {
+export function SkeletonList({
+  rowCount = 6,
+}: {
+  rowCount?: number;
+}): ReactElement {
   const { t } = useTranslation();
   return (
     <View role="progressbar" aria-label={t('loading')} style={styles.list}>
@@ -24,7 +41,10 @@ export function SkeletonList({ rowCount = 6 }: { rowCount?: number }): ReactElem
         <View key={index} style={styles.row}>
           <Skeleton width={48} height={48} borderRadius={radius.control} />
           <View style={styles.lines}>
-            <Skeleton width={TITLE_WIDTHS[index % TITLE_WIDTHS.length]} height={14} />
+            <Skeleton
+              width={TITLE_WIDTHS[index % TITLE_WIDTHS.length]}
+              height={14}
+            />
             <Skeleton width="36%" height={12} />
           </View>
         </View>

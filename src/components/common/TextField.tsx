@@ -1,6 +1,19 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
-import { defineStyles, fonts, radius, spacing, useTheme, type ColorName } from '../../styles';
+import {
+  TextInput,
+  View,
+  type StyleProp,
+  type TextInputProps,
+  type ViewStyle,
+} from 'react-native';
+import {
+  defineStyles,
+  fonts,
+  radius,
+  spacing,
+  useTheme,
+  type ColorName,
+} from '../../styles';
 import { AppText } from './AppText';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
@@ -14,7 +27,18 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
 }
 
-export function TextField({ label, error, hint, hintColor = 'onSurfaceVariant', leading, trailing, style, onFocus, onBlur, ...inputProps }: TextFieldProps): ReactElement {
+export function TextField({
+  label,
+  error,
+  hint,
+  hintColor = 'onSurfaceVariant',
+  leading,
+  trailing,
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactElement {
   const styles = useStyles();
   const { colors, scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
@@ -25,7 +49,13 @@ export function TextField({ label, error, hint, hintColor = 'onSurfaceVariant', 
       <AppText variant="captionStrong" color="onSurfaceVariant" aria-hidden>
         {label}
       </AppText>
-      <View style={[styles.box, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
+      <View
+        style={[
+          styles.box,
+          isFocused && styles.focused,
+          Boolean(error) && styles.invalid,
+        ]}
+      >
         {leading}
         <TextInput
           aria-label={label}
@@ -47,7 +77,11 @@ export function TextField({ label, error, hint, hintColor = 'onSurfaceVariant', 
         {trailing}
       </View>
       {note ? (
-        <AppText variant="caption" color={error ? 'error' : hintColor} role={error ? 'alert' : undefined}>
+        <AppText
+          variant="caption"
+          color={error ? 'error' : hintColor}
+          role={error ? 'alert' : undefined}
+        >
           {note}
         </AppText>
       ) : null}
@@ -57,9 +91,27 @@ export function TextField({ label, error, hint, hintColor = 'onSurfaceVariant', 
 
 const useStyles = defineStyles(({ colors }) => ({
   field: { gap: 6 },
-  box: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: 14, borderRadius: radius.control, borderWidth: 1.5, borderColor: colors.surfaceVariant, backgroundColor: colors.surfaceVariant },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: 14,
+    borderRadius: radius.control,
+    borderWidth: 1.5,
+    borderColor: colors.surfaceVariant,
+    backgroundColor: colors.surfaceVariant,
+  },
   focused: { borderColor: colors.onSurface, backgroundColor: colors.surface },
   invalid: { borderColor: colors.error },
-  input: { flex: 1, minWidth: 0, minHeight: 48, paddingHorizontal: 0, paddingVertical: spacing.md, fontFamily: fonts.regular, fontSize: 16, color: colors.onSurface },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 48,
+    paddingHorizontal: 0,
+    paddingVertical: spacing.md,
+    fontFamily: fonts.regular,
+    fontSize: 16,
+    color: colors.onSurface,
+  },
   multiline: { minHeight: 104, textAlignVertical: 'top' },
 }));

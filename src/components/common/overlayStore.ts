@@ -21,7 +21,11 @@ interface OverlayState {
   hostIds: string[];
 }
 
-export const useOverlayStore = create<OverlayState>(() => ({ toast: null, confirmation: null, hostIds: [] }));
+export const useOverlayStore = create<OverlayState>(() => ({
+  toast: null,
+  confirmation: null,
+  hostIds: [],
+}));
 
 export function showToast(message: string, action?: Toast['action']): void {
   useOverlayStore.setState({ toast: { message, action } });
@@ -34,7 +38,9 @@ export function showErrorToast(error: unknown): void {
 /** Shows a dialog, and resolves to whether the user confirmed. */
 export function confirmAction(confirmation: Confirmation): Promise<boolean> {
   useOverlayStore.getState().confirmation?.resolve(false);
-  return new Promise(resolve => useOverlayStore.setState({ confirmation: { ...confirmation, resolve } }));
+  return new Promise(resolve =>
+    useOverlayStore.setState({ confirmation: { ...confirmation, resolve } }),
+  );
 }
 
 export function answerConfirmation(isConfirmed: boolean): void {

@@ -3,7 +3,10 @@ import { i18n } from '../../i18n';
 import { EmptyState } from '../common';
 
 /** Replaces a crashed tree with a message, and mounts it afresh on Retry. */
-export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError: boolean }> {
+export class ErrorBoundary extends Component<
+  { children: ReactNode },
+  { hasError: boolean }
+> {
   state = { hasError: false };
 
   static getDerivedStateFromError(): { hasError: boolean } {
@@ -19,7 +22,10 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError
         icon="alert-circle-outline"
         title={i18n.t('crash.title')}
         message={i18n.t('crash.message')}
-        action={{ label: i18n.t('retry'), onPress: () => this.setState({ hasError: false }) }}
+        action={{
+          label: i18n.t('retry'),
+          onPress: () => this.setState({ hasError: false }),
+        }}
       />
     );
   }

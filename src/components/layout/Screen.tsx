@@ -1,8 +1,17 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  View,
+  type ScrollViewProps,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { defineStyles, spacing } from '../../styles';
-import { ScreenHeader, TabHeader, type ScreenHeaderProps } from './ScreenHeader';
+import {
+  ScreenHeader,
+  TabHeader,
+  type ScreenHeaderProps,
+} from './ScreenHeader';
 
 interface ScreenLayoutProps extends ScreenHeaderProps {
   /** A tab has a large title and no back button, and the tab bar covers the bottom inset. */
@@ -15,12 +24,22 @@ interface ScreenLayoutProps extends ScreenHeaderProps {
 }
 
 /** Safe areas, header and keyboard avoidance. Its child is a ScreenScroll, a PagedList or a QueryView. */
-export function Screen({ isTab, header, footer, children, ...headerProps }: ScreenLayoutProps): ReactElement {
+export function Screen({
+  isTab,
+  header,
+  footer,
+  children,
+  ...headerProps
+}: ScreenLayoutProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const Header = isTab ? TabHeader : ScreenHeader;
   return (
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={isTab ? 0 : -insets.bottom} style={[styles.screen, { paddingTop: insets.top }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={isTab ? 0 : -insets.bottom}
+      style={[styles.screen, { paddingTop: insets.top }]}
+    >
       {header === undefined ? <Header {...headerProps} /> : header}
       <View style={styles.screen}>{children}</View>
       {footer ? <View style={styles.footer}>{footer}</View> : null}
@@ -30,13 +49,26 @@ export function Screen({ isTab, header, footer, children, ...headerProps }: Scre
 }
 
 /** Scrolling content with the screen margin and a gap between its children. */
-export function ScreenScroll({ contentContainerStyle, ...props }: ScrollViewProps): ReactElement {
+export function ScreenScroll({
+  contentContainerStyle,
+  ...props
+}: ScrollViewProps): ReactElement {
   const styles = useStyles();
-  return <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.content, contentContainerStyle]} {...props} />;
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, contentContainerStyle]}
+      {...props}
+    />
+  );
 }
 
 const useStyles = defineStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.surface },
   content: { flexGrow: 1, gap: spacing.lg, padding: spacing.lg },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
 }));

@@ -13,14 +13,28 @@ export interface ScreenHeaderProps {
   onBack?(): void;
 }
 
-export function ScreenHeader({ title, actions, onBack }: ScreenHeaderProps): ReactElement {
+export function ScreenHeader({
+  title,
+  actions,
+  onBack,
+}: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   return (
     <View style={[styles.header, Boolean(title) && styles.divider]}>
-      <IconButton icon="chevron-back" label={t('back')} onPress={onBack ?? navigation.goBack} />
-      <AppText role={title ? 'heading' : undefined} variant="heading" isCentered numberOfLines={1} style={styles.title}>
+      <IconButton
+        icon="chevron-back"
+        label={t('back')}
+        onPress={onBack ?? navigation.goBack}
+      />
+      <AppText
+        role={title ? 'heading' : undefined}
+        variant="heading"
+        isCentered
+        numberOfLines={1}
+        style={styles.title}
+      >
         {title}
       </AppText>
       <View style={styles.actions}>{actions}</View>
@@ -33,7 +47,12 @@ export function TabHeader({ title, actions }: ScreenHeaderProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={[styles.header, styles.tabHeader]}>
-      <AppText role="heading" variant="display" numberOfLines={1} style={styles.title}>
+      <AppText
+        role="heading"
+        variant="display"
+        numberOfLines={1}
+        style={styles.title}
+      >
         {title}
       </AppText>
       <View style={styles.actions}>{actions}</View>
@@ -42,9 +61,23 @@ export function TabHeader({ title, actions }: ScreenHeaderProps): ReactElement {
 }
 
 const useStyles = defineStyles(({ colors }) => ({
-  header: { minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingHorizontal: spacing.xs },
+  header: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xs,
+  },
   tabHeader: { paddingLeft: spacing.lg, paddingRight: spacing.sm },
-  divider: { borderBottomWidth: StyleSheet.hairlineWidth, borderBottomColor: colors.outline },
+  divider: {
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.outline,
+  },
   title: { flex: 1 },
-  actions: { minWidth: MINIMUM_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
+  actions: {
+    minWidth: MINIMUM_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
 }));

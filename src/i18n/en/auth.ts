@@ -8,7 +8,8 @@ export const auth = {
     submit: 'Get a code',
     examplePlace: 'Wave Cafe',
     footnote: 'Free for everyone. No password needed.',
-    sessionExpired: 'Your session has ended. Sign in to continue where you left off.',
+    sessionExpired:
+      'Your session has ended. Sign in to continue where you left off.',
   },
   code: {
     title: 'Enter the code',
@@ -30,9 +31,18 @@ export const auth = {
     submit: 'Open the map',
   },
   consents: {
-    location: { title: 'Location', description: 'Only while the app is open and during a trip' },
-    analytics: { title: 'Visit statistics', description: 'Count my visits, unnamed, in business statistics' },
-    marketing: { title: 'Business news', description: 'Notify me about news from businesses I follow' },
+    location: {
+      title: 'Location',
+      description: 'Only while the app is open and during a trip',
+    },
+    analytics: {
+      title: 'Visit statistics',
+      description: 'Count my visits, unnamed, in business statistics',
+    },
+    marketing: {
+      title: 'Business news',
+      description: 'Notify me about news from businesses I follow',
+    },
   },
   errors: {
     invalid_email: 'Enter an address like name@example.com',

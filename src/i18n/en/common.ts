@@ -25,9 +25,23 @@ export const common = {
   unavailableTitle: 'Not available',
   showingSavedData: 'Offline · showing what was loaded earlier',
   cannotOpenLink: 'No app on this phone can open this link.',
-  discard: { title: 'Discard changes?', message: "What you've entered will be lost.", confirm: 'Discard', cancel: 'Keep editing' },
-  crash: { title: 'Something went wrong', message: 'Your data is safe. Try again.' },
-  tabs: { map: 'Map', feed: 'Feed', explore: 'Explore', messages: 'Messages', profile: 'Profile' },
+  discard: {
+    title: 'Discard changes?',
+    message: "What you've entered will be lost.",
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
+  crash: {
+    title: 'Something went wrong',
+    message: 'Your data is safe. Try again.',
+  },
+  tabs: {
+    map: 'Map',
+    feed: 'Feed',
+    explore: 'Explore',
+    messages: 'Messages',
+    profile: 'Profile',
+  },
   units: {
     metres: '{{value}} m',
     kilometres: '{{value}} km',
@@ -42,11 +56,15 @@ export const common = {
     gigabytes: '{{value}} GB',
   },
   time: { justNow: 'just now', ago: '{{duration}} ago' },
-  validation: { required: 'Fill this in', tooLong: 'Use at most {{maximum}} characters' },
+  validation: {
+    required: 'Fill this in',
+    tooLong: 'Use at most {{maximum}} characters',
+  },
   errors: {
     network_error: "Can't reach Okolo. Check your connection and try again.",
     timeout: 'Okolo is taking too long to answer. Try again.',
-    validation_failed: "Something you entered isn't valid. Check it and try again.",
+    validation_failed:
+      "Something you entered isn't valid. Check it and try again.",
     unauthenticated: 'Your session has ended. Sign in again.',
     account_required: "This account isn't available.",
     forbidden: "You don't have access to this.",

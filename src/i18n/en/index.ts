@@ -1,3 +1,11 @@
 export { common } from './common';
 export { auth } from './auth';
 export { profile } from './profile';
+export { place } from './place';
+export { categories } from './categories';
+export { search } from './search';
+export { map } from './map';
+export { route } from './route';
+export { offline } from './offline';
+export { feed } from './feed';
+export { media } from './media';

@@ -8,7 +8,8 @@ export const auth = {
     submit: 'Получить код',
     examplePlace: 'Кафе «Волна»',
     footnote: 'Бесплатно и без пароля.',
-    sessionExpired: 'Сеанс завершён. Войдите, чтобы продолжить с того же места.',
+    sessionExpired:
+      'Сеанс завершён. Войдите, чтобы продолжить с того же места.',
   },
   code: {
     title: 'Введите код',
@@ -30,9 +31,18 @@ export const auth = {
     submit: 'Открыть карту',
   },
   consents: {
-    location: { title: 'Геопозиция', description: 'Только пока приложение открыто и в поездке' },
-    analytics: { title: 'Статистика посещений', description: 'Анонимно учитывать мои просмотры у компаний' },
-    marketing: { title: 'Новости компаний', description: 'Уведомлять о новостях из моих подписок' },
+    location: {
+      title: 'Геопозиция',
+      description: 'Только пока приложение открыто и в поездке',
+    },
+    analytics: {
+      title: 'Статистика посещений',
+      description: 'Анонимно учитывать мои просмотры у компаний',
+    },
+    marketing: {
+      title: 'Новости компаний',
+      description: 'Уведомлять о новостях из моих подписок',
+    },
   },
   errors: {
     invalid_email: 'Введите адрес вида name@example.com',

@@ -25,9 +25,23 @@ export const common = {
   unavailableTitle: 'Недоступно',
   showingSavedData: 'Офлайн · показано загруженное ранее',
   cannotOpenLink: 'На телефоне нет приложения для этой ссылки.',
-  discard: { title: 'Выйти без сохранения?', message: 'Введённые данные пропадут.', confirm: 'Не сохранять', cancel: 'Остаться' },
-  crash: { title: 'Что-то пошло не так', message: 'Ваши данные в сохранности. Попробуйте ещё раз.' },
-  tabs: { map: 'Карта', feed: 'Лента', explore: 'Обзор', messages: 'Чаты', profile: 'Профиль' },
+  discard: {
+    title: 'Выйти без сохранения?',
+    message: 'Введённые данные пропадут.',
+    confirm: 'Не сохранять',
+    cancel: 'Остаться',
+  },
+  crash: {
+    title: 'Что-то пошло не так',
+    message: 'Ваши данные в сохранности. Попробуйте ещё раз.',
+  },
+  tabs: {
+    map: 'Карта',
+    feed: 'Лента',
+    explore: 'Обзор',
+    messages: 'Чаты',
+    profile: 'Профиль',
+  },
   units: {
     metres: '{{value}} м',
     kilometres: '{{value}} км',
@@ -42,7 +56,10 @@ export const common = {
     gigabytes: '{{value}} ГБ',
   },
   time: { justNow: 'только что', ago: '{{duration}} назад' },
-  validation: { required: 'Заполните это поле', tooLong: 'Не больше {{maximum}} символов' },
+  validation: {
+    required: 'Заполните это поле',
+    tooLong: 'Не больше {{maximum}} символов',
+  },
   errors: {
     network_error: 'Нет связи с Okolo. Проверьте подключение и повторите.',
     timeout: 'Okolo долго не отвечает. Попробуйте ещё раз.',

@@ -1,5 +1,11 @@
 import NativeDeviceInfo from 'react-native-device-info';
-import { getCountry, getCurrencies, getLocales, uses24HourClock, usesMetricSystem } from 'react-native-localize';
+import {
+  getCountry,
+  getCurrencies,
+  getLocales,
+  uses24HourClock,
+  usesMetricSystem,
+} from 'react-native-localize';
 import type { DeviceInfo } from '../../platform';
 
 export function readDeviceInfo(): DeviceInfo {

@@ -4,7 +4,13 @@ import NetInfo from '@react-native-community/netinfo';
 import { Linking } from 'react-native';
 import Config from 'react-native-config';
 import Share from 'react-native-share';
-import type { AppConfig, CoreAdapters, Links, NetworkMonitor, ShareSheet } from '../../platform';
+import type {
+  AppConfig,
+  CoreAdapters,
+  Links,
+  NetworkMonitor,
+  ShareSheet,
+} from '../../platform';
 import { readDeviceInfo } from './deviceInfo';
 import { createNativeLocationProvider } from './locationProvider';
 import { keychainSecureStore } from './secureStore';
@@ -21,7 +27,10 @@ const networkMonitor: NetworkMonitor = {
   subscribe: listener =>
     NetInfo.addEventListener(({ isConnected, type }) =>
       // `isConnected` is null while the state is unknown.
-      listener({ isConnected: isConnected !== false, isWifi: type === 'wifi' || type === 'ethernet' }),
+      listener({
+        isConnected: isConnected !== false,
+        isWifi: type === 'wifi' || type === 'ethernet',
+      }),
     ),
 };
 
@@ -30,14 +39,20 @@ const shareSheet: ShareSheet = {
     await Share.open({ message, failOnCancel: false });
   },
   async shareFile({ path, mimeType }) {
-    await Share.open({ url: `file://${path}`, type: mimeType, failOnCancel: false });
+    await Share.open({
+      url: `file://${path}`,
+      type: mimeType,
+      failOnCancel: false,
+    });
   },
 };
 
 const links: Links = {
   getInitialUrl: async () => (await Linking.getInitialURL()) ?? null,
   subscribe(listener) {
-    const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
+    const subscription = Linking.addEventListener('url', ({ url }) =>
+      listener(url),
+    );
     return () => subscription.remove();
   },
   openUrl: url => Linking.openURL(url),

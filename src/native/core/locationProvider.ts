@@ -1,7 +1,18 @@
-import Geolocation, { type GeolocationResponse } from '@react-native-community/geolocation';
+import Geolocation, {
+  type GeolocationResponse,
+} from '@react-native-community/geolocation';
 import { Platform } from 'react-native';
-import { checkMultiple, PERMISSIONS, requestMultiple, type Permission } from 'react-native-permissions';
-import type { LocationFix, LocationProvider, PermissionStatus } from '../../platform';
+import {
+  checkMultiple,
+  PERMISSIONS,
+  requestMultiple,
+  type Permission,
+} from 'react-native-permissions';
+import type {
+  LocationFix,
+  LocationProvider,
+  PermissionStatus,
+} from '../../platform';
 
 interface Watcher {
   listener: (fix: LocationFix) => void;
@@ -11,10 +22,15 @@ interface Watcher {
 function listPermissions(): Permission[] {
   return Platform.OS === 'ios'
     ? [PERMISSIONS.IOS.LOCATION_WHEN_IN_USE]
-    : [PERMISSIONS.ANDROID.ACCESS_FINE_LOCATION, PERMISSIONS.ANDROID.ACCESS_COARSE_LOCATION];
+    : [
+        PERMISSIONS.ANDROID.ACCESS_FINE_LOCATION,
+        PERMISSIONS.ANDROID.ACCESS_COARSE_LOCATION,
+      ];
 }
 
-function combineStatuses(statusByPermission: Record<string, string>): PermissionStatus {
+function combineStatuses(
+  statusByPermission: Record<string, string>,
+): PermissionStatus {
   const statuses = Object.values(statusByPermission);
   if (statuses.includes('granted')) {
     return 'granted';
@@ -24,9 +40,20 @@ function combineStatuses(statusByPermission: Record<string, string>): Permission
 
 function convertToFix({ coords, timestamp }: GeolocationResponse): LocationFix {
   // iOS reports an unknown speed or heading as -1. Android reports a heading of 0 at a standstill.
-  const speedMps = coords.speed !== null && coords.speed >= 0 ? coords.speed : null;
-  const heading = speedMps && coords.heading !== null && coords.heading >= 0 ? coords.heading : null;
-  return { lat: coords.latitude, lng: coords.longitude, accuracyM: coords.accuracy, heading, speedMps, timestampMs: timestamp };
+  const speedMps =
+    coords.speed !== null && coords.speed >= 0 ? coords.speed : null;
+  const heading =
+    speedMps && coords.heading !== null && coords.heading >= 0
+      ? coords.heading
+      : null;
+  return {
+    lat: coords.latitude,
+    lng: coords.longitude,
+    accuracyM: coords.accuracy,
+    heading,
+    speedMps,
+    timestampMs: timestamp,
+  };
 }
 
 /** All watchers share one native watch, because the library ignores the options of a second one. */
@@ -35,8 +62,14 @@ export function createNativeLocationProvider(): LocationProvider {
   let nativeWatch: { id: number; continuesInBackground: boolean } | null = null;
 
   function updateNativeWatch(): void {
-    const continuesInBackground = [...watchers].some(watcher => watcher.continuesInBackground);
-    if (nativeWatch && (watchers.size === 0 || nativeWatch.continuesInBackground !== continuesInBackground)) {
+    const continuesInBackground = [...watchers].some(
+      watcher => watcher.continuesInBackground,
+    );
+    if (
+      nativeWatch &&
+      (watchers.size === 0 ||
+        nativeWatch.continuesInBackground !== continuesInBackground)
+    ) {
       Geolocation.clearWatch(nativeWatch.id);
       nativeWatch = null;
     }
@@ -50,17 +83,27 @@ export function createNativeLocationProvider(): LocationProvider {
       enableBackgroundLocationUpdates: continuesInBackground,
     });
     const id = Geolocation.watchPosition(
-      position => [...watchers].forEach(watcher => watcher.listener(convertToFix(position))),
+      position =>
+        [...watchers].forEach(watcher =>
+          watcher.listener(convertToFix(position)),
+        ),
       // A lost signal is reported as an error, and the watch stays active.
       () => {},
-      { enableHighAccuracy: true, distanceFilter: 0, interval: 1000, fastestInterval: 1000 },
+      {
+        enableHighAccuracy: true,
+        distanceFilter: 0,
+        interval: 1000,
+        fastestInterval: 1000,
+      },
     );
     nativeWatch = { id, continuesInBackground };
   }
 
   return {
-    getPermission: async () => combineStatuses(await checkMultiple(listPermissions())),
-    requestPermission: async () => combineStatuses(await requestMultiple(listPermissions())),
+    getPermission: async () =>
+      combineStatuses(await checkMultiple(listPermissions())),
+    requestPermission: async () =>
+      combineStatuses(await requestMultiple(listPermissions())),
     watchLocation(listener, { continuesInBackground = false } = {}) {
       const watcher = { listener, continuesInBackground };
       watchers.add(watcher);

@@ -16,7 +16,9 @@ function getBaseLanguage(languageTag: string): string {
 /** The library raises no error for a missing voice, and speaks with the default one instead. */
 async function listVoices(language: string): Promise<VoiceProps[]> {
   const voices = await Speech.getAvailableVoices();
-  return voices.filter(voice => getBaseLanguage(voice.language) === getBaseLanguage(language));
+  return voices.filter(
+    voice => getBaseLanguage(voice.language) === getBaseLanguage(language),
+  );
 }
 
 export function createNativeSpeechSynthesizer(): SpeechSynthesizer {
@@ -37,9 +39,18 @@ export function createNativeSpeechSynthesizer(): SpeechSynthesizer {
   return {
     hasVoice: async language => (await listVoices(language)).length > 0,
     async speak(text, { language, rate = 1 }) {
-      const id = await Speech.speak(text, { language, rate: getNativeRate(rate), ducking: true, silentMode: 'ignore' });
+      const id = await Speech.speak(text, {
+        language,
+        rate: getNativeRate(rate),
+        ducking: true,
+        silentMode: 'ignore',
+      });
       const outcome =
-        lastEvent?.id === id ? lastEvent.outcome : await new Promise<Outcome>(resolve => pendingUtterances.set(id, resolve));
+        lastEvent?.id === id
+          ? lastEvent.outcome
+          : await new Promise<Outcome>(resolve =>
+              pendingUtterances.set(id, resolve),
+            );
       if (outcome === 'failed') {
         throw new Error(`speech synthesis failed for language ${language}`);
       }

@@ -1,7 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRequestCode, useVerifyCode } from '../../api/auth';
-import { AppText, Button, FormError, IconTile, showToast } from '../../components/common';
+import {
+  AppText,
+  Button,
+  FormError,
+  IconTile,
+  showToast,
+} from '../../components/common';
 import { Screen, ScreenScroll } from '../../components/layout';
 import { useNow } from '../../hooks/useNow';
 import type { AuthScreenProps } from '../../navigation/types';
@@ -9,7 +15,9 @@ import { CODE_LENGTH, CodeInput } from './components/CodeInput';
 
 const RESEND_DELAY_S = 30;
 
-export function CodeScreen({ route: { params: recipient } }: AuthScreenProps<'Code'>): ReactElement {
+export function CodeScreen({
+  route: { params: recipient },
+}: AuthScreenProps<'Code'>): ReactElement {
   const { t } = useTranslation(['auth', 'common']);
   const now = useNow(1000);
   const [sentAt, setSentAt] = useState(now);
@@ -42,22 +50,50 @@ export function CodeScreen({ route: { params: recipient } }: AuthScreenProps<'Co
 
   return (
     <Screen
-      footer={<Button label={t('common:continue')} onPress={() => verifyCode.mutate(code)} isDisabled={code.length < CODE_LENGTH} isPending={verifyCode.isPending} />}
+      footer={
+        <Button
+          label={t('common:continue')}
+          onPress={() => verifyCode.mutate(code)}
+          isDisabled={code.length < CODE_LENGTH}
+          isPending={verifyCode.isPending}
+        />
+      }
     >
       <ScreenScroll>
-        <IconTile name={recipient.channel === 'email' ? 'mail-unread-outline' : 'chatbubble-ellipses-outline'} size={56} accent="coral" />
+        <IconTile
+          name={
+            recipient.channel === 'email'
+              ? 'mail-unread-outline'
+              : 'chatbubble-ellipses-outline'
+          }
+          size={56}
+          accent="coral"
+        />
         <AppText role="heading" variant="display">
           {t('code.title')}
         </AppText>
-        <AppText color="onSurfaceVariant">{t('code.sentTo', { address: recipient.address })}</AppText>
-        <CodeInput value={code} onChange={changeCode} isInvalid={verifyCode.isError} />
+        <AppText color="onSurfaceVariant">
+          {t('code.sentTo', { address: recipient.address })}
+        </AppText>
+        <CodeInput
+          value={code}
+          onChange={changeCode}
+          isInvalid={verifyCode.isError}
+        />
         <FormError error={requestCode.error ?? verifyCode.error} />
         {remainingDelayS > 0 ? (
           <AppText color="onSurfaceVariant" isCentered isNumeric>
-            {t('code.resendIn', { duration: t('common:units.seconds', { value: remainingDelayS }) })}
+            {t('code.resendIn', {
+              duration: t('common:units.seconds', { value: remainingDelayS }),
+            })}
           </AppText>
         ) : (
-          <Button label={t('code.resend')} variant="text" onPress={resendCode} isPending={requestCode.isPending} />
+          <Button
+            label={t('code.resend')}
+            variant="text"
+            onPress={resendCode}
+            isPending={requestCode.isPending}
+          />
         )}
       </ScreenScroll>
     </Screen>

@@ -4,9 +4,20 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getErrorMessage } from '../../api/apiError';
-import { useRequestCode, useSignInChannels, type SignInChannel } from '../../api/auth';
+import {
+  useRequestCode,
+  useSignInChannels,
+  type SignInChannel,
+} from '../../api/auth';
 import { useSessionStore } from '../../auth/sessionStore';
-import { AppText, Banner, Button, Chip, FormTextField, SegmentedControl } from '../../components/common';
+import {
+  AppText,
+  Banner,
+  Button,
+  Chip,
+  FormTextField,
+  SegmentedControl,
+} from '../../components/common';
 import { Screen, ScreenScroll } from '../../components/layout';
 import { useLanguage, useSettingsStore } from '../../config/settings';
 import { LANGUAGE_NAMES } from '../../i18n';
@@ -15,21 +26,30 @@ import { spacing } from '../../styles';
 import { WelcomeIllustration } from './components/WelcomeIllustration';
 import { emailFormSchema, phoneFormSchema } from './formSchemas';
 
-export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactElement {
+export function SignInScreen({
+  navigation,
+}: AuthScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation('auth');
   const otherLanguage = useLanguage() === 'en' ? 'ru' : 'en';
   const hasExpired = useSessionStore(session => session.hasExpired);
   const channels = useSignInChannels();
   const [channel, setChannel] = useState<SignInChannel>('email');
   const requestCode = useRequestCode();
-  const form = useForm({ resolver: valibotResolver(channel === 'email' ? emailFormSchema : phoneFormSchema), defaultValues: { address: '' } });
+  const form = useForm({
+    resolver: valibotResolver(
+      channel === 'email' ? emailFormSchema : phoneFormSchema,
+    ),
+    defaultValues: { address: '' },
+  });
 
   const submitForm = form.handleSubmit(values =>
     requestCode.mutate(
       { channel, address: values.address },
       {
-        onSuccess: ({ address }) => navigation.navigate('Code', { channel, address }),
-        onError: error => form.setError('address', { message: getErrorMessage(error) }),
+        onSuccess: ({ address }) =>
+          navigation.navigate('Code', { channel, address }),
+        onError: error =>
+          form.setError('address', { message: getErrorMessage(error) }),
       },
     ),
   );
@@ -46,10 +66,22 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactEl
           <AppText variant="display" color="primary">
             Okolo
           </AppText>
-          <Chip icon="language-outline" label={LANGUAGE_NAMES[otherLanguage]} onPress={() => useSettingsStore.setState({ language: otherLanguage })} />
+          <Chip
+            icon="language-outline"
+            label={LANGUAGE_NAMES[otherLanguage]}
+            onPress={() =>
+              useSettingsStore.setState({ language: otherLanguage })
+            }
+          />
         </View>
       }
-      footer={<Button label={t('signIn.submit')} onPress={submitForm} isPending={requestCode.isPending} />}
+      footer={
+        <Button
+          label={t('signIn.submit')}
+          onPress={submitForm}
+          isPending={requestCode.isPending}
+        />
+      }
     >
       <ScreenScroll contentContainerStyle={styles.content}>
         <WelcomeIllustration placeName={t('signIn.examplePlace')} />
@@ -59,9 +91,22 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactEl
           </AppText>
           <AppText color="onSurfaceVariant">{t('signIn.subtitle')}</AppText>
         </View>
-        {hasExpired && <Banner tone="warning" icon="time-outline" message={t('signIn.sessionExpired')} />}
+        {hasExpired && (
+          <Banner
+            tone="warning"
+            icon="time-outline"
+            message={t('signIn.sessionExpired')}
+          />
+        )}
         {channels.length > 1 && (
-          <SegmentedControl options={channels.map(value => ({ value, label: t(`signIn.channel.${value}`) }))} value={channel} onChange={selectChannel} />
+          <SegmentedControl
+            options={channels.map(value => ({
+              value,
+              label: t(`signIn.channel.${value}`),
+            }))}
+            value={channel}
+            onChange={selectChannel}
+          />
         )}
         <FormTextField
           key={channel}
@@ -84,7 +129,13 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactEl
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+  },
   content: { paddingTop: spacing.sm },
   introduction: { gap: spacing.xs },
 });

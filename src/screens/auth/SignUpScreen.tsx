@@ -6,7 +6,15 @@ import { View } from 'react-native';
 import type { ConsentKind } from '../../api/account';
 import { useSignUp } from '../../api/auth';
 import { signOut } from '../../auth/session';
-import { AppText, Button, FormError, FormTextField, SectionHeader, SegmentedControl, SwitchRow } from '../../components/common';
+import {
+  AppText,
+  Button,
+  FormError,
+  FormTextField,
+  SectionHeader,
+  SegmentedControl,
+  SwitchRow,
+} from '../../components/common';
 import { Screen, ScreenScroll } from '../../components/layout';
 import { useLanguage, useSettingsStore } from '../../config/settings';
 import { INTERFACE_LANGUAGES, LANGUAGE_NAMES } from '../../i18n';
@@ -21,14 +29,26 @@ export function SignUpScreen(): ReactElement {
   const language = useLanguage();
   const [grantedConsents, setGrantedConsents] = useState<ConsentKind[]>([]);
   const signUp = useSignUp();
-  const form = useForm({ resolver: valibotResolver(signUpFormSchema), defaultValues: { username: '', displayName: '' } });
+  const form = useForm({
+    resolver: valibotResolver(signUpFormSchema),
+    defaultValues: { username: '', displayName: '' },
+  });
 
   const submitForm = form.handleSubmit(({ username, displayName }) =>
-    signUp.mutate({ username, displayName: displayName || undefined, language, grantedConsents }),
+    signUp.mutate({
+      username,
+      displayName: displayName || undefined,
+      language,
+      grantedConsents,
+    }),
   );
 
   function changeConsent(kind: ConsentKind, isGranted: boolean): void {
-    setGrantedConsents(kinds => (isGranted ? [...kinds, kind] : kinds.filter(otherKind => otherKind !== kind)));
+    setGrantedConsents(kinds =>
+      isGranted
+        ? [...kinds, kind]
+        : kinds.filter(otherKind => otherKind !== kind),
+    );
   }
 
   return (
@@ -37,7 +57,11 @@ export function SignUpScreen(): ReactElement {
       footer={
         <>
           <FormError error={signUp.error} />
-          <Button label={t('signUp.submit')} onPress={submitForm} isPending={signUp.isPending} />
+          <Button
+            label={t('signUp.submit')}
+            onPress={submitForm}
+            isPending={signUp.isPending}
+          />
         </>
       }
     >
@@ -46,11 +70,20 @@ export function SignUpScreen(): ReactElement {
           {t('signUp.title')}
         </AppText>
         <UsernameField control={form.control} />
-        <FormTextField control={form.control} name="displayName" label={t('signUp.displayName')} autoComplete="name" maxLength={60} />
+        <FormTextField
+          control={form.control}
+          name="displayName"
+          label={t('signUp.displayName')}
+          autoComplete="name"
+          maxLength={60}
+        />
         <View>
           <SectionHeader title={t('signUp.language')} />
           <SegmentedControl
-            options={INTERFACE_LANGUAGES.map(value => ({ value, label: LANGUAGE_NAMES[value] }))}
+            options={INTERFACE_LANGUAGES.map(value => ({
+              value,
+              label: LANGUAGE_NAMES[value],
+            }))}
             value={language}
             onChange={value => useSettingsStore.setState({ language: value })}
           />

@@ -39,7 +39,11 @@ export function ProfileScreen(): ReactElement {
           </AppText>
         </Card>
         <View>
-          <ListRow icon="settings-outline" title={t('settings.title')} onPress={() => navigation.navigate('Settings')} />
+          <ListRow
+            icon="settings-outline"
+            title={t('settings.title')}
+            onPress={() => navigation.navigate('Settings')}
+          />
           <SignOutRow />
         </View>
       </ScreenScroll>

@@ -1,12 +1,24 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useHasConsent, useSetConsent, useUpdateAccount } from '../../api/account';
+import {
+  useHasConsent,
+  useSetConsent,
+  useUpdateAccount,
+} from '../../api/account';
 import { ChoiceRow, SectionHeader, SwitchRow } from '../../components/common';
 import { Screen, ScreenScroll } from '../../components/layout';
-import { useLanguage, useSettingsStore, useUnitSystem } from '../../config/settings';
+import {
+  useLanguage,
+  useSettingsStore,
+  useUnitSystem,
+} from '../../config/settings';
 import { useLocationAccess } from '../../hooks/useUserLocation';
-import { INTERFACE_LANGUAGES, LANGUAGE_NAMES, type InterfaceLanguage } from '../../i18n';
+import {
+  INTERFACE_LANGUAGES,
+  LANGUAGE_NAMES,
+  type InterfaceLanguage,
+} from '../../i18n';
 import { CONSENT_ICONS } from '../auth/consentIcons';
 
 const THEMES = ['system', 'light', 'dark'] as const;
@@ -35,21 +47,30 @@ export function SettingsScreen(): ReactElement {
           <ChoiceRow
             icon="language-outline"
             title={t('settings.language')}
-            options={INTERFACE_LANGUAGES.map(value => ({ value, label: LANGUAGE_NAMES[value] }))}
+            options={INTERFACE_LANGUAGES.map(value => ({
+              value,
+              label: LANGUAGE_NAMES[value],
+            }))}
             value={language}
             onChange={changeLanguage}
           />
           <ChoiceRow
             icon="contrast-outline"
             title={t('settings.theme')}
-            options={THEMES.map(value => ({ value, label: t(`settings.themes.${value}`) }))}
+            options={THEMES.map(value => ({
+              value,
+              label: t(`settings.themes.${value}`),
+            }))}
             value={theme}
             onChange={value => useSettingsStore.setState({ theme: value })}
           />
           <ChoiceRow
             icon="speedometer-outline"
             title={t('settings.units')}
-            options={UNIT_SYSTEMS.map(value => ({ value, label: t(`settings.unitSystems.${value}`) }))}
+            options={UNIT_SYSTEMS.map(value => ({
+              value,
+              label: t(`settings.unitSystems.${value}`),
+            }))}
             value={unitSystem}
             onChange={value => useSettingsStore.setState({ unitSystem: value })}
           />
@@ -61,7 +82,9 @@ export function SettingsScreen(): ReactElement {
             title={t('auth:consents.location.title')}
             subtitle={t('auth:consents.location.description')}
             value={hasLocationConsent}
-            onChange={isGranted => (isGranted ? turnOnLocation() : setConsent('location', false))}
+            onChange={isGranted =>
+              isGranted ? turnOnLocation() : setConsent('location', false)
+            }
           />
         </View>
       </ScreenScroll>

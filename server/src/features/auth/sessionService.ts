@@ -2,6 +2,7 @@ import { createHash, randomBytes } from 'node:crypto';
 import { addMilliseconds, DAY_MS, HOUR_MS } from '../../clock';
 import type { AppContext } from '../../context';
 import type { Session } from '../../http/route';
+import { disconnectSession } from '../../realtime/broadcast';
 import { deleteExpiredCodes } from './codeRepository';
 import type { Channel } from './schemas';
 import * as sessionRepository from './sessionRepository';
@@ -64,11 +65,12 @@ export async function findSessionByToken(
   };
 }
 
-export function endSession(
+export async function endSession(
   context: AppContext,
   sessionId: string,
 ): Promise<void> {
-  return sessionRepository.deleteSession(context.database, sessionId);
+  await sessionRepository.deleteSession(context.database, sessionId);
+  await disconnectSession(context, sessionId);
 }
 
 /** Returns false when the identity already belongs to a user. */

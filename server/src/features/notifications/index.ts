@@ -1,5 +1,5 @@
 import type { Feature } from '../../feature';
-import { startSocketServer } from '../../realtime';
+import { closeSocketConnections, startSocketServer } from '../../realtime';
 import { notificationRoutes } from './routes';
 import { deleteOldNotifications, exportNotifications } from './service';
 
@@ -20,4 +20,5 @@ export const notificationsFeature: Feature = {
     },
   ],
   start: startSocketServer,
+  stop: closeSocketConnections,
 };

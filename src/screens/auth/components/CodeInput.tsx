@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { CodeField, useClearByFocusCell } from 'react-native-confirmation-code-field';
+import {
+  CodeField,
+  useClearByFocusCell,
+} from 'react-native-confirmation-code-field';
 import { AppText } from '../../../components/common';
 import { defineStyles, radius, spacing } from '../../../styles';
 
@@ -13,10 +16,17 @@ interface CodeInputProps {
   isInvalid: boolean;
 }
 
-export function CodeInput({ value, onChange, isInvalid }: CodeInputProps): ReactElement {
+export function CodeInput({
+  value,
+  onChange,
+  isInvalid,
+}: CodeInputProps): ReactElement {
   const { t } = useTranslation('auth');
   const styles = useStyles();
-  const [focusProps, getCellLayoutHandler] = useClearByFocusCell({ value, setValue: onChange });
+  const [focusProps, getCellLayoutHandler] = useClearByFocusCell({
+    value,
+    setValue: onChange,
+  });
   return (
     <CodeField
       {...focusProps}
@@ -24,7 +34,9 @@ export function CodeInput({ value, onChange, isInvalid }: CodeInputProps): React
       value={value}
       // A pasted code may hold spaces or the text around it.
       maxLength={100}
-      onChangeText={text => onChange(text.replace(/\D/g, '').slice(0, CODE_LENGTH))}
+      onChangeText={text =>
+        onChange(text.replace(/\D/g, '').slice(0, CODE_LENGTH))
+      }
       cellCount={CODE_LENGTH}
       autoFocus
       keyboardType="number-pad"
@@ -32,7 +44,15 @@ export function CodeInput({ value, onChange, isInvalid }: CodeInputProps): React
       autoComplete="sms-otp"
       rootStyle={styles.cells}
       renderCell={({ index, symbol, isFocused }) => (
-        <View key={index} onLayout={getCellLayoutHandler(index)} style={[styles.cell, isInvalid && styles.invalid, isFocused && styles.focused]}>
+        <View
+          key={index}
+          onLayout={getCellLayoutHandler(index)}
+          style={[
+            styles.cell,
+            isInvalid && styles.invalid,
+            isFocused && styles.focused,
+          ]}
+        >
           <AppText variant="display" isNumeric>
             {symbol}
           </AppText>
@@ -44,7 +64,16 @@ export function CodeInput({ value, onChange, isInvalid }: CodeInputProps): React
 
 const useStyles = defineStyles(({ colors }) => ({
   cells: { gap: spacing.sm },
-  cell: { flex: 1, minHeight: 60, alignItems: 'center', justifyContent: 'center', borderRadius: radius.control, borderWidth: 1.5, borderColor: colors.surfaceVariant, backgroundColor: colors.surfaceVariant },
+  cell: {
+    flex: 1,
+    minHeight: 60,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.control,
+    borderWidth: 1.5,
+    borderColor: colors.surfaceVariant,
+    backgroundColor: colors.surfaceVariant,
+  },
   focused: { borderColor: colors.onSurface, backgroundColor: colors.surface },
   invalid: { borderColor: colors.error },
 }));

@@ -20,5 +20,14 @@ export function SignOutRow(): ReactElement {
     }
   }
 
-  return <ListRow icon="log-out-outline" title={t('signOut.action')} isDestructive trailingIcon={null} hasDivider={false} onPress={confirmSignOut} />;
+  return (
+    <ListRow
+      icon="log-out-outline"
+      title={t('signOut.action')}
+      isDestructive
+      trailingIcon={null}
+      hasDivider={false}
+      onPress={confirmSignOut}
+    />
+  );
 }

@@ -1,0 +1,5 @@
+import type { MediaAdapters } from '../../platform/media';
+
+export function createNativeMediaAdapters(): MediaAdapters {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { TripAdapters } from '../../platform/trip';
+
+export function createNativeTripAdapters(): TripAdapters {
+  return {};
+}

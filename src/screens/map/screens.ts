@@ -1,0 +1,5 @@
+import type { ScreenRegistry } from '../../navigation/screenRegistry';
+
+export type MapParamList = {};
+
+export const mapScreens: ScreenRegistry<MapParamList> = {};

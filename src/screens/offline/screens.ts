@@ -1,0 +1,5 @@
+import type { ScreenRegistry } from '../../navigation/screenRegistry';
+
+export type OfflineParamList = {};
+
+export const offlineScreens: ScreenRegistry<OfflineParamList> = {};

@@ -1,0 +1,5 @@
+import type { ScreenRegistry } from '../../navigation/screenRegistry';
+
+export type PlaceParamList = {};
+
+export const placeScreens: ScreenRegistry<PlaceParamList> = {};

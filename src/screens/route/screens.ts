@@ -1,0 +1,5 @@
+import type { ScreenRegistry } from '../../navigation/screenRegistry';
+
+export type RouteParamList = {};
+
+export const routeScreens: ScreenRegistry<RouteParamList> = {};
