@@ -17,6 +17,7 @@ export interface DeviceSettings {
   locationPermission: PermissionStatus;
   isAirplaneMode: boolean;
   isWifi: boolean;
+  storageCapacityBytes: number;
   clockOffsetMs: number;
   voiceLanguages: string[];
 }
@@ -39,6 +40,7 @@ export function createSimulatedDevice(
     locationPermission: 'granted',
     isAirplaneMode: false,
     isWifi: true,
+    storageCapacityBytes: 8_000_000_000,
     clockOffsetMs: 0,
     voiceLanguages: ['en', 'ru', 'ka'],
     ...settings,

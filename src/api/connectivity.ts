@@ -19,14 +19,27 @@ export function recordServerReachability(isServerReachable: boolean): void {
   }
 }
 
+export function selectIsOffline({
+  isConnected,
+  isServerReachable,
+}: Connectivity): boolean {
+  return !isConnected || !isServerReachable;
+}
+
+/** Stale queries are refetched when the connection returns, and also when a silent server answers again. */
 export function startConnectivityTracking(
   networkMonitor: NetworkMonitor,
 ): Unsubscribe {
-  return networkMonitor.subscribe(state => {
-    useConnectivityStore.setState({
-      ...state,
-      isServerReachable: state.isConnected,
-    });
-    onlineManager.setOnline(state.isConnected);
-  });
+  const subscriptions = [
+    useConnectivityStore.subscribe(connectivity =>
+      onlineManager.setOnline(!selectIsOffline(connectivity)),
+    ),
+    networkMonitor.subscribe(state =>
+      useConnectivityStore.setState({
+        ...state,
+        isServerReachable: state.isConnected,
+      }),
+    ),
+  ];
+  return () => subscriptions.forEach(unsubscribe => unsubscribe());
 }

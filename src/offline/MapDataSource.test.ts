@@ -14,11 +14,12 @@ function createSource({ isOffline = false, isInstalled = true } = {}) {
   };
   const checkServer = jest.fn();
   const source = new MapDataSource(
-    Promise.resolve({ read: operation => operation(maps) }),
+    async () => ({ read: operation => operation(maps) }),
     {
       isOffline: () => isOffline,
       checkServer,
       isOutage: error => error === OUTAGE,
+      createOutageError: () => OUTAGE,
     },
   );
   return { source, checkServer };
@@ -102,4 +103,15 @@ test('waits for a slow server when the installed data is not enough', async () =
   await jest.advanceTimersByTimeAsync(5000);
 
   expect(await result).toEqual({ value: 'remote', isOffline: false });
+});
+
+test('fails after 2 s when the server is known to be down and nothing is installed', async () => {
+  const { source } = createSource({ isOffline: true, isInstalled: false });
+  const result = source
+    .load({ remote: respondAfter(15_000), local })
+    .catch(error => error);
+
+  await jest.advanceTimersByTimeAsync(LOCAL_FALLBACK_DELAY_MS);
+
+  expect(await result).toBe(OUTAGE);
 });

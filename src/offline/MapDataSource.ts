@@ -24,15 +24,16 @@ export interface ServerStatus {
   checkServer(): void;
   /** True for a failure of the connection or the server, as opposed to a refusal of the request. */
   isOutage(error: unknown): boolean;
+  createOutageError(): Error;
 }
 
 const NO_RESPONSE = Symbol('no response');
 
 /** Answers a request from the server when it can, and from the installed maps otherwise. */
 export class MapDataSource {
-  /** `library` resolves to null when the phone's storage cannot be opened. */
+  /** `getLibrary` resolves to null when the phone's storage cannot be opened. */
   constructor(
-    private readonly library: Promise<Pick<MapLibrary, 'read'> | null>,
+    private readonly getLibrary: () => Promise<Pick<MapLibrary, 'read'> | null>,
     private readonly server: ServerStatus,
   ) {}
 
@@ -41,22 +42,24 @@ export class MapDataSource {
     signal?: AbortSignal,
   ): Promise<MapDataResult<Value>> {
     return runWithChildController(signal, async controller => {
-      const loadRemote = async (): Promise<MapDataResult<Value>> => ({
-        value: await request.remote(controller.signal),
-        isOffline: false,
-      });
-      if (this.server.isOffline()) {
-        return (
-          (await this.loadLocal(request, controller.signal)) ?? loadRemote()
-        );
+      const wasOffline = this.server.isOffline();
+      const immediateResult =
+        wasOffline && (await this.loadLocal(request, controller.signal));
+      if (immediateResult) {
+        return immediateResult;
       }
 
-      const remoteResult = loadRemote();
+      const remoteResult = request
+        .remote(controller.signal)
+        .then(value => ({ value, isOffline: false }));
       const promptResult = await this.waitForServer(remoteResult);
       if (promptResult !== NO_RESPONSE) {
         return promptResult;
       }
-      this.server.checkServer();
+      if (wasOffline) {
+        controller.abort();
+        throw this.server.createOutageError();
+      }
       const localResult = await this.loadLocal(
         request,
         controller.signal,
@@ -66,8 +69,9 @@ export class MapDataSource {
           Promise.reject(this.server.isOutage(error) ? localError : error),
         ),
       );
-      if (localResult) {
+      if (localResult?.isOffline) {
         controller.abort();
+        this.server.checkServer();
       }
       return localResult ?? remoteResult;
     });
@@ -100,7 +104,7 @@ export class MapDataSource {
     }: MapDataRequest<Value>,
     signal: AbortSignal,
   ): Promise<MapDataResult<Value> | null> {
-    const library = await this.library;
+    const library = await this.getLibrary();
     throwIfAborted(signal);
     return (
       library?.read(async maps =>

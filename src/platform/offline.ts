@@ -27,6 +27,8 @@ export interface FileStore {
   move(sourcePath: string, destinationPath: string): Promise<void>;
   /** Copies the file at `uri`, such as a result of the media picker. */
   importFile(uri: string, path: string): Promise<void>;
+  /** For small files. Null when the file is missing. */
+  readBytes(path: string): Promise<Uint8Array | null>;
   writeText(path: string, text: string): Promise<void>;
   /** A URI for an image, an upload or the share sheet. Store the path instead, relative to its directory. */
   getFileUri(path: string): string;

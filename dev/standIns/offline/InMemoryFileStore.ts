@@ -45,7 +45,6 @@ export class InMemoryFileStore implements FileStore {
     });
   }
 
-  /** Null when there is no such file. */
   async readBytes(path: string): Promise<Uint8Array | null> {
     await this.loaded;
     return this.entries.get(path) ?? null;

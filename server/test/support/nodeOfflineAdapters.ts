@@ -34,6 +34,8 @@ export function createNodeOfflineAdapters(directory: string): OfflineAdapters {
       remove: filePath => fs.rm(filePath, { recursive: true }),
       move: fs.rename,
       importFile: (uri, filePath) => fs.copyFile(fileURLToPath(uri), filePath),
+      readBytes: async filePath =>
+        existsSync(filePath) ? fs.readFile(filePath) : null,
       writeText: (filePath, text) => fs.writeFile(filePath, text),
       getFileUri: filePath => pathToFileURL(filePath).href,
       download,

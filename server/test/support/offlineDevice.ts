@@ -20,15 +20,31 @@ export async function openOfflineDevice(directory: string) {
       installedAtMs: null,
       download: QUEUED_DOWNLOAD,
     };
-    await library.addArea({ ...area, ...library.findArea(area.id), download: QUEUED_DOWNLOAD });
+    await library.addArea({
+      ...area,
+      ...library.findArea(area.id),
+      download: QUEUED_DOWNLOAD,
+    });
     const fetchChunks = async () => {
-      const response = await fetch(`${serverUrl}/offline/manifest?bbox=${bbox.join()}`);
-      const { chunks } = (await response.json()) as { chunks: ChunkDescriptor[] };
-      return chunks.map(chunk => ({ ...chunk, url: serverUrl + new URL(chunk.url).pathname }));
+      const response = await fetch(
+        `${serverUrl}/offline/manifest?bbox=${bbox.join()}`,
+      );
+      const { chunks } = (await response.json()) as {
+        chunks: ChunkDescriptor[];
+      };
+      return chunks.map(chunk => ({
+        ...chunk,
+        url: serverUrl + new URL(chunk.url).pathname,
+      }));
     };
     let transferredBytes = 0;
     await downloadArea(
-      { library, fileStore: adapters.fileStore, fetchChunks, getTimeMs: Date.now },
+      {
+        library,
+        fileStore: adapters.fileStore,
+        fetchChunks,
+        getTimeMs: Date.now,
+      },
       {
         area,
         signal: new AbortController().signal,

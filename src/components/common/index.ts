@@ -10,6 +10,7 @@ export * from './FormTextField';
 export * from './Icon';
 export * from './IconButton';
 export * from './ListRow';
+export * from './OfflineBadge';
 export * from './OptionSheet';
 export { confirmAction, showErrorToast, showToast } from './overlayStore';
 export * from './PagedList';

@@ -9,6 +9,7 @@ import {
   mkdir,
   moveFile,
   readdir,
+  readFile,
   stopDownload,
   unlink,
   writeFile,
@@ -61,6 +62,14 @@ export const nativeFileStore: FileStore = {
   // The library strips the file scheme without decoding the path, and passes content URIs to Android.
   importFile: (uri, path) =>
     copyFile(uri.startsWith('file://') ? decodeURI(uri) : uri, path),
+  async readBytes(path) {
+    // The `ascii` encoding gives one character per byte.
+    return (await exists(path))
+      ? Uint8Array.from(await readFile(path, 'ascii'), character =>
+          character.charCodeAt(0),
+        )
+      : null;
+  },
   writeText: (path, text) => writeFile(path, text, 'utf8'),
   getFileUri: path => `file://${encodeURI(path)}`,
   download,

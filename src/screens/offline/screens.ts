@@ -1,5 +1,16 @@
+import type { LatLng } from '@okolo/map-core/geo';
 import type { ScreenRegistry } from '../../navigation/screenRegistry';
+import { OfflineAreaPickerScreen } from './OfflineAreaPickerScreen';
+import { OfflineMapsScreen } from './OfflineMapsScreen';
 
-export type OfflineParamList = {};
+export type OfflineParamList = {
+  OfflineMaps: undefined;
+  /** A frame over the map around `center`, or a corridor along `route`. */
+  OfflineAreaPicker:
+    { center?: LatLng; route?: { points: LatLng[]; name: string } } | undefined;
+};
 
-export const offlineScreens: ScreenRegistry<OfflineParamList> = {};
+export const offlineScreens: ScreenRegistry<OfflineParamList> = {
+  OfflineMaps: { component: OfflineMapsScreen, path: 'offline-maps' },
+  OfflineAreaPicker: { component: OfflineAreaPickerScreen },
+};

@@ -1,0 +1,4 @@
+import type { OutboxHandler } from './types';
+
+/** Every kind of item that the outbox can send. */
+export const outboxHandlers: OutboxHandler<unknown>[] = [];

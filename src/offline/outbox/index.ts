@@ -1,0 +1,7 @@
+export type {
+  OutboxDependencies,
+  OutboxHandler,
+  OutboxItem,
+  OutboxSendContext,
+} from './types';
+export { useOutbox, useOutboxCount, useOutboxItems } from './useOutbox';
