@@ -127,7 +127,7 @@ images.set(
   renderShape(
     ARROW_IMAGE_SIZE,
     ARROW_IMAGE_SIZE,
-    `<circle r="24" ${BACKING}/><path d="M0-14 11 11 0 5.5-11 11Z" fill="${MARKER_BLUE}" stroke="${MARKER_BLUE}" stroke-width="3" stroke-linejoin="round"/>`,
+    `<circle r="24" ${BACKING}/><path d="M0-15 9.5 12 0 7-9.5 12Z" fill="${MARKER_BLUE}" stroke="${MARKER_BLUE}" stroke-width="3" stroke-linejoin="round"/>`,
   ),
 );
 images.set(

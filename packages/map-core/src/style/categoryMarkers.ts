@@ -9,15 +9,15 @@ export interface MarkerSymbol {
 
 export const CATEGORY_GROUP_MARKERS: Record<CategoryGroup, MarkerSymbol> = {
   food: { icon: 'maki/restaurant', color: 'orange' },
-  shopping: { icon: 'maki/shop', color: 'amber' },
+  shopping: { icon: 'maki/shop', color: 'blue' },
   lodging: { icon: 'maki/lodging', color: 'indigo' },
   sights: { icon: 'maki/attraction', color: 'purple' },
   nature: { icon: 'maki/park', color: 'green' },
   leisure: { icon: 'maki/theatre', color: 'pink' },
   health: { icon: 'maki/hospital', color: 'red' },
-  transport: { icon: 'maki/bus', color: 'blue' },
+  transport: { icon: 'maki/bus', color: 'teal' },
   services: { icon: 'maki/bank', color: 'slate' },
-  community: { icon: 'maki/town-hall', color: 'teal' },
+  community: { icon: 'maki/town-hall', color: 'brown' },
 };
 
 /** A category that a newer server has added is drawn as `other`. */

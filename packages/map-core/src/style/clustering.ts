@@ -2,11 +2,11 @@
 // whose pin it would overlap, or starts one. A cluster stays at the location of its own pin, so the
 // most important pins keep their exact position, icon and name at every zoom.
 import { projectToMercator } from '../geo';
-import { getWorldSize, MAXIMUM_MAP_ZOOM } from './camera';
+import { getWorldSize, MAXIMUM_MAP_ZOOM, type MapSize } from './camera';
 import type { MapPin, PinCluster } from './features';
-import { DISC, PILL } from './markerGeometry';
+import { DISC, DROP, PILL, PIN_LABEL } from './markerGeometry';
 
-const PIN_GAP = 6;
+const PIN_GAP = 12;
 /** Average advance of a digit, as a fraction of the font size. */
 const CHARACTER_WIDTH_RATIO = 0.62;
 
@@ -14,10 +14,15 @@ export function estimateTextWidth(text: string, fontSize: number): number {
   return text.length * fontSize * CHARACTER_WIDTH_RATIO;
 }
 
-function estimatePinWidth({ label }: MapPin): number {
-  return label
-    ? estimateTextWidth(label, PILL.fontSize) + 2 * PILL.paddingX
-    : DISC.diameter;
+/** The room that a pin takes, centred on its location. */
+function estimateFootprint({ label }: MapPin, isSelected: boolean): MapSize {
+  if (label) {
+    return { width: estimateTextWidth(label, PILL.fontSize) + 2 * PILL.paddingX, height: PILL.height };
+  }
+  // A selected pin has its head above the location and its name below.
+  return isSelected
+    ? { width: PIN_LABEL.maximumWidth, height: 2 * DROP.headElevation + DISC.diameter }
+    : { width: DISC.diameter, height: DISC.diameter };
 }
 
 /** Returns clusters from the highest priority down. The selected pin always leads its cluster. */
@@ -34,25 +39,20 @@ export function clusterPins(
       (second.priority ?? 0) - (first.priority ?? 0) ||
       (first.id < second.id ? -1 : 1),
   );
-  const placed: { x: number; y: number; width: number; cluster: PinCluster }[] =
-    [];
+  const placed: (MapSize & { x: number; y: number; cluster: PinCluster })[] = [];
   for (const pin of rankedPins) {
+    const isSelected = pin.id === selectedPinId;
     const { x, y } = projectToMercator(pin.location);
-    const width = estimatePinWidth(pin);
+    const { width, height } = estimateFootprint(pin, isSelected);
     const overlapped = placed.find(
       other =>
-        Math.abs(other.y - y) * worldSize < DISC.diameter + PIN_GAP &&
+        Math.abs(other.y - y) * worldSize < (other.height + height) / 2 + PIN_GAP &&
         Math.abs(other.x - x) * worldSize < (other.width + width) / 2 + PIN_GAP,
     );
     if (overlapped) {
       overlapped.cluster.members.push(pin);
     } else {
-      placed.push({
-        x,
-        y,
-        width,
-        cluster: { pin, members: [pin], isSelected: pin.id === selectedPinId },
-      });
+      placed.push({ x, y, width, height, cluster: { pin, members: [pin], isSelected } });
     }
   }
   return placed.map(({ cluster }) => cluster);

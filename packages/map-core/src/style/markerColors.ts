@@ -8,7 +8,7 @@ interface MarkerColorValues extends Record<ColorScheme, string> {
 /** `light` and `dark` are text colours, with a contrast of 4.5:1 on that scheme's map and surfaces. */
 export const MARKER_COLORS = {
   orange: { fill: '#E0701A', light: '#A84A06', dark: '#FFB070' },
-  brown: { fill: '#A9611F', light: '#8A4B12', dark: '#E5B586' },
+  brown: { fill: '#96704F', light: '#755233', dark: '#D9BA9C' },
   amber: { fill: '#C18500', light: '#855B00', dark: '#F5C85C' },
   coral: { fill: '#D9451A', light: '#B8350F', dark: '#FF9F80' },
   red: { fill: '#E0364A', light: '#BC1F33', dark: '#FF97A1' },

@@ -234,11 +234,11 @@ const POLYGON_LAYERS: Layer[] = [
   },
 ];
 
-const USER_LAYERS: Layer[] = [
+const ACCURACY_LAYERS: Layer[] = [
   {
-    id: 'user-accuracy',
+    id: 'accuracy',
     type: 'circle',
-    source: 'user',
+    source: 'accuracy',
     paint: {
       'circle-color': MARKER_BLUE,
       'circle-opacity': ACCURACY_OPACITY,
@@ -249,6 +249,9 @@ const USER_LAYERS: Layer[] = [
       ),
     },
   },
+];
+
+const USER_LAYERS: Layer[] = [
   {
     id: 'user-marker',
     type: 'symbol',
@@ -286,6 +289,7 @@ export function createSceneLayerGroups(
 ): SceneLayerGroup[] {
   return [
     { sourceId: 'polygons', isBelowLabels: true, layers: POLYGON_LAYERS },
+{ sourceId: 'accuracy', isBelowLabels: true, layers: ACCURACY_LAYERS },
     {
       sourceId: 'routes',
       isBelowLabels: true,
