@@ -3,7 +3,7 @@ import {
   clusterPins,
   findExpansionZoom,
   MAP_PALETTES,
-  MAXIMUM_MAP_ZOOM,
+  listInseparablePins,
   type CameraTarget,
   type MapCamera,
   type MapPadding,
@@ -71,7 +71,7 @@ export function ThemedMap({
   const tileSource = useMapTileSource();
   const [size, setSize] = useState<MapSize | null>(null);
   const padding = useMemo(() => ({ top, right, bottom, left }), [top, right, bottom, left]);
-  const { mapViewRef, camera, moveCamera, reportCamera } = useMapCamera({
+  const { mapViewRef, camera, moveCamera, reportCamera, releaseTarget } = useMapCamera({
     initialTarget: initialCamera,
     size,
     padding,
@@ -88,8 +88,7 @@ export function ThemedMap({
     const cluster = clusters.find(({ pin }) => pin.id === pinId);
     if (cluster) {
       const { pin, members } = cluster;
-      handlers.onPinPress?.(pin, clusterPins(members, MAXIMUM_MAP_ZOOM)
-        .find(remaining => remaining.members.includes(pin))?.members ?? [pin]);
+      handlers.onPinPress?.(pin, listInseparablePins(cluster));
       const zoom = findExpansionZoom(members, clusterZoom);
       if (zoom !== null) {
         moveCamera({ center: pin.location, zoom });
@@ -114,7 +113,7 @@ export function ThemedMap({
           padding={padding}
           isInteractive={isInteractive}
           onCameraIdle={reportCamera}
-          onGesture={() => handlers.onGesture?.()}
+          onGesture={() => { releaseTarget(); handlers.onGesture?.(); }}
           onPress={location => handlers.onPress?.(location)}
           onLongPress={location => handlers.onLongPress?.(location)}
           onPinPress={handlePinPress}

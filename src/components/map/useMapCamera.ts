@@ -2,6 +2,7 @@ import type { Bbox } from '@okolo/map-core/geo';
 import {
   computeViewBbox,
   insetBbox,
+ isDistantCamera,
   resolveCameraTarget,
   type CameraTarget,
   type MapCamera,
@@ -28,6 +29,11 @@ export interface ThemedMapHandle {
   moveCamera(target: CameraTarget, options?: { durationMs?: number }): void;
 }
 
+interface CameraRequest {
+ target: CameraTarget;
+ durationMs: number;
+}
+
 interface MapCameraOptions {
   initialTarget: CameraTarget;
   size: MapSize | null;
@@ -38,15 +44,19 @@ interface MapCameraOptions {
 
 interface MapCameraControl extends ThemedMapHandle {
   mapViewRef: RefObject<MapViewHandle | null>;
-  /** Where the camera is at rest or is moving to. Null until `size` is known. */
+  /** Where the camera last came to rest. Null until `size` is known. */
   camera: MapCamera | null;
   reportCamera(camera: MapCamera, bbox: Bbox): void;
+ releaseTarget(): void;
 }
 
+/** The last target stays framed while the padding or the size changes, until the user moves the map. */
 export function useMapCamera({ initialTarget, size, padding, follow, onViewportChange }: MapCameraOptions): MapCameraControl {
   const mapViewRef = useRef<MapViewHandle>(null);
   const [camera, setCamera] = useState<MapCamera | null>(null);
-  const [request, setRequest] = useState<{ target: CameraTarget; durationMs: number } | null>(null);
+  const [request, setRequest] = useState<CameraRequest | null>({ target: initialTarget, durationMs: 0 });
+  // An interrupted animation reports a camera halfway, which a partial target must not inherit.
+  const destination = useRef<MapCamera | null>(null);
 
   function reportCamera(nextCamera: MapCamera, bbox: Bbox): void {
     setCamera(nextCamera);
@@ -55,37 +65,46 @@ export function useMapCamera({ initialTarget, size, padding, follow, onViewportC
     }
   }
 
-  const applyTarget = useEffectEvent((target: CameraTarget | undefined, animation: CameraAnimation) => {
+  const applyTarget = useEffectEvent((target: CameraTarget, animation: CameraAnimation) => {
     if (!size) {
       return;
     }
-    const nextCamera = resolveCameraTarget(target ?? initialTarget, camera ?? DEFAULT_CAMERA, size, padding);
+    const nextCamera = resolveCameraTarget(target, destination.current ?? camera ?? DEFAULT_CAMERA, size, padding);
+    destination.current = nextCamera;
     if (camera) {
-      setCamera(nextCamera);
-      mapViewRef.current?.moveCamera(nextCamera, animation);
+      const durationMs = isDistantCamera(camera, nextCamera) ? 0 : animation.durationMs;
+      mapViewRef.current?.moveCamera(nextCamera, { ...animation, durationMs });
     } else {
       // Reporting the first viewport now lets a screen load its pins while the map loads.
       reportCamera(nextCamera, computeViewBbox(nextCamera, size, padding));
     }
   });
 
-  const hasSize = size !== null;
+  const { width, height } = size ?? {};
   useEffect(() => {
-    applyTarget(request?.target, { durationMs: request?.durationMs ?? 0, easing: 'ease' });
-  }, [request, hasSize]);
+    if (request) {
+      applyTarget(request.target, { durationMs: request.durationMs, easing: 'ease' });
+    }
+  }, [request, padding, width, height]);
 
   const { lat, lng } = follow?.center ?? {};
   const { zoom, bearing, pitch } = follow ?? {};
   useEffect(() => {
-    if (lat !== undefined && lng !== undefined) {
+    if (lat !== undefined && lng !== undefined && width !== undefined) {
+      setRequest(null);
       applyTarget({ center: { lat, lng }, zoom, bearing, pitch }, FOLLOW_ANIMATION);
     }
-  }, [lat, lng, zoom, bearing, pitch, padding, hasSize]);
+  }, [lat, lng, zoom, bearing, pitch, padding, width]);
 
   const moveCamera = useCallback<ThemedMapHandle['moveCamera']>(
     (target, { durationMs = DEFAULT_DURATION_MS } = {}) => setRequest({ target, durationMs }),
     [],
   );
 
-  return { mapViewRef, camera, moveCamera, reportCamera };
+  function releaseTarget(): void {
+    destination.current = null;
+    setRequest(null);
+  }
+
+  return { mapViewRef, camera, moveCamera, reportCamera, releaseTarget };
 }

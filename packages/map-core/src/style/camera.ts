@@ -1,6 +1,6 @@
 // Camera arithmetic in Web Mercator, so that every map library frames a target in the same way.
 import {
-  EARTH_RADIUS_M,
+  computeDistanceM, EARTH_RADIUS_M,
   projectToMercator,
   RADIANS_PER_DEGREE,
   unprojectFromMercator,
@@ -17,6 +17,8 @@ const DEFAULT_MAXIMUM_FIT_ZOOM = 17;
 /** Room for a marker that stands on the edge of a fitted box, in points. */
 const FIT_MARGIN = { x: 32, y: 48 };
 const MINIMUM_FIT_SIZE = 48;
+/** An animation over more than this shows only tiles that have not loaded. */
+const MAXIMUM_ANIMATION = { zoomLevels: 6, points: 3000 };
 
 export interface MapCamera {
   /** The point in the middle of the area inside the padding. */
@@ -136,6 +138,11 @@ export function resolveCameraTarget(
     bearing: 0,
     pitch: 0,
   };
+}
+
+export function isDistantCamera(from: MapCamera, to: MapCamera): boolean {
+  const metresPerPoint = getMetresPerPoint(to.center.lat, Math.min(from.zoom, to.zoom));
+  return Math.abs(from.zoom - to.zoom) > MAXIMUM_ANIMATION.zoomLevels || computeDistanceM(from.center, to.center) / metresPerPoint > MAXIMUM_ANIMATION.points;
 }
 
 /** The bounds of the whole view. Pitch is ignored. */

@@ -71,3 +71,8 @@ export function findExpansionZoom(
   }
   return null;
 }
+
+/** The members that still overlap the cluster's pin at the maximum zoom, starting with that pin. */
+export function listInseparablePins({ pin, members }: PinCluster): MapPin[] {
+  return members.filter(member => member === pin || clusterPins([pin, member], MAXIMUM_MAP_ZOOM).length === 1);
+}
