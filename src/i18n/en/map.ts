@@ -1,1 +1,58 @@
-export const map = {};
+export const map = {
+  attribution: '© OpenStreetMap',
+  searchPlaceholder: 'Search places and addresses',
+  openProfile: 'Your profile',
+  myLocation: 'My location',
+  faceNorth: 'Face north',
+  pinsFailed: "Couldn't load the pins. Retry",
+  layers: { places: 'Places', saved: 'Saved' },
+  sheet: { expand: 'Show the list', collapse: 'Hide the list' },
+  locationOff: {
+    title: 'Turn on location',
+    message: 'See what is around you and get directions.',
+  },
+  noData: {
+    country: 'No map data for {{country}} yet',
+    area: 'No map data for this area yet',
+    message: 'Choose another country.',
+  },
+  nearby: {
+    aroundUser: 'Near you',
+    aroundCenter: 'In this area',
+    emptyTitle: 'Nothing within {{radius}}',
+    emptyMessage: 'Look further, or move the map.',
+    widen: 'Look within {{radius}}',
+    showEverything: 'Show all places',
+  },
+  radius: {
+    title: 'How far to look',
+    value: 'Within {{radius}}',
+  },
+  filters: {
+    title: 'Categories',
+    more: 'More',
+    wholeGroup: 'All',
+  },
+  saved: {
+    title: 'Your saved places',
+    emptyTitle: 'Nothing saved yet',
+    emptyMessage: 'Tap the bookmark on a place to keep it here.',
+    showPlaces: 'Find places',
+  },
+  preview: {
+    details: 'Details',
+    droppedPin: 'Dropped pin',
+    position: '{{position}} of {{total}} here',
+    previous: 'Previous pin',
+    next: 'Next pin',
+  },
+  countries: {
+    title: 'Choose a country',
+    change: 'Country: {{country}}',
+    searchPlaceholder: 'Search countries',
+    withData: 'With a detailed map',
+    withoutData: 'Overview only',
+    emptyTitle: 'No such country',
+    emptyMessage: 'Check the spelling, or try its English name.',
+  },
+};

@@ -1,1 +1,58 @@
-export const map = {};
+export const map = {
+  attribution: '© OpenStreetMap',
+  searchPlaceholder: 'Места и адреса',
+  openProfile: 'Ваш профиль',
+  myLocation: 'Моё местоположение',
+  faceNorth: 'Повернуть на север',
+  pinsFailed: 'Метки не загрузились. Повторить',
+  layers: { places: 'Места', saved: 'Избранное' },
+  sheet: { expand: 'Показать список', collapse: 'Скрыть список' },
+  locationOff: {
+    title: 'Включить геолокацию',
+    message: 'Чтобы видеть места рядом и строить маршруты.',
+  },
+  noData: {
+    country: '{{country}}: карты пока нет',
+    area: 'Карты этой местности пока нет',
+    message: 'Выберите другую страну.',
+  },
+  nearby: {
+    aroundUser: 'Рядом',
+    aroundCenter: 'В этом районе',
+    emptyTitle: 'В радиусе {{radius}} ничего нет',
+    emptyMessage: 'Поищите дальше или сдвиньте карту.',
+    widen: 'Искать в радиусе {{radius}}',
+    showEverything: 'Показать все места',
+  },
+  radius: {
+    title: 'Радиус поиска',
+    value: 'До {{radius}}',
+  },
+  filters: {
+    title: 'Категории',
+    more: 'Ещё',
+    wholeGroup: 'Все',
+  },
+  saved: {
+    title: 'Ваши места',
+    emptyTitle: 'Пока ничего не сохранено',
+    emptyMessage: 'Нажмите на закладку в карточке места, и оно появится здесь.',
+    showPlaces: 'Найти места',
+  },
+  preview: {
+    details: 'Подробнее',
+    droppedPin: 'Точка на карте',
+    position: '{{position}} из {{total}} здесь',
+    previous: 'Предыдущая метка',
+    next: 'Следующая метка',
+  },
+  countries: {
+    title: 'Выберите страну',
+    change: 'Страна: {{country}}',
+    searchPlaceholder: 'Поиск страны',
+    withData: 'С подробной картой',
+    withoutData: 'Только обзорная карта',
+    emptyTitle: 'Такой страны нет',
+    emptyMessage: 'Проверьте написание или введите название по-английски.',
+  },
+};
