@@ -9,18 +9,38 @@ import { AppText, Touchable } from '../common';
 const COPYRIGHT_URL = 'https://www.openstreetmap.org/copyright';
 
 /** It stands at the right, because Google's logo takes the left corner. */
-export function MapAttribution({ padding, isLink }: { padding: MapPadding; isLink: boolean }): ReactElement {
+export function MapAttribution({
+  padding,
+  isLink,
+}: {
+  padding: MapPadding;
+  isLink: boolean;
+}): ReactElement {
   const { t } = useTranslation('map');
   const { openUrl } = useSystemActions();
   const styles = useStyles();
-  const style = [styles.backing, { right: padding.right + spacing.sm, bottom: padding.bottom + spacing.xs }];
+  const style = [
+    styles.backing,
+    { right: padding.right + spacing.sm, bottom: padding.bottom + spacing.xs },
+  ];
   const text = (
-    <AppText variant="label" color="onSurfaceVariant" allowFontScaling={false} style={styles.text}>
+    <AppText
+      variant="label"
+      color="onSurfaceVariant"
+      allowFontScaling={false}
+      style={styles.text}
+    >
       {t('attribution')}
     </AppText>
   );
   return isLink ? (
-    <Touchable role="link" label={t('attribution')} hitSlop={spacing.md} onPress={() => openUrl(COPYRIGHT_URL)} style={style}>
+    <Touchable
+      role="link"
+      label={t('attribution')}
+      hitSlop={spacing.md}
+      onPress={() => openUrl(COPYRIGHT_URL)}
+      style={style}
+    >
       {text}
     </Touchable>
   ) : (

@@ -11,7 +11,13 @@ import {
   type MapScene,
   type MapSize,
 } from '@okolo/map-core/style';
-import { useImperativeHandle, useMemo, useState, type ReactElement, type Ref } from 'react';
+import {
+  useImperativeHandle,
+  useMemo,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useNameLanguage } from '../../config/settings';
 import { useMapTileSource } from '../../offline/useMapTileSource';
@@ -19,7 +25,11 @@ import { usePlatform } from '../../platform';
 import { defineStyles, useTheme } from '../../styles';
 import { FollowArrow } from './FollowArrow';
 import { MapAttribution } from './MapAttribution';
-import { useMapCamera, type MapViewport, type ThemedMapHandle } from './useMapCamera';
+import {
+  useMapCamera,
+  type MapViewport,
+  type ThemedMapHandle,
+} from './useMapCamera';
 import { useStableCallback } from './useStableCallback';
 
 /** Clusters are recomputed at these steps, so that a small zoom does not reshuffle them. */
@@ -70,18 +80,26 @@ export function ThemedMap({
   const nameLanguage = useNameLanguage();
   const tileSource = useMapTileSource();
   const [size, setSize] = useState<MapSize | null>(null);
-  const padding = useMemo(() => ({ top, right, bottom, left }), [top, right, bottom, left]);
-  const { mapViewRef, camera, moveCamera, reportCamera, releaseTarget } = useMapCamera({
-    initialTarget: initialCamera,
-    size,
-    padding,
-    follow,
-    onViewportChange: handlers.onViewportChange,
-  });
+  const padding = useMemo(
+    () => ({ top, right, bottom, left }),
+    [top, right, bottom, left],
+  );
+  const { mapViewRef, camera, moveCamera, reportCamera, releaseTarget } =
+    useMapCamera({
+      initialTarget: initialCamera,
+      size,
+      padding,
+      follow,
+      onViewportChange: handlers.onViewportChange,
+    });
   useImperativeHandle(ref, () => ({ moveCamera }), [moveCamera]);
 
-  const clusterZoom = Math.floor((camera?.zoom ?? 0) / CLUSTER_ZOOM_STEP) * CLUSTER_ZOOM_STEP;
-  const clusters = useMemo(() => clusterPins(pins, clusterZoom, selectedPinId), [pins, clusterZoom, selectedPinId]);
+  const clusterZoom =
+    Math.floor((camera?.zoom ?? 0) / CLUSTER_ZOOM_STEP) * CLUSTER_ZOOM_STEP;
+  const clusters = useMemo(
+    () => clusterPins(pins, clusterZoom, selectedPinId),
+    [pins, clusterZoom, selectedPinId],
+  );
 
   const handleRoutePress = useStableCallback(handlers.onRoutePress);
   const handlePinPress = useStableCallback((pinId: string) => {
@@ -100,7 +118,9 @@ export function ThemedMap({
   return (
     <View
       style={[styles.map, !isInteractive && styles.inert, style]}
-      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && layout.height > 0 && setSize(layout)}
+      onLayout={({ nativeEvent: { layout } }) =>
+        layout.width > 0 && layout.height > 0 && setSize(layout)
+      }
     >
       {camera && (
         <MapView
@@ -108,19 +128,35 @@ export function ThemedMap({
           colorScheme={scheme}
           nameLanguage={nameLanguage}
           tileSource={tileSource}
-          scene={{ clusters, routes, waypoints, polygons, rasterOverlay, userMarker: hasFollowArrow ? null : userMarker }}
+          scene={{
+            clusters,
+            routes,
+            waypoints,
+            polygons,
+            rasterOverlay,
+            userMarker: hasFollowArrow ? null : userMarker,
+          }}
           initialCamera={camera}
           padding={padding}
           isInteractive={isInteractive}
           onCameraIdle={reportCamera}
-          onGesture={() => { releaseTarget(); handlers.onGesture?.(); }}
+          onGesture={() => {
+            releaseTarget();
+            handlers.onGesture?.();
+          }}
           onPress={location => handlers.onPress?.(location)}
           onLongPress={location => handlers.onLongPress?.(location)}
           onPinPress={handlePinPress}
           onRoutePress={handleRoutePress}
         />
       )}
-      {hasFollowArrow && <FollowArrow camera={follow} heading={userMarker.heading} padding={padding} />}
+      {hasFollowArrow && (
+        <FollowArrow
+          camera={follow}
+          heading={userMarker.heading}
+          padding={padding}
+        />
+      )}
       <MapAttribution padding={padding} isLink={isInteractive} />
     </View>
   );
@@ -128,6 +164,10 @@ export function ThemedMap({
 
 const useStyles = defineStyles(({ scheme }) => ({
   // The land colour hides the moment before the first tiles, and a change of map library.
-  map: { flex: 1, overflow: 'hidden', backgroundColor: MAP_PALETTES[scheme].land },
+  map: {
+    flex: 1,
+    overflow: 'hidden',
+    backgroundColor: MAP_PALETTES[scheme].land,
+  },
   inert: { pointerEvents: 'none' },
 }));

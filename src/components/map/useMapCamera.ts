@@ -2,20 +2,30 @@ import type { Bbox } from '@okolo/map-core/geo';
 import {
   computeViewBbox,
   insetBbox,
- isDistantCamera,
+  isDistantCamera,
   resolveCameraTarget,
   type CameraTarget,
   type MapCamera,
   type MapPadding,
   type MapSize,
 } from '@okolo/map-core/style';
-import { useCallback, useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type RefObject,
+} from 'react';
 import type { CameraAnimation, MapViewHandle } from '../../platform/map';
 
 const DEFAULT_CAMERA = { zoom: 15, bearing: 0, pitch: 0 };
 const DEFAULT_DURATION_MS = 450;
 /** The interval between location fixes, so that consecutive moves join into one. */
-const FOLLOW_ANIMATION: CameraAnimation = { durationMs: 1000, easing: 'linear' };
+const FOLLOW_ANIMATION: CameraAnimation = {
+  durationMs: 1000,
+  easing: 'linear',
+};
 
 export interface MapViewport extends MapCamera {
   /** The whole view. */
@@ -30,8 +40,8 @@ export interface ThemedMapHandle {
 }
 
 interface CameraRequest {
- target: CameraTarget;
- durationMs: number;
+  target: CameraTarget;
+  durationMs: number;
 }
 
 interface MapCameraOptions {
@@ -47,43 +57,71 @@ interface MapCameraControl extends ThemedMapHandle {
   /** Where the camera last came to rest. Null until `size` is known. */
   camera: MapCamera | null;
   reportCamera(camera: MapCamera, bbox: Bbox): void;
- releaseTarget(): void;
+  releaseTarget(): void;
 }
 
 /** The last target stays framed while the padding or the size changes, until the user moves the map. */
-export function useMapCamera({ initialTarget, size, padding, follow, onViewportChange }: MapCameraOptions): MapCameraControl {
+export function useMapCamera({
+  initialTarget,
+  size,
+  padding,
+  follow,
+  onViewportChange,
+}: MapCameraOptions): MapCameraControl {
   const mapViewRef = useRef<MapViewHandle>(null);
   const [camera, setCamera] = useState<MapCamera | null>(null);
-  const [request, setRequest] = useState<CameraRequest | null>({ target: initialTarget, durationMs: 0 });
+  const [request, setRequest] = useState<CameraRequest | null>({
+    target: initialTarget,
+    durationMs: 0,
+  });
   // An interrupted animation reports a camera halfway, which a partial target must not inherit.
   const destination = useRef<MapCamera | null>(null);
 
   function reportCamera(nextCamera: MapCamera, bbox: Bbox): void {
     setCamera(nextCamera);
     if (size) {
-      onViewportChange?.({ ...nextCamera, bbox, paddedBbox: insetBbox(bbox, size, padding) });
+      onViewportChange?.({
+        ...nextCamera,
+        bbox,
+        paddedBbox: insetBbox(bbox, size, padding),
+      });
     }
   }
 
-  const applyTarget = useEffectEvent((target: CameraTarget, animation: CameraAnimation) => {
-    if (!size) {
-      return;
-    }
-    const nextCamera = resolveCameraTarget(target, destination.current ?? camera ?? DEFAULT_CAMERA, size, padding);
-    destination.current = nextCamera;
-    if (camera) {
-      const durationMs = isDistantCamera(camera, nextCamera) ? 0 : animation.durationMs;
-      mapViewRef.current?.moveCamera(nextCamera, { ...animation, durationMs });
-    } else {
-      // Reporting the first viewport now lets a screen load its pins while the map loads.
-      reportCamera(nextCamera, computeViewBbox(nextCamera, size, padding));
-    }
-  });
+  const applyTarget = useEffectEvent(
+    (target: CameraTarget, animation: CameraAnimation) => {
+      if (!size) {
+        return;
+      }
+      const nextCamera = resolveCameraTarget(
+        target,
+        destination.current ?? camera ?? DEFAULT_CAMERA,
+        size,
+        padding,
+      );
+      destination.current = nextCamera;
+      if (camera) {
+        const durationMs = isDistantCamera(camera, nextCamera)
+          ? 0
+          : animation.durationMs;
+        mapViewRef.current?.moveCamera(nextCamera, {
+          ...animation,
+          durationMs,
+        });
+      } else {
+        // Reporting the first viewport now lets a screen load its pins while the map loads.
+        reportCamera(nextCamera, computeViewBbox(nextCamera, size, padding));
+      }
+    },
+  );
 
   const { width, height } = size ?? {};
   useEffect(() => {
     if (request) {
-      applyTarget(request.target, { durationMs: request.durationMs, easing: 'ease' });
+      applyTarget(request.target, {
+        durationMs: request.durationMs,
+        easing: 'ease',
+      });
     }
   }, [request, padding, width, height]);
 
@@ -92,12 +130,16 @@ export function useMapCamera({ initialTarget, size, padding, follow, onViewportC
   useEffect(() => {
     if (lat !== undefined && lng !== undefined && width !== undefined) {
       setRequest(null);
-      applyTarget({ center: { lat, lng }, zoom, bearing, pitch }, FOLLOW_ANIMATION);
+      applyTarget(
+        { center: { lat, lng }, zoom, bearing, pitch },
+        FOLLOW_ANIMATION,
+      );
     }
   }, [lat, lng, zoom, bearing, pitch, padding, width]);
 
   const moveCamera = useCallback<ThemedMapHandle['moveCamera']>(
-    (target, { durationMs = DEFAULT_DURATION_MS } = {}) => setRequest({ target, durationMs }),
+    (target, { durationMs = DEFAULT_DURATION_MS } = {}) =>
+      setRequest({ target, durationMs }),
     [],
   );
 

@@ -1,10 +1,19 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createMapAdapters } from '.';
-import { BEACH, createCluster, createMapViewProps, SQUARE } from './test/mapViewProps';
+import {
+  BEACH,
+  createCluster,
+  createMapViewProps,
+  SQUARE,
+} from './test/mapViewProps';
 
 // Neither library ships a Jest mock, and both need their native modules at import.
 const mockMapLibreCamera = { jumpTo: jest.fn(), easeTo: jest.fn() };
-const mockGoogleMap = { setCamera: jest.fn(), animateCamera: jest.fn(), getCamera: jest.fn() };
+const mockGoogleMap = {
+  setCamera: jest.fn(),
+  animateCamera: jest.fn(),
+  getCamera: jest.fn(),
+};
 
 jest.mock('@maplibre/maplibre-react-native', () => ({
   Map: 'MapLibreMap',
@@ -38,12 +47,17 @@ function renderMapView(hasGoogleApiKey, overrides) {
   const { MapView } = createMapAdapters(hasGoogleApiKey);
   const props = createMapViewProps(overrides);
   render(<MapView {...props} />);
-  return { ...props, update: changes => screen.rerender(<MapView {...props} {...changes} />) };
+  return {
+    ...props,
+    update: changes => screen.rerender(<MapView {...props} {...changes} />),
+  };
 }
 
 const findAll = type => screen.UNSAFE_queryAllByType(type);
-const getSource = id => findAll('GeoJSONSource').find(source => source.props.id === id);
-const emit = (type, handlerName, ...values) => act(async () => findAll(type)[0].props[handlerName](...values));
+const getSource = id =>
+  findAll('GeoJSONSource').find(source => source.props.id === id);
+const emit = (type, handlerName, ...values) =>
+  act(async () => findAll(type)[0].props[handlerName](...values));
 
 beforeEach(() => {
   jest.useFakeTimers();
@@ -54,11 +68,14 @@ test.each([
   [true, false, 'GoogleMap'],
   [true, true, 'MapLibreMap'],
   [false, false, 'MapLibreMap'],
-])('with a Google key %s and local tiles %s, mounts %s', (hasKey, isLocal, expectedType) => {
-  renderMapView(hasKey, { tileSource: { isLocal } });
+])(
+  'with a Google key %s and local tiles %s, mounts %s',
+  (hasKey, isLocal, expectedType) => {
+    renderMapView(hasKey, { tileSource: { isLocal } });
 
-  expect(screen.toJSON().type).toBe(expectedType);
-});
+    expect(screen.toJSON().type).toBe(expectedType);
+  },
+);
 
 describe('MapLibre', () => {
   test('defers a camera move until the style has loaded', async () => {
@@ -68,14 +85,19 @@ describe('MapLibre', () => {
     expect(mockMapLibreCamera.easeTo).not.toHaveBeenCalled();
     await emit('MapLibreMap', 'onDidFinishLoadingStyle');
 
-    expect(mockMapLibreCamera.jumpTo).toHaveBeenCalledWith(expect.objectContaining({ center: [41.77, 41.91] }));
+    expect(mockMapLibreCamera.jumpTo).toHaveBeenCalledWith(
+      expect.objectContaining({ center: [41.77, 41.91] }),
+    );
   });
 
   test('animates with the padding, bearing and pitch', async () => {
     const { ref } = renderMapView(false);
     await emit('MapLibreMap', 'onDidFinishLoadingStyle');
 
-    ref.current.moveCamera(BEACH_CAMERA, { durationMs: 1000, easing: 'linear' });
+    ref.current.moveCamera(BEACH_CAMERA, {
+      durationMs: 1000,
+      easing: 'linear',
+    });
 
     expect(mockMapLibreCamera.easeTo).toHaveBeenCalledWith({
       center: [41.77, 41.91],
@@ -92,18 +114,26 @@ describe('MapLibre', () => {
     [{ userInteraction: true, animated: false }, 1],
     [{ userInteraction: true, animated: true }, 0],
     [{ userInteraction: false, animated: false }, 0],
-  ])('counts a camera change with %j as %i gestures', async (nativeEvent, expectedCount) => {
-    const { onGesture } = renderMapView(false);
+  ])(
+    'counts a camera change with %j as %i gestures',
+    async (nativeEvent, expectedCount) => {
+      const { onGesture } = renderMapView(false);
 
-    await emit('MapLibreMap', 'onRegionWillChange', { nativeEvent });
+      await emit('MapLibreMap', 'onRegionWillChange', { nativeEvent });
 
-    expect(onGesture).toHaveBeenCalledTimes(expectedCount);
-  });
+      expect(onGesture).toHaveBeenCalledTimes(expectedCount);
+    },
+  );
 
   test('reports a pressed pin and keeps the press from the map', () => {
-    const { onPinPress } = renderMapView(false, { scene: { clusters: [createCluster()] } });
+    const { onPinPress } = renderMapView(false, {
+      scene: { clusters: [createCluster()] },
+    });
     const { data, onPress } = getSource('pins').props;
-    const event = { stopPropagation: jest.fn(), nativeEvent: { features: data.features, lngLat: [41.78, 41.9] } };
+    const event = {
+      stopPropagation: jest.fn(),
+      nativeEvent: { features: data.features, lngLat: [41.78, 41.9] },
+    };
 
     onPress(event);
 
@@ -112,21 +142,32 @@ describe('MapLibre', () => {
   });
 
   test('sends no pin data again when only the user moves', () => {
-    const { scene, update } = renderMapView(false, { scene: { clusters: [createCluster()] } });
+    const { scene, update } = renderMapView(false, {
+      scene: { clusters: [createCluster()] },
+    });
     const pinData = getSource('pins').props.data;
 
-    update({ scene: { ...scene, userMarker: { kind: 'puck', location: BEACH } } });
+    update({
+      scene: { ...scene, userMarker: { kind: 'puck', location: BEACH } },
+    });
 
     expect(getSource('pins').props.data).toBe(pinData);
-    expect(getSource('user').props.data.features[0].geometry.coordinates).toEqual([41.77, 41.91]);
+    expect(
+      getSource('user').props.data.features[0].geometry.coordinates,
+    ).toEqual([41.77, 41.91]);
   });
 
   test('remounts at the current camera when the tile files change', () => {
     const { tileSource, update } = renderMapView(false);
 
-    update({ tileSource: { ...tileSource, revision: '2' }, initialCamera: BEACH_CAMERA });
+    update({
+      tileSource: { ...tileSource, revision: '2' },
+      initialCamera: BEACH_CAMERA,
+    });
 
-    expect(findAll('Camera')[0].props.initialViewState.center).toEqual([41.77, 41.91]);
+    expect(findAll('Camera')[0].props.initialViewState.center).toEqual([
+      41.77, 41.91,
+    ]);
   });
 });
 
@@ -137,12 +178,22 @@ describe('Google', () => {
 
     ref.current.moveCamera(BEACH_CAMERA, { durationMs: 0, easing: 'ease' });
 
-    expect(mockGoogleMap.setCamera).toHaveBeenCalledWith({ center: { latitude: 41.91, longitude: 41.77 }, zoom: 18, heading: 90, pitch: 50 });
+    expect(mockGoogleMap.setCamera).toHaveBeenCalledWith({
+      center: { latitude: 41.91, longitude: 41.77 },
+      zoom: 18,
+      heading: 90,
+      pitch: 50,
+    });
   });
 
   test('reports the camera at rest in our zoom levels', async () => {
     const { onCameraIdle } = renderMapView(true);
-    mockGoogleMap.getCamera.mockResolvedValue({ center: { latitude: 41.91, longitude: 41.77 }, zoom: 18, heading: 90, pitch: 50 });
+    mockGoogleMap.getCamera.mockResolvedValue({
+      center: { latitude: 41.91, longitude: 41.77 },
+      zoom: 18,
+      heading: 90,
+      pitch: 50,
+    });
 
     await emit('GoogleMap', 'onRegionChangeComplete');
 
@@ -152,11 +203,17 @@ describe('Google', () => {
   test("hides Google's place labels", () => {
     renderMapView(true);
 
-    expect(findAll('GoogleMap')[0].props.customMapStyle).toContainEqual({ featureType: 'poi', elementType: 'labels', stylers: [{ visibility: 'off' }] });
+    expect(findAll('GoogleMap')[0].props.customMapStyle).toContainEqual({
+      featureType: 'poi',
+      elementType: 'labels',
+      stylers: [{ visibility: 'off' }],
+    });
   });
 
   test('draws both names on a pin and reports its press', () => {
-    const { onPinPress } = renderMapView(true, { scene: { clusters: [createCluster()] } });
+    const { onPinPress } = renderMapView(true, {
+      scene: { clusters: [createCluster()] },
+    });
 
     fireEvent.press(screen.getByText('კანი'));
 
@@ -165,7 +222,12 @@ describe('Google', () => {
   });
 
   test('leaves out a label that would cover another pin', () => {
-    const pinBelow = createCluster({ id: 'bar', title: 'Zghva', subtitle: null, location: { ...SQUARE, lat: 41.8994 } });
+    const pinBelow = createCluster({
+      id: 'bar',
+      title: 'Zghva',
+      subtitle: null,
+      location: { ...SQUARE, lat: 41.8994 },
+    });
 
     renderMapView(true, { scene: { clusters: [createCluster(), pinBelow] } });
 
@@ -184,7 +246,12 @@ describe('Google', () => {
   test('does not report a marker press as a press on the map', async () => {
     const { onPress } = renderMapView(true);
 
-    await emit('GoogleMap', 'onPress', { nativeEvent: { action: 'marker-press', coordinate: { latitude: 1, longitude: 2 } } });
+    await emit('GoogleMap', 'onPress', {
+      nativeEvent: {
+        action: 'marker-press',
+        coordinate: { latitude: 1, longitude: 2 },
+      },
+    });
 
     expect(onPress).not.toHaveBeenCalled();
   });
@@ -198,7 +265,9 @@ describe('Google', () => {
 
     findAll('Polyline')[3].props.onPress();
 
-    expect(findAll('Polyline').map(line => line.props.zIndex)).toEqual([4, 5, 2, 3]);
+    expect(findAll('Polyline').map(line => line.props.zIndex)).toEqual([
+      4, 5, 2, 3,
+    ]);
     expect(onRoutePress).toHaveBeenCalledWith('other');
   });
 });

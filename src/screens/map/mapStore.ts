@@ -1,10 +1,16 @@
 // The Map tab's state. Each part of the screen subscribes to what it draws, so panning, which
 // changes `viewport`, renders neither the header nor the sheets.
 import type { LatLng } from '@okolo/map-core/geo';
-import { DEFAULT_NEARBY_RADIUS_M, type PlaceFilter } from '@okolo/map-core/places';
+import {
+  DEFAULT_NEARBY_RADIUS_M,
+  type PlaceFilter,
+} from '@okolo/map-core/places';
 import { create } from 'zustand';
 import type { CameraTarget, MapPin, MapViewport } from '../../components/map';
-import { createPersistedStore, deviceStorage } from '../../storage/persistedStore';
+import {
+  createPersistedStore,
+  deviceStorage,
+} from '../../storage/persistedStore';
 import type { LayerContent, MapLayerId } from './layers/types';
 
 export interface SelectedPoint {
@@ -51,14 +57,20 @@ export const useMapStore = create<MapState>(() => ({
   previewSheetHeight: 0,
 }));
 
-export const useMapPreferenceStore = createPersistedStore<{ countryCode: string | null; radiusM: number }>(
-  deviceStorage,
-  'mapPreferences',
-  { countryCode: null, radiusM: DEFAULT_NEARBY_RADIUS_M },
-);
+export const useMapPreferenceStore = createPersistedStore<{
+  countryCode: string | null;
+  radiusM: number;
+}>(deviceStorage, 'mapPreferences', {
+  countryCode: null,
+  radiusM: DEFAULT_NEARBY_RADIUS_M,
+});
 
 /** The height of the sheet that is in front. */
-export function getBottomInset({ selection, browseSheetHeight, previewSheetHeight }: MapState): number {
+export function getBottomInset({
+  selection,
+  browseSheetHeight,
+  previewSheetHeight,
+}: MapState): number {
   return (selection && previewSheetHeight) || browseSheetHeight;
 }
 
@@ -72,7 +84,8 @@ export function selectLayer(layerId: MapLayerId): void {
 
 /** Opens the preview card and centres the map on its subject. */
 export function setSelection(selection: Selection, zoom?: number): void {
-  const center = selection.kind === 'pin' ? selection.pin.location : selection.location;
+  const center =
+    selection.kind === 'pin' ? selection.pin.location : selection.location;
   useMapStore.setState({ selection, cameraGoal: { center, zoom } });
 }
 

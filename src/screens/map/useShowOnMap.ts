@@ -2,7 +2,13 @@ import type { Bbox, LatLng } from '@okolo/map-core/geo';
 import { useCallback } from 'react';
 import { useAppNavigation } from '../../navigation/types';
 import type { MapLayerId } from './layers/types';
-import { clearSelection, selectLayer, setCameraGoal, setSelection, type SelectedPoint } from './mapStore';
+import {
+  clearSelection,
+  selectLayer,
+  setCameraGoal,
+  setSelection,
+  type SelectedPoint,
+} from './mapStore';
 
 const POINT_ZOOM = 16.5;
 const LAYER_ZOOM = 14;
@@ -25,7 +31,10 @@ function applySubject(subject: MapSubject): void {
       return setCameraGoal({ bbox: subject.bbox });
     case 'layer':
       selectLayer(subject.layerId);
-      return subject.location && setCameraGoal({ center: subject.location, zoom: LAYER_ZOOM });
+      return (
+        subject.location &&
+        setCameraGoal({ center: subject.location, zoom: LAYER_ZOOM })
+      );
   }
 }
 

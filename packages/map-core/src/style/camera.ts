@@ -1,6 +1,7 @@
 // Camera arithmetic in Web Mercator, so that every map library frames a target in the same way.
 import {
-  computeDistanceM, EARTH_RADIUS_M,
+  computeDistanceM,
+  EARTH_RADIUS_M,
   projectToMercator,
   RADIANS_PER_DEGREE,
   unprojectFromMercator,
@@ -141,8 +142,15 @@ export function resolveCameraTarget(
 }
 
 export function isDistantCamera(from: MapCamera, to: MapCamera): boolean {
-  const metresPerPoint = getMetresPerPoint(to.center.lat, Math.min(from.zoom, to.zoom));
-  return Math.abs(from.zoom - to.zoom) > MAXIMUM_ANIMATION.zoomLevels || computeDistanceM(from.center, to.center) / metresPerPoint > MAXIMUM_ANIMATION.points;
+  const metresPerPoint = getMetresPerPoint(
+    to.center.lat,
+    Math.min(from.zoom, to.zoom),
+  );
+  return (
+    Math.abs(from.zoom - to.zoom) > MAXIMUM_ANIMATION.zoomLevels ||
+    computeDistanceM(from.center, to.center) / metresPerPoint >
+      MAXIMUM_ANIMATION.points
+  );
 }
 
 /** The bounds of the whole view. Pitch is ignored. */

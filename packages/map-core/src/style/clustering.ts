@@ -17,11 +17,17 @@ export function estimateTextWidth(text: string, fontSize: number): number {
 /** The room that a pin takes, centred on its location. */
 function estimateFootprint({ label }: MapPin, isSelected: boolean): MapSize {
   if (label) {
-    return { width: estimateTextWidth(label, PILL.fontSize) + 2 * PILL.paddingX, height: PILL.height };
+    return {
+      width: estimateTextWidth(label, PILL.fontSize) + 2 * PILL.paddingX,
+      height: PILL.height,
+    };
   }
   // A selected pin has its head above the location and its name below.
   return isSelected
-    ? { width: PIN_LABEL.maximumWidth, height: 2 * DROP.headElevation + DISC.diameter }
+    ? {
+        width: PIN_LABEL.maximumWidth,
+        height: 2 * DROP.headElevation + DISC.diameter,
+      }
     : { width: DISC.diameter, height: DISC.diameter };
 }
 
@@ -39,20 +45,28 @@ export function clusterPins(
       (second.priority ?? 0) - (first.priority ?? 0) ||
       (first.id < second.id ? -1 : 1),
   );
-  const placed: (MapSize & { x: number; y: number; cluster: PinCluster })[] = [];
+  const placed: (MapSize & { x: number; y: number; cluster: PinCluster })[] =
+    [];
   for (const pin of rankedPins) {
     const isSelected = pin.id === selectedPinId;
     const { x, y } = projectToMercator(pin.location);
     const { width, height } = estimateFootprint(pin, isSelected);
     const overlapped = placed.find(
       other =>
-        Math.abs(other.y - y) * worldSize < (other.height + height) / 2 + PIN_GAP &&
+        Math.abs(other.y - y) * worldSize <
+          (other.height + height) / 2 + PIN_GAP &&
         Math.abs(other.x - x) * worldSize < (other.width + width) / 2 + PIN_GAP,
     );
     if (overlapped) {
       overlapped.cluster.members.push(pin);
     } else {
-      placed.push({ x, y, width, height, cluster: { pin, members: [pin], isSelected } });
+      placed.push({
+        x,
+        y,
+        width,
+        height,
+        cluster: { pin, members: [pin], isSelected },
+      });
     }
   }
   return placed.map(({ cluster }) => cluster);
@@ -74,5 +88,9 @@ export function findExpansionZoom(
 
 /** The members that still overlap the cluster's pin at the maximum zoom, starting with that pin. */
 export function listInseparablePins({ pin, members }: PinCluster): MapPin[] {
-  return members.filter(member => member === pin || clusterPins([pin, member], MAXIMUM_MAP_ZOOM).length === 1);
+  return members.filter(
+    member =>
+      member === pin ||
+      clusterPins([pin, member], MAXIMUM_MAP_ZOOM).length === 1,
+  );
 }

@@ -21,7 +21,7 @@ export const ACCURACY_REFERENCE_ZOOM = 20;
 /** The part of the scene that each source is made from. */
 export const SCENE_SOURCE_INPUTS = {
   polygons: 'polygons',
-accuracy: 'userMarker',
+  accuracy: 'userMarker',
   routes: 'routes',
   routeLabels: 'routes',
   pins: 'clusters',
@@ -118,7 +118,7 @@ function listFeatures(sourceId: SceneSourceId, scene: MapScene): Feature[] {
     case 'waypoints':
       return scene.waypoints.map(createWaypointFeature);
     case 'accuracy':
-case 'user':
+    case 'user':
       return scene.userMarker ? [createUserFeature(scene.userMarker)] : [];
   }
 }

@@ -289,7 +289,7 @@ export function createSceneLayerGroups(
 ): SceneLayerGroup[] {
   return [
     { sourceId: 'polygons', isBelowLabels: true, layers: POLYGON_LAYERS },
-{ sourceId: 'accuracy', isBelowLabels: true, layers: ACCURACY_LAYERS },
+    { sourceId: 'accuracy', isBelowLabels: true, layers: ACCURACY_LAYERS },
     {
       sourceId: 'routes',
       isBelowLabels: true,

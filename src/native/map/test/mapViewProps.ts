@@ -4,7 +4,15 @@ export const SQUARE = { lat: 41.9, lng: 41.78 };
 export const BEACH = { lat: 41.91, lng: 41.77 };
 
 export function createCluster(overrides = {}) {
-  const pin = { id: 'cafe', location: SQUARE, icon: 'maki/cafe', color: 'orange', title: 'Kani', subtitle: 'კანი', ...overrides };
+  const pin = {
+    id: 'cafe',
+    location: SQUARE,
+    icon: 'maki/cafe',
+    color: 'orange',
+    title: 'Kani',
+    subtitle: 'კანი',
+    ...overrides,
+  };
   return { pin, members: [pin], isSelected: false };
 }
 
@@ -20,7 +28,15 @@ export function createMapViewProps({ scene, tileSource, ...overrides } = {}) {
       revision: '1',
       ...tileSource,
     },
-    scene: { clusters: [], routes: [], waypoints: [], polygons: [], userMarker: null, rasterOverlay: null, ...scene },
+    scene: {
+      clusters: [],
+      routes: [],
+      waypoints: [],
+      polygons: [],
+      userMarker: null,
+      rasterOverlay: null,
+      ...scene,
+    },
     initialCamera: { center: SQUARE, zoom: 15, bearing: 0, pitch: 0 },
     padding: { top: 100, right: 0, bottom: 200, left: 0 },
     isInteractive: true,

@@ -1,6 +1,11 @@
 import type { ComponentType } from 'react';
 import type { IconName } from '../../../components/common';
-import type { MapPin, MapPolygon, MapRasterOverlay, MapViewport } from '../../../components/map';
+import type {
+  MapPin,
+  MapPolygon,
+  MapRasterOverlay,
+  MapViewport,
+} from '../../../components/map';
 import type { map } from '../../../i18n/en/map';
 
 /** Also the key of the layer's name under `map:layers`. */
@@ -30,6 +35,8 @@ export interface MapLayer<Pin extends MapPin = MapPin> {
 }
 
 /** Erases `Pin`. This is sound because a layer's card receives only that layer's pins. */
-export function defineMapLayer<Pin extends MapPin>(layer: MapLayer<Pin>): MapLayer {
+export function defineMapLayer<Pin extends MapPin>(
+  layer: MapLayer<Pin>,
+): MapLayer {
   return layer as unknown as MapLayer;
 }
