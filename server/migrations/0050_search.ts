@@ -11,7 +11,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       lat double precision not null,
       lng double precision not null,
       location geometry(Point, 4326) not null generated always as (st_point(lng, lat, 4326)) stored,
-      prominence integer not null,
+      prominence double precision not null,
       country_code text,
       tags text not null,
       name_keys text not null,

@@ -32,6 +32,19 @@ it('returns both names in the requested language without a session', async () =>
   });
 });
 
+it.each([
+  ['Podgorica, Montenegro', 'ME'],
+  ['Paris', 'FR'],
+  ['London Canada', 'CA'],
+  ['Черногория', 'ME'],
+])('finds %s outside the imported regions', async (query, countryCode) => {
+  const { body } = await api
+    .get('/search')
+    .query({ query, ...CENTER })
+    .expect(200);
+  expect(body.items[0]).toMatchObject({ kind: 'locality', countryCode });
+});
+
 it('evaluates isOpenNow in the time zone of the place', async () => {
   clock.setTime('2027-01-11T17:00:00Z');
   expect(await findNames('pharmacy', { isOpenNow: true })).toEqual([

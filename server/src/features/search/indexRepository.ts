@@ -88,7 +88,7 @@ export async function upsertDocuments(
     select kind, "sourceRef", lat, lng, prominence, "countryCode", tags, "nameKeys",
       array_to_tsvector(string_to_array(terms, ' '))
     from json_to_recordset(${JSON.stringify(documents)}) as document (
-      kind search_document_kind, "sourceRef" text, lat float8, lng float8, prominence integer,
+      kind search_document_kind, "sourceRef" text, lat float8, lng float8, prominence float8,
       "countryCode" text, tags text, "nameKeys" text, terms text
     )
     on conflict (source_ref, kind) do update set

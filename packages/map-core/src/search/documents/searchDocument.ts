@@ -11,6 +11,7 @@ import { decodeNameKeys, encodeNameKeys } from './nameKeys';
 import { listTerms } from './terms';
 
 const MAXIMUM_PROMINENCE = 2000;
+const PROMINENCE_DIGIT_COUNT = 2;
 /** Stands in for a population that the source lacks. */
 const TYPICAL_POPULATIONS: Record<LocalityKind, number> = {
   country: 4_000_000,
@@ -58,16 +59,20 @@ function createDocument(
     lat: toMicrodegrees(feature.lat) / MICRODEGREES_PER_DEGREE,
     lng: toMicrodegrees(feature.lng) / MICRODEGREES_PER_DEGREE,
     countryCode: feature.countryCode,
-    prominence: Math.round(Math.min(prominence, MAXIMUM_PROMINENCE)),
+    prominence: Number(
+      Math.min(prominence, MAXIMUM_PROMINENCE).toPrecision(
+        PROMINENCE_DIGIT_COUNT,
+      ),
+    ),
     nameKeys,
     tags: tags.join(' '),
     terms: listTerms(decodeNameKeys(nameKeys), tags).join(' '),
   };
 }
 
-/** Maps an importance in [0, 1] to [1, 32]: a bus stop to 1, a cafe to 2, an airport to 23. */
+/** Maps an importance in [0, 1] to [1, 32]: a bus stop to 1, a cafe to 1.5, an airport to 20. */
 function computeProminence(importance: number): number {
-  return 32 ** (importance ** 2);
+  return 32 ** (importance ** 3);
 }
 
 export function createPlaceDocument(

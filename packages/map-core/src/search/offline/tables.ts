@@ -17,7 +17,7 @@ export const SEARCH_DOCUMENT_TABLE: ChunkTable = {
     source_ref: 'TEXT NOT NULL',
     lat: 'INTEGER NOT NULL',
     lng: 'INTEGER NOT NULL',
-    prominence: 'INTEGER NOT NULL',
+    prominence: 'REAL NOT NULL',
     country_code: 'TEXT',
     tags: 'TEXT NOT NULL',
     name_keys: 'TEXT NOT NULL',

@@ -25,6 +25,7 @@ const STREET_RADIUS_M = 5000;
 const STREET_CANDIDATE_LIMIT = 15;
 const MAXIMUM_STREET_COUNT = 4;
 const MAXIMUM_ADDRESS_COUNT_PER_STREET = 4;
+const MAXIMUM_STREET_SCORE_GAP = 0.25;
 const MINIMUM_STREET_QUALITY = 0.7;
 /** Scales the street itself, which is the best answer when the house number is not mapped. */
 const STREET_ONLY_FACTOR = 0.78;
@@ -82,7 +83,7 @@ async function findStreetMatches(
       ...(await findTypoMatches({ ...streetScope, kinds: ['street'] }, query)),
     );
   }
-  return rankMatches(matches).slice(0, MAXIMUM_STREET_COUNT);
+  return rankMatches(matches).filter(({ score }, _, [best]) => score >= best.score - MAXIMUM_STREET_SCORE_GAP).slice(0, MAXIMUM_STREET_COUNT);
 }
 
 async function findHouseMatches(
@@ -131,30 +132,16 @@ async function findReadingMatches(
   scope: SearchScope,
   { streetWords, houseNumberWords }: AddressReading,
 ): Promise<Match[]> {
-  const matches: Match[] = [];
-  for (const streetMatch of await findStreetMatches(scope, streetWords)) {
-    matches.push(
-      ...(await findHouseMatches(scope, streetMatch, houseNumberWords)),
-    );
-    if (streetMatch.target.kind === 'street') {
-      matches.push({
-        ...streetMatch,
-        score:
-          streetMatch.score - streetMatch.quality * (1 - STREET_ONLY_FACTOR),
-      });
-    }
-  }
-  return matches;
+  const streetMatches = await findStreetMatches(scope, streetWords);
+  const houseMatches = await Promise.all(streetMatches.map(match => findHouseMatches(scope, match, houseNumberWords)));
+  const streetOnlyMatches = streetMatches
+    .filter(({ target }) => target.kind === 'street')
+    .map(match => ({ ...match, score: match.score - match.quality * (1 - STREET_ONLY_FACTOR) }));
+  return [...houseMatches.flat(), ...streetOnlyMatches];
 }
 
 /** Addresses are not indexed: the street is found by name, and then its house numbers are compared. */
-export async function findAddressMatches(
-  scope: SearchScope,
-  query: ParsedQuery,
-): Promise<Match[]> {
-  const matches: Match[] = [];
-  for (const reading of listAddressReadings(query.words)) {
-    matches.push(...(await findReadingMatches(scope, reading)));
-  }
-  return matches;
+export async function findAddressMatches(scope: SearchScope, query: ParsedQuery): Promise<Match[]> {
+  const matches = await Promise.all(listAddressReadings(query.words).map(reading => findReadingMatches(scope, reading)));
+  return matches.flat();
 }

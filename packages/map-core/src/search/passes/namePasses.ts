@@ -20,8 +20,10 @@ export interface SearchScope extends CandidateFilter {
 }
 
 /** Lookups that match much of the index widen through these radii until they have enough candidates. */
-const WIDENING_RADII_M = [2000, 20_000, 200_000];
+const WIDENING_RADII_M = [1200, 8000, 100_000];
 const SUFFICIENT_CANDIDATE_COUNT = 15;
+const WHOLE_WORD_CANDIDATE_LIMIT = 20;
+const SHORT_WORD_RADIUS_M = 30_000;
 const MAXIMUM_SHORT_WORD_LENGTH = 2;
 
 export function findCandidates(
@@ -81,25 +83,32 @@ export function includesKind(
   return scope.kinds?.includes(kind) ?? true;
 }
 
-async function findPrefixCandidates(
-  scope: SearchScope,
-  query: ParsedQuery,
-): Promise<Candidate[]> {
+/** Whole words have a lookup of their own, because nearer prefix matches could displace them. */
+function findWholeWordCandidates(scope: SearchScope, query: ParsedQuery): Promise<Candidate[]> {
+  return findCandidates({ ...scope, candidateLimit: WHOLE_WORD_CANDIDATE_LIMIT }, createWholeWordExpression(query));
+}
+
+/** One or two letters look nearby, and among the world's localities only when little is nearby. */
+async function findShortQueryCandidates(scope: SearchScope, query: ParsedQuery): Promise<Candidate[]> {
   const expression = createPrefixExpression(query);
-  if (!isShortQuery(query)) {
-    return findCandidates(scope, expression);
-  }
-  const candidates = await findNearbyCandidates(scope, expression);
-  if (
-    candidates.length >= SUFFICIENT_CANDIDATE_COUNT ||
-    !includesKind(scope, 'locality')
-  ) {
+  const bbox = scope.bbox ?? createBboxAround(scope.center, SHORT_WORD_RADIUS_M);
+  const candidates = (
+    await Promise.all([findNearbyCandidates(scope, expression), findWholeWordCandidates({ ...scope, bbox }, query)])
+  ).flat();
+  if (candidates.length >= SUFFICIENT_CANDIDATE_COUNT || !includesKind(scope, 'locality')) {
     return candidates;
   }
-  return [
-    ...candidates,
-    ...(await findCandidates({ ...scope, kinds: ['locality'] }, expression)),
-  ];
+  return [...candidates, ...(await findCandidates({ ...scope, kinds: ['locality'] }, expression))];
+}
+
+async function findNameCandidates(scope: SearchScope, query: ParsedQuery): Promise<Candidate[]> {
+  if (isShortQuery(query)) {
+    return findShortQueryCandidates(scope, query);
+  }
+  const candidates = await findCandidates(scope, createPrefixExpression(query));
+  return candidates.length < scope.candidateLimit
+    ? candidates
+    : [...candidates, ...(await findWholeWordCandidates(scope, query))];
 }
 
 /** Matches names whose words equal or start with the typed words. */
@@ -107,21 +116,12 @@ export async function findNameMatches(
   scope: SearchScope,
   query: ParsedQuery,
 ): Promise<CandidateMatch[]> {
-  const candidates = await findPrefixCandidates(scope, query);
-  // Nearer prefix matches may have displaced the exact name.
-  if (candidates.length >= scope.candidateLimit || isShortQuery(query)) {
-    const knownRefs = new Set(candidates.map(candidate => candidate.sourceRef));
-    const wholeWordCandidates = await findCandidates(
-      scope,
-      createWholeWordExpression(query),
-    );
-    candidates.push(
-      ...wholeWordCandidates.filter(
-        candidate => !knownRefs.has(candidate.sourceRef),
-      ),
-    );
-  }
-  return scoreCandidates(scope, query, candidates, 'strict');
+  return scoreCandidates(
+    scope,
+    query,
+    await findNameCandidates(scope, query),
+    'strict',
+  );
 }
 
 export async function findCategoryMatches(

@@ -71,19 +71,8 @@ function matchToken(
 }
 
 /** Includes the two words in which letters are swapped across a cut, which damages two thirds. */
-function listTypoExpressions({
-  text,
-  phoneticKey,
-  isUnspaced,
-}: Token): TermExpression[] {
-  if (text.length < MINIMUM_TYPO_LENGTH) {
-    return [];
-  }
-  if (isUnspaced) {
-    const middle = Math.floor(text.length / 2);
-    return [text.slice(0, middle), text.slice(middle + 1)].map(matchSubstring);
-  }
-  const letters = [...phoneticKey];
+function listPartExpressions(word: string): TermExpression[] {
+  const letters = [...word];
   const firstCut = Math.max(
     MINIMUM_PART_LENGTH,
     Math.floor(letters.length / 3),
@@ -114,6 +103,24 @@ function listTypoExpressions({
     matchSwapped(firstCut),
     matchSwapped(secondCut),
   ];
+}
+
+function listTypoExpressions({
+  text,
+  phoneticKey,
+  isUnspaced,
+}: Token): TermExpression[] {
+  if (text.length < MINIMUM_TYPO_LENGTH) {
+    return [];
+  }
+  if (isUnspaced) {
+    const middle = Math.floor(text.length / 2);
+    return [text.slice(0, middle), text.slice(middle + 1)].map(matchSubstring);
+  }
+  // One typo can change several letters of the phonetic key, so the spelling is cut too.
+  return [text, phoneticKey]
+    .filter(word => word.length > MINIMUM_PART_LENGTH)
+    .flatMap(listPartExpressions);
 }
 
 /** Every word matches, whole or as a prefix. */
