@@ -23,7 +23,10 @@ export interface CandidateMatch extends Match {
   target: Candidate;
 }
 
-/** Prominence counts as far as the name has been typed: `Be` is not yet a request for Berlin. */
+/**
+ * Prominence counts as far as the name has been typed, and typed correctly: `Be` is not yet a request
+ * for Berlin, and `pizza` is not one for Pisa.
+ */
 export function computeScore(
   { quality, coverage }: TextMatch,
   target: LatLng & { prominence: number },
@@ -33,7 +36,8 @@ export function computeScore(
     computeDistanceM(center, target),
     DISTANCE_FLOOR_M,
   );
-  const effectiveDistanceM = distanceM / target.prominence ** coverage;
+  const certainty = coverage * quality ** 3;
+  const effectiveDistanceM = distanceM / target.prominence ** certainty;
   return (
     quality -
     DISTANCE_WEIGHT * Math.log(1 + effectiveDistanceM / DISTANCE_SCALE_M)
