@@ -14,7 +14,6 @@ export const CHUNK_FORMAT_VERSION = 1;
 /** An area consists of whole cells, which are tiles of this zoom. */
 export const CELL_ZOOM = 12;
 export const PLACES_CHUNK_ZOOM = 13;
-export const MAXIMUM_CHUNK_TILE_ZOOM = 14;
 
 export const MAXIMUM_AREA_SIZE_BYTES = 500_000_000;
 export const MAXIMUM_AREA_BBOX_COUNT = 500;

@@ -3,6 +3,7 @@ import {
   getTileCellRange,
   type CellRange,
 } from '@okolo/map-core/chunks';
+import type { Tile } from '@okolo/map-core/geo';
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection';
 import type { ChunkArchive } from './chunkArchive';
@@ -19,6 +20,18 @@ export async function lockChunks(database: Database): Promise<void> {
   await sql`select pg_advisory_xact_lock(hashtext('offline_chunks'))`.execute(
     database,
   );
+}
+
+export async function filterTilesNearRegions(database: Database, tiles: Tile[], marginDegrees: number): Promise<Tile[]> {
+  const { rows } = await sql<Tile>`
+    select z, x, y from jsonb_to_recordset(${JSON.stringify(tiles)}) as tile (z integer, x integer, y integer)
+    where exists (
+      select from regions
+      where st_intersects(coverage, st_expand(st_transform(st_tileenvelope(z, x, y), 4326), ${marginDegrees}))
+    )
+    order by y, x
+  `.execute(database);
+  return rows;
 }
 
 export function listCurrentChunks(
