@@ -19,7 +19,11 @@ import { runInTransaction } from '../../database/transaction';
 import { enqueueJob, type Job } from '../../jobs';
 import { renderTiles } from '../tiles/service';
 import { createChunkArchive } from './chunkArchive';
-import { ChunkContentsCollector, getAncestorTile, listDescendantTiles } from './chunkContents';
+import {
+  ChunkContentsCollector,
+  getAncestorTile,
+  listDescendantTiles,
+} from './chunkContents';
 import {
   filterTilesNearRegions,
   findCurrentHashes,
@@ -42,7 +46,10 @@ interface Block {
   keys: ChunkKey[];
 }
 
-function expandBbox([west, south, east, north]: Bbox, marginDegrees: number): Bbox {
+function expandBbox(
+  [west, south, east, north]: Bbox,
+  marginDegrees: number,
+): Bbox {
   return [
     Math.max(west - marginDegrees, -180),
     south - marginDegrees,
@@ -56,14 +63,23 @@ function listChunkTiles({ layer, tile }: ChunkKey): Tile[] {
     return layer === 'overview' ? [tile] : [];
   }
   const zoomCount = MAXIMUM_TILE_ZOOM - CELL_ZOOM + 1;
-  return Array.from({ length: zoomCount }, (_, depth) => listDescendantTiles(tile, CELL_ZOOM + depth)).flat();
+  return Array.from({ length: zoomCount }, (_, depth) =>
+    listDescendantTiles(tile, CELL_ZOOM + depth),
+  ).flat();
 }
 
 /** Rebuilds the chunks `keys`, which all lie within `block`. A chunk without data is retired. */
-async function rebuildChunks(context: StorageContext, block: Tile, keys: ChunkKey[]): Promise<void> {
+async function rebuildChunks(
+  context: StorageContext,
+  block: Tile,
+  keys: ChunkKey[],
+): Promise<void> {
   const { database, clock } = context;
   const collector = new ChunkContentsCollector(keys);
-  for (const { tile, data } of await renderTiles(context, keys.flatMap(listChunkTiles))) {
+  for (const { tile, data } of await renderTiles(
+    context,
+    keys.flatMap(listChunkTiles),
+  )) {
     collector.addTile(tile, data);
   }
   const bbox = expandBbox(getTileBbox(block), READ_MARGIN_DEGREES);
@@ -73,10 +89,16 @@ async function rebuildChunks(context: StorageContext, block: Tile, keys: ChunkKe
     }
   }
 
-  const archives = await Promise.all(collector.listNonEmptyContents().map(createChunkArchive));
+  const archives = await Promise.all(
+    collector.listNonEmptyContents().map(createChunkArchive),
+  );
   const newHashes = new Set(archives.map(archive => archive.sha256));
   const oldHashes = await findCurrentHashes(database, keys.map(formatChunkId));
-  await retireChunks(database, [...oldHashes].filter(hash => !newHashes.has(hash)), clock.now());
+  await retireChunks(
+    database,
+    [...oldHashes].filter(hash => !newHashes.has(hash)),
+    clock.now(),
+  );
   for (const archive of archives) {
     if (!oldHashes.has(archive.sha256)) {
       await insertCurrentChunk(database, archive);
@@ -90,12 +112,18 @@ function listKeysOfTile(tile: Tile): ChunkKey[] {
   }
   return [
     { layer: 'base', tile },
-    ...listDescendantTiles(tile, PLACES_CHUNK_ZOOM).map<ChunkKey>(quarter => ({ layer: 'places', tile: quarter })),
+    ...listDescendantTiles(tile, PLACES_CHUNK_ZOOM).map<ChunkKey>(quarter => ({
+      layer: 'places',
+      tile: quarter,
+    })),
   ];
 }
 
 /** The tiles of `coverage` that are near imported data, from zoom 0 to CELL_ZOOM, grouped by the block that holds them. */
-async function planBlocks({ database }: StorageContext, coverage: Coverage): Promise<Block[]> {
+async function planBlocks(
+  { database }: StorageContext,
+  coverage: Coverage,
+): Promise<Block[]> {
   const blocks = new Map<string, Block>();
   let candidates: Tile[] = [{ z: 0, x: 0, y: 0 }];
   for (let zoom = 0; zoom <= CELL_ZOOM; zoom++) {
@@ -105,8 +133,14 @@ async function planBlocks({ database }: StorageContext, coverage: Coverage): Pro
       REGION_MARGIN_DEGREES,
     );
     for (const tile of tiles) {
-      const blockTile = getAncestorTile(tile, Math.min(zoom, BLOCK_ZOOM));
-      const block = blocks.get(formatTileKey(blockTile)) ?? { tile: blockTile, keys: [] };
+      const blockTile = getAncestorTile(
+        tile,
+        zoom < BLOCK_ZOOM ? 0 : BLOCK_ZOOM,
+      );
+      const block = blocks.get(formatTileKey(blockTile)) ?? {
+        tile: blockTile,
+        keys: [],
+      };
       block.keys.push(...listKeysOfTile(tile));
       blocks.set(formatTileKey(blockTile), block);
     }
@@ -116,7 +150,10 @@ async function planBlocks({ database }: StorageContext, coverage: Coverage): Pro
 }
 
 /** Rebuilds every chunk that `bbox` touches, from the data of all regions. */
-export function rebuildChunksInBbox(storageContext: StorageContext, bbox: Bbox): Promise<void> {
+export function rebuildChunksInBbox(
+  storageContext: StorageContext,
+  bbox: Bbox,
+): Promise<void> {
   const coverage = new Coverage([expandBbox(bbox, REGION_MARGIN_DEGREES)]);
   return runInTransaction(storageContext, async context => {
     const { database, clock } = context;
@@ -125,10 +162,16 @@ export function rebuildChunksInBbox(storageContext: StorageContext, bbox: Bbox):
     for (const { tile, keys } of blocks) {
       await rebuildChunks(context, tile, keys);
     }
-    const rebuiltIds = new Set(blocks.flatMap(block => block.keys.map(formatChunkId)));
+    const rebuiltIds = new Set(
+      blocks.flatMap(block => block.keys.map(formatChunkId)),
+    );
     const chunks = await listCurrentChunks(database, coverage.ranges);
     const abandonedChunks = chunks.filter(chunk => !rebuiltIds.has(chunk.id));
-    await retireChunks(database, abandonedChunks.map(chunk => chunk.sha256), clock.now());
+    await retireChunks(
+      database,
+      abandonedChunks.map(chunk => chunk.sha256),
+      clock.now(),
+    );
   });
 }
 

@@ -22,7 +22,11 @@ export async function lockChunks(database: Database): Promise<void> {
   );
 }
 
-export async function filterTilesNearRegions(database: Database, tiles: Tile[], marginDegrees: number): Promise<Tile[]> {
+export async function filterTilesNearRegions(
+  database: Database,
+  tiles: Tile[],
+  marginDegrees: number,
+): Promise<Tile[]> {
   const { rows } = await sql<Tile>`
     select z, x, y from jsonb_to_recordset(${JSON.stringify(tiles)}) as tile (z integer, x integer, y integer)
     where exists (
