@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { AppContext } from '../../src/context';
 import { seedPeople } from './people';
-import { seedTown } from './town';
+import { seedExtract, seedTown } from './town';
 import { seedSavedPlaces } from './savedPlaces';
 import { seedTrips } from './trips';
 import { seedSocial } from './social';
@@ -21,7 +21,12 @@ export async function seedDatabase(context: AppContext): Promise<void> {
   const { rows } = await sql<{
     name: string;
   }>`select name from dev.seed_steps`.execute(context.database);
-  for (const [name, runStep] of Object.entries(SEED_STEPS)) {
+  const steps = { ...SEED_STEPS };
+  const source = process.env.OSM_SOURCE;
+  if (source) {
+    steps[source] = () => seedExtract(context, source);
+  }
+  for (const [name, runStep] of Object.entries(steps)) {
     if (!rows.some(row => row.name === name)) {
       console.log(`Seeding ${name}`);
       await runStep(context);
