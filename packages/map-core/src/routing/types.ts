@@ -169,11 +169,11 @@ export interface RouteResult {
   failure: RouteFailure | null;
 }
 
-export interface CellData {
-  graph: Uint8Array;
-  /** Optional tables by mode that speed up the search without changing its result. */
-  landmarks?: Record<TravelMode, Uint8Array>;
-}
+export type RouteSummaries = Record<TravelMode, Pick<Route, 'distanceM' | 'durationS'> | null>;
 
-/** Resolves to null for a cell that has no roads or is not available. */
-export type CellLoader = (cell: Tile) => Promise<CellData | null>;
+export interface CellSource {
+  /** Resolves to null for a cell that has no roads or is not available. */
+  loadCell(cell: Tile): Promise<Uint8Array | null>;
+  /** Landmark tables speed up the search without changing the cost of its result. */
+  loadLandmarks?(cell: Tile, mode: TravelMode): Promise<Uint8Array>;
+}
