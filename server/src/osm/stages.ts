@@ -8,6 +8,7 @@ import type { ImportStage } from './importStage';
 import { createMapFeatureStage } from './mapFeatures/mapFeatureStage';
 import { createPlaceStage } from './places/placeStage';
 import { createWebcamStage } from './places/webcamStage';
+import { createRoadNetworkStage } from './roadNetwork/roadNetworkStage';
 import { createSeaStage } from './sea/seaStage';
 
 /** A stage may read what the stages before it have written. */
@@ -22,6 +23,7 @@ export function createImportStages(): ImportStage[] {
     createPlaceStage(streetNames),
     createWebcamStage(),
     createSearchIndexStage(),
+    createRoadNetworkStage(),
     createChunkStage(),
   ];
 }

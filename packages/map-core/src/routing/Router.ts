@@ -8,9 +8,13 @@ import { findAlternatives } from './search/alternatives';
 import { areCellsLinked, getCellDistance } from './search/cellConnectivity';
 import { findPath, type Path } from './search/path';
 import { selectSnaps } from './snapping/selectSnaps';
-import { listArrivals, listDepartures, listDeparturesAfter } from './snapping/snap';
 import {
-  TRAVEL_MODES,
+  listArrivals,
+  listDepartures,
+  listDeparturesAfter,
+} from './snapping/snap';
+import { collectSummaries } from './summaries';
+import {
   type CellSource,
   type Route,
   type RouteFailure,
@@ -21,36 +25,70 @@ import {
 
 const PHONE_MEMORY_LIMIT_BYTES = 64 * 2 ** 20;
 
-function explainMissingPath(roadGraph: RoadGraph, legIndex: number, fromCellId: number, toCellId: number): RouteFailure {
+function explainMissingPath(
+  roadGraph: RoadGraph,
+  legIndex: number,
+  fromCellId: number,
+  toCellId: number,
+): RouteFailure {
   if (roadGraph.missingCellIds.size === 0) {
     return { code: 'no_route', legIndex };
   }
-  const getDetour = (cellId: number): number => getCellDistance(fromCellId, cellId) + getCellDistance(cellId, toCellId);
-  const cellIds = [...roadGraph.missingCellIds].sort((first, second) => getDetour(first) - getDetour(second));
+  const getDetour = (cellId: number): number =>
+    getCellDistance(fromCellId, cellId) + getCellDistance(cellId, toCellId);
+  const cellIds = [...roadGraph.missingCellIds].sort(
+    (first, second) => getDetour(first) - getDetour(second),
+  );
   return { code: 'missing_cells', cells: cellIds.map(getCellTile) };
 }
 
-async function findRoutes(roadGraph: RoadGraph, { waypoints, alternativeCount = 0 }: RouteRequest): Promise<Route[]> {
+async function findRoutes(
+  roadGraph: RoadGraph,
+  { waypoints, alternativeCount = 0 }: RouteRequest,
+): Promise<Route[]> {
   const { model } = roadGraph;
   const snaps = await selectSnaps(roadGraph, waypoints);
   const firstDepartures = listDepartures(snaps[0], waypoints[0].heading, model);
   const paths: Path[] = [];
   for (let legIndex = 0; legIndex < snaps.length - 1; legIndex++) {
-    const departures = legIndex === 0 ? firstDepartures : listDeparturesAfter(paths[legIndex - 1].arrival, model);
+    const departures =
+      legIndex === 0
+        ? firstDepartures
+        : listDeparturesAfter(paths[legIndex - 1].arrival, model);
     const { cell, landmarks } = snaps[legIndex].graph;
     const toCellId = snaps[legIndex + 1].graph.cell.id;
-    const mayBeConnected = landmarks !== null || (await areCellsLinked(roadGraph, cell.id, toCellId));
-    const path = mayBeConnected && (await findPath(roadGraph, departures, listArrivals(snaps[legIndex + 1])));
+    const mayBeConnected =
+      landmarks !== null ||
+      (await areCellsLinked(roadGraph, cell.id, toCellId));
+    const path =
+      mayBeConnected &&
+      (await findPath(
+        roadGraph,
+        departures,
+        listArrivals(snaps[legIndex + 1]),
+      ));
     if (!path) {
-      throw new RouteFailureError(explainMissingPath(roadGraph, legIndex, cell.id, toCellId));
+      throw new RouteFailureError(
+        explainMissingPath(roadGraph, legIndex, cell.id, toCellId),
+      );
     }
     paths.push(path);
   }
   const alternatives =
     paths.length === 1
-      ? await findAlternatives(roadGraph, firstDepartures, listArrivals(snaps[1]), paths[0], alternativeCount)
+      ? await findAlternatives(
+          roadGraph,
+          firstDepartures,
+          listArrivals(snaps[1]),
+          paths[0],
+          alternativeCount,
+        )
       : [];
-  return buildRoutes([paths, ...alternatives.map(path => [path])], snaps, model);
+  return buildRoutes(
+    [paths, ...alternatives.map(path => [path])],
+    snaps,
+    model,
+  );
 }
 
 /**
@@ -68,10 +106,16 @@ export class Router {
     this.cache = new CellCache(source, memoryLimitBytes);
   }
 
-  async computeRoutes(request: RouteRequest, signal?: CancellationSignal): Promise<RouteResult> {
+  async computeRoutes(
+    request: RouteRequest,
+    signal?: CancellationSignal,
+  ): Promise<RouteResult> {
     const model = getCostModel(request.mode, request.avoid);
     try {
-      const routes = await findRoutes(new RoadGraph(this.cache, model, this.memoryLimitBytes, signal), request);
+      const routes = await findRoutes(
+        new RoadGraph(this.cache, model, this.memoryLimitBytes, signal),
+        request,
+      );
       return { routes, failure: null };
     } catch (error) {
       if (error instanceof RouteFailureError) {
@@ -82,15 +126,12 @@ export class Router {
   }
 
   /** The length and duration of the best route in every mode. */
-  async computeSummaries(
+  computeSummaries(
     { waypoints, avoid }: Pick<RouteRequest, 'waypoints' | 'avoid'>,
     signal?: CancellationSignal,
   ): Promise<RouteSummaries> {
-    const summaries: RouteSummaries = { car: null, motorbike: null, bicycle: null, foot: null };
-    for (const mode of TRAVEL_MODES) {
-      const [route] = (await this.computeRoutes({ mode, waypoints, avoid }, signal)).routes;
-      summaries[mode] = route ? { distanceM: route.distanceM, durationS: route.durationS } : null;
-    }
-    return summaries;
+    return collectSummaries(mode =>
+      this.computeRoutes({ mode, waypoints, avoid }, signal),
+    );
   }
 }

@@ -1,4 +1,5 @@
 import type { LatLng, Tile } from '../geo';
+import type { NamedFeature } from '../names';
 
 export const TRAVEL_MODES = ['car', 'motorbike', 'bicycle', 'foot'] as const;
 export type TravelMode = (typeof TRAVEL_MODES)[number];
@@ -37,11 +38,8 @@ export interface RouteRequest {
 }
 
 /** A name in every language that the map has. */
-export interface RoadName {
+export interface RoadName extends NamedFeature {
   nameLocal: string;
-  names: Record<string, string>;
-  /** ISO 3166-1 alpha-2. */
-  country: string | null;
 }
 
 export const MANEUVER_TYPES = [
@@ -169,7 +167,10 @@ export interface RouteResult {
   failure: RouteFailure | null;
 }
 
-export type RouteSummaries = Record<TravelMode, Pick<Route, 'distanceM' | 'durationS'> | null>;
+export type RouteSummaries = Record<
+  TravelMode,
+  Pick<Route, 'distanceM' | 'durationS'> | null
+>;
 
 export interface CellSource {
   /** Resolves to null for a cell that has no roads or is not available. */

@@ -1,3 +1,4 @@
 import type { Feature } from '../../feature';
+import { routingRoutes } from './routes';
 
-export const routingFeature: Feature = { routes: [] };
+export const routingFeature: Feature = { routes: routingRoutes };

@@ -33,7 +33,11 @@ export class CellGeometry {
   private readonly edgeCount: number;
   private blockBounds?: Int32Array;
 
-  constructor(sections: CellSections, nodeCoordinates: Int32Array, startNodes: Int32Array) {
+  constructor(
+    sections: CellSections,
+    nodeCoordinates: Int32Array,
+    startNodes: Int32Array,
+  ) {
     const shapeCounts = decodeVarints(sections.shapeCounts);
     const differences = decodeVarints(sections.shapes);
     const edgeCount = shapeCounts.length;
@@ -46,8 +50,14 @@ export class CellGeometry {
       const end = 2 * startNodes[2 * edge + 1];
       coordinates[offset++] = nodeCoordinates[start];
       coordinates[offset++] = nodeCoordinates[start + 1];
-      for (const shapeEnd = offset + 2 * shapeCounts[edge]; offset < shapeEnd; offset++) {
-        coordinates[offset] = coordinates[offset - 2] + decodeZigzag(differences[differenceIndex++]);
+      for (
+        const shapeEnd = offset + 2 * shapeCounts[edge];
+        offset < shapeEnd;
+        offset++
+      ) {
+        coordinates[offset] =
+          coordinates[offset - 2] +
+          decodeZigzag(differences[differenceIndex++]);
       }
       coordinates[offset++] = nodeCoordinates[end];
       coordinates[offset++] = nodeCoordinates[end + 1];
@@ -108,22 +118,46 @@ export class CellGeometry {
     return projections;
   }
 
-  private projectOntoEdge(edge: number, lat: number, lng: number, lngScale: number): EdgeProjection {
+  private projectOntoEdge(
+    edge: number,
+    lat: number,
+    lng: number,
+    lngScale: number,
+  ): EdgeProjection {
     const { offsets, coordinates } = this;
-    const nearest = { edge, distanceM: Infinity, fraction: 0, bearing: 0, isLeft: false };
+    const nearest = {
+      edge,
+      distanceM: Infinity,
+      fraction: 0,
+      bearing: 0,
+      isLeft: false,
+    };
     let edgeLength = 0;
     let nearestPosition = 0;
     let nearestEast = 0;
     let nearestNorth = 0;
-    for (let offset = offsets[edge] + 2; offset < offsets[edge + 1]; offset += 2) {
+    for (
+      let offset = offsets[edge] + 2;
+      offset < offsets[edge + 1];
+      offset += 2
+    ) {
       const north = coordinates[offset] - coordinates[offset - 2];
-      const east = (coordinates[offset + 1] - coordinates[offset - 1]) * lngScale;
+      const east =
+        (coordinates[offset + 1] - coordinates[offset - 1]) * lngScale;
       const pointNorth = lat - coordinates[offset - 2];
       const pointEast = (lng - coordinates[offset - 1]) * lngScale;
       const length = Math.sqrt(north * north + east * east);
-      const share = Math.max(0, Math.min(1, (pointNorth * north + pointEast * east) / (length * length || 1)));
+      const share = Math.max(
+        0,
+        Math.min(
+          1,
+          (pointNorth * north + pointEast * east) / (length * length || 1),
+        ),
+      );
       const distanceM =
-        Math.sqrt((pointNorth - share * north) ** 2 + (pointEast - share * east) ** 2) * METRES_PER_UNIT;
+        Math.sqrt(
+          (pointNorth - share * north) ** 2 + (pointEast - share * east) ** 2,
+        ) * METRES_PER_UNIT;
       if (distanceM < nearest.distanceM) {
         nearest.distanceM = distanceM;
         nearest.isLeft = east * pointNorth > north * pointEast;
@@ -134,7 +168,8 @@ export class CellGeometry {
       edgeLength += length;
     }
     nearest.fraction = nearestPosition / (edgeLength || 1);
-    nearest.bearing = Math.atan2(nearestEast, nearestNorth) / RADIANS_PER_DEGREE;
+    nearest.bearing =
+      Math.atan2(nearestEast, nearestNorth) / RADIANS_PER_DEGREE;
     return nearest;
   }
 

@@ -57,7 +57,10 @@ export class RoadCell {
     this.edgeCount = this.lengthsDm.length;
     this.nodeCount = this.nodeCoordinates.length / 2;
     this.startNodes = decodeStartNodes(sections.edgeNodes);
-    [this.firstExits, this.exits] = groupIndexesByValue(this.startNodes, this.nodeCount);
+    [this.firstExits, this.exits] = groupIndexesByValue(
+      this.startNodes,
+      this.nodeCount,
+    );
     for (const record of decodeRecords(sections.borders, 3)) {
       this.addBorder(record[0], record[1], record[2]);
     }
@@ -66,18 +69,30 @@ export class RoadCell {
     }
   }
 
-  private addBorder(directedEdge: number, neighbourIndex: number, ordinal: number): void {
+  private addBorder(
+    directedEdge: number,
+    neighbourIndex: number,
+    ordinal: number,
+  ): void {
     const node = this.startNodes[directedEdge ^ 1];
     const lat = this.nodeCoordinates[2 * node] & (KEY_AXIS_RANGE - 1);
     const lng = this.nodeCoordinates[2 * node + 1] & (KEY_AXIS_RANGE - 1);
     const key = (ordinal * KEY_AXIS_RANGE + lat) * KEY_AXIS_RANGE + lng;
-    const border = { directedEdge, neighbourId: this.id + NEIGHBOUR_OFFSETS[neighbourIndex], key };
+    const border = {
+      directedEdge,
+      neighbourId: this.id + NEIGHBOUR_OFFSETS[neighbourIndex],
+      key,
+    };
     this.bordersByNode.set(node, border);
     this.bordersByKey.set(key, border);
   }
 
   get geometry(): CellGeometry {
-    this.decodedGeometry ??= new CellGeometry(this.sections, this.nodeCoordinates, this.startNodes);
+    this.decodedGeometry ??= new CellGeometry(
+      this.sections,
+      this.nodeCoordinates,
+      this.startNodes,
+    );
     return this.decodedGeometry;
   }
 
@@ -117,7 +132,9 @@ export class RoadCell {
 function decodeDifferences(section: Uint8Array, stride: number): Int32Array {
   const values = decodeVarints(section);
   for (let index = 0, count = values.length; index < count; index++) {
-    values[index] = decodeZigzag(values[index]) + (index < stride ? 0 : values[index - stride]);
+    values[index] =
+      decodeZigzag(values[index]) +
+      (index < stride ? 0 : values[index - stride]);
   }
   return values;
 }

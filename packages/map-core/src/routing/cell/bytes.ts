@@ -23,7 +23,7 @@ export function decodeVarints(bytes: Uint8Array): Int32Array {
   const byteCount = bytes.length;
   const values = new Int32Array(byteCount);
   let valueCount = 0;
-  for (let offset = 0; offset < byteCount; ) {
+  for (let offset = 0; offset < byteCount;) {
     let value = bytes[offset++];
     if (value >= CONTINUATION_BIT) {
       let byte = value;
@@ -50,14 +50,20 @@ export function encodeVarints(values: number[]): number[] {
 
 /** Text is stored as varints of UTF-16 code units, because Hermes has no TextDecoder. */
 export function encodeText(text: string): number[] {
-  return encodeVarints(Array.from({ length: text.length }, (_, index) => text.charCodeAt(index)));
+  return encodeVarints(
+    Array.from({ length: text.length }, (_, index) => text.charCodeAt(index)),
+  );
 }
 
 export function decodeText(bytes: Uint8Array): string {
   const codeUnits = decodeVarints(bytes);
   let text = '';
   for (let start = 0; start < codeUnits.length; start += STRING_CHUNK_LENGTH) {
-    text += Reflect.apply(String.fromCharCode, null, codeUnits.subarray(start, start + STRING_CHUNK_LENGTH));
+    text += Reflect.apply(
+      String.fromCharCode,
+      null,
+      codeUnits.subarray(start, start + STRING_CHUNK_LENGTH),
+    );
   }
   return text;
 }

@@ -50,7 +50,9 @@ function internKey<Key>(indexes: Map<Key, number>, key: Key): number {
   return index;
 }
 
-function encodeTopology(edges: CellEdge[]): Sections<'nodes' | 'edgeNodes' | 'borders'> {
+function encodeTopology(
+  edges: CellEdge[],
+): Sections<'nodes' | 'edgeNodes' | 'borders'> {
   const nodeIndexes = new Map<CellNode, number>();
   const nodes = new ByteWriter();
   const edgeNodes = new ByteWriter();
@@ -62,17 +64,26 @@ function encodeTopology(edges: CellEdge[]): Sections<'nodes' | 'edgeNodes' | 'bo
       const distanceBack = nodeCount - internKey(nodeIndexes, node);
       edgeNodes.writeUnsigned(distanceBack);
       if (distanceBack === 0) {
-        const point = end === 0 ? edge.coordinates.slice(0, 2) : edge.coordinates.slice(-2);
+        const point =
+          end === 0 ? edge.coordinates.slice(0, 2) : edge.coordinates.slice(-2);
         nodes.writeSigned(point[0] - previous[0]);
         nodes.writeSigned(point[1] - previous[1]);
         previous = point;
       }
       if (node.border) {
-        borders.push(2 * edgeIndex + 1 - end, node.border.neighbourIndex, node.border.ordinal);
+        borders.push(
+          2 * edgeIndex + 1 - end,
+          node.border.neighbourIndex,
+          node.border.ordinal,
+        );
       }
     });
   });
-  return { nodes: nodes.bytes, edgeNodes: edgeNodes.bytes, borders: encodeVarints(borders) };
+  return {
+    nodes: nodes.bytes,
+    edgeNodes: edgeNodes.bytes,
+    borders: encodeVarints(borders),
+  };
 }
 
 function encodeShapes(edges: CellEdge[]): Sections<'shapeCounts' | 'shapes'> {
@@ -83,13 +94,21 @@ function encodeShapes(edges: CellEdge[]): Sections<'shapeCounts' | 'shapes'> {
     }
   }
   return {
-    shapeCounts: encodeVarints(edges.map(edge => edge.coordinates.length / 2 - 2)),
+    shapeCounts: encodeVarints(
+      edges.map(edge => edge.coordinates.length / 2 - 2),
+    ),
     shapes: shapes.bytes,
   };
 }
 
-function encodeRoadRow({ roadClass, flags, speedLimitKmh, travelByMode }: DirectedRoad): string {
-  const toByte = (value: number): number => Math.max(1, Math.min(255, Math.round(value)));
+function encodeRoadRow({
+  roadClass,
+  flags,
+  speedLimitKmh,
+  travelByMode,
+}: DirectedRoad): string {
+  const toByte = (value: number): number =>
+    Math.max(1, Math.min(255, Math.round(value)));
   return String.fromCharCode(
     roadClass,
     flags & 0xff,
@@ -108,7 +127,9 @@ function encodeRoads(edges: CellEdge[]): Sections<'edgeRoads' | 'roads'> {
   );
   return {
     edgeRoads: encodeVarints(edgeRoads),
-    roads: Array.from([...rowIndexes.keys()].join(''), byte => byte.charCodeAt(0)),
+    roads: Array.from([...rowIndexes.keys()].join(''), byte =>
+      byte.charCodeAt(0),
+    ),
   };
 }
 
@@ -128,7 +149,10 @@ function encodeLabels(edges: CellEdge[]): Sections<'edgeLabels' | 'text'> {
       }
     });
   });
-  return { edgeLabels: edgeLabels.bytes, text: encodeText(JSON.stringify(text)) };
+  return {
+    edgeLabels: edgeLabels.bytes,
+    text: encodeText(JSON.stringify(text)),
+  };
 }
 
 function encodeRules(
@@ -141,7 +165,10 @@ function encodeRules(
   edges.forEach((edge, edgeIndex) => {
     edge.controls.forEach((controlByMode, direction) => {
       if (controlByMode) {
-        controls.push(2 * edgeIndex + direction, ...controlByMode.flatMap(({ delayS, access }) => [delayS, access]));
+        controls.push(
+          2 * edgeIndex + direction,
+          ...controlByMode.flatMap(({ delayS, access }) => [delayS, access]),
+        );
       }
     });
     if (edge.original) {
@@ -161,7 +188,10 @@ function encodeRules(
 }
 
 /** Neighbouring `edges` should be near each other, which keeps differences small and snapping fast. */
-export function encodeCell(edges: CellEdge[], bannedTurns: CellTurn[]): Uint8Array {
+export function encodeCell(
+  edges: CellEdge[],
+  bannedTurns: CellTurn[],
+): Uint8Array {
   const sections: Sections<SectionName> = {
     ...encodeTopology(edges),
     ...encodeShapes(edges),
@@ -171,7 +201,9 @@ export function encodeCell(edges: CellEdge[], bannedTurns: CellTurn[]): Uint8Arr
     lengths: encodeVarints(edges.map(edge => edge.lengthDm)),
     bearings: edges.flatMap(edge => edge.bearings),
   };
-  const bytes = new Uint8Array(SECTION_NAMES.reduce((size, name) => size + 4 + sections[name].length, 1));
+  const bytes = new Uint8Array(
+    SECTION_NAMES.reduce((size, name) => size + 4 + sections[name].length, 1),
+  );
   const view = new DataView(bytes.buffer);
   bytes[0] = ROUTING_FORMAT_VERSION;
   let offset = 1;

@@ -84,7 +84,12 @@ export const RoadFlag = {
 } as const;
 
 /** A higher value is more restrictive. */
-export const Access = { Allowed: 0, Destination: 1, Private: 2, None: 3 } as const;
+export const Access = {
+  Allowed: 0,
+  Destination: 1,
+  Private: 2,
+  None: 3,
+} as const;
 
 /** Byte offsets in a road row. The last three are followed by one byte per mode. */
 export const RoadField = {

@@ -1,4 +1,10 @@
-import { Access, BEARING_STEP_COUNT, RoadField, RoadFlag, type RoadLabel } from '../cell/format';
+import {
+  Access,
+  BEARING_STEP_COUNT,
+  RoadField,
+  RoadFlag,
+  type RoadLabel,
+} from '../cell/format';
 import { NO_VERTEX } from '../graph/cellGraph';
 import { getTurnDegrees, type CostModel } from '../graph/costModel';
 import type { TurnDirection } from '../types';
@@ -24,7 +30,11 @@ export interface Junction {
   branches: Branch[];
 }
 
-const TURN_DIRECTION_LIMITS: [maximumDegrees: number, left: TurnDirection, right: TurnDirection][] = [
+const TURN_DIRECTION_LIMITS: [
+  maximumDegrees: number,
+  left: TurnDirection,
+  right: TurnDirection,
+][] = [
   [20, 'straight', 'straight'],
   [50, 'slightLeft', 'slightRight'],
   [130, 'left', 'right'],
@@ -32,7 +42,9 @@ const TURN_DIRECTION_LIMITS: [maximumDegrees: number, left: TurnDirection, right
 ];
 
 export function getTurnDirection(degrees: number): TurnDirection {
-  const limit = TURN_DIRECTION_LIMITS.find(([maximumDegrees]) => Math.abs(degrees) <= maximumDegrees);
+  const limit = TURN_DIRECTION_LIMITS.find(
+    ([maximumDegrees]) => Math.abs(degrees) <= maximumDegrees,
+  );
   return limit ? limit[degrees < 0 ? 1 : 2] : 'uturn';
 }
 
@@ -42,11 +54,17 @@ function getArrivalBearing({ graph, directedEdge }: Segment): number {
 
 /** The change of direction from the end of `from` to the start of `to`. */
 export function getDegreesBetween(from: Segment, to: Segment): number {
-  return getTurnDegrees(to.graph.cell.bearings[to.directedEdge] - getArrivalBearing(from));
+  return getTurnDegrees(
+    to.graph.cell.bearings[to.directedEdge] - getArrivalBearing(from),
+  );
 }
 
 /** Roads that the mode cannot use in either direction, such as footways for a car, are left out. */
-export function describeJunction(from: Segment, to: Segment, model: CostModel): Junction {
+export function describeJunction(
+  from: Segment,
+  to: Segment,
+  model: CostModel,
+): Junction {
   if (from.graph !== to.graph) {
     return { from, to, degrees: 0, branches: [] };
   }
@@ -55,10 +73,18 @@ export function describeJunction(from: Segment, to: Segment, model: CostModel): 
   const approach = cell.getOriginal(from.directedEdge) ^ 1;
   const taken = cell.getOriginal(to.directedEdge);
   const branches: Branch[] = [];
-  for (let index = cell.firstExits[node]; index < cell.firstExits[node + 1]; index++) {
+  for (
+    let index = cell.firstExits[node];
+    index < cell.firstExits[node + 1];
+    index++
+  ) {
     const exit = cell.exits[index];
     const isExit = vertices[exit] !== NO_VERTEX;
-    if (exit === approach || exit === taken || (!isExit && vertices[exit ^ 1] === NO_VERTEX)) {
+    if (
+      exit === approach ||
+      exit === taken ||
+      (!isExit && vertices[exit ^ 1] === NO_VERTEX)
+    ) {
       continue;
     }
     const flags = cell.getFlags(exit);
@@ -69,7 +95,9 @@ export function describeJunction(from: Segment, to: Segment, model: CostModel): 
         flags,
         label: cell.getLabel(exit),
         isExit,
-        isPrivate: cell.getRoadField(exit, RoadField.Access + model.modeIndex) === Access.Private,
+        isPrivate:
+          cell.getRoadField(exit, RoadField.Access + model.modeIndex) ===
+          Access.Private,
       });
     }
   }
@@ -82,7 +110,8 @@ export function isLabelled({ name, ref }: RoadLabel): boolean {
 
 export function isSameRoad(first: RoadLabel, second: RoadLabel): boolean {
   return (
-    (first.name !== undefined && first.name.nameLocal === second.name?.nameLocal) ||
+    (first.name !== undefined &&
+      first.name.nameLocal === second.name?.nameLocal) ||
     (first.ref !== undefined && first.ref === second.ref)
   );
 }

@@ -18,9 +18,17 @@ const MATCHING_MARKINGS: Record<TurnDirection, TurnDirection[]> = {
   slightLeft: ['slightLeft', 'left', 'straight'],
 };
 
-function findMarkings(segments: Segment[], maneuverIndex: number, firstIndex: number): TurnDirection[][] {
+function findMarkings(
+  segments: Segment[],
+  maneuverIndex: number,
+  firstIndex: number,
+): TurnDirection[][] {
   let gapM = 0;
-  for (let index = maneuverIndex - 1; index >= firstIndex && gapM <= MAXIMUM_MARKING_GAP_M; index--) {
+  for (
+    let index = maneuverIndex - 1;
+    index >= firstIndex && gapM <= MAXIMUM_MARKING_GAP_M;
+    index--
+  ) {
     const { graph, directedEdge, distanceM } = segments[index];
     const markings = graph.cell.getSigns(directedEdge)?.lanes;
     if (markings) {
@@ -32,15 +40,34 @@ function findMarkings(segments: Segment[], maneuverIndex: number, firstIndex: nu
 }
 
 /** The lanes of the approach, which starts at `firstIndex`. Empty when none is marked for the maneuver. */
-export function listLanes(segments: Segment[], maneuver: PlannedManeuver, firstIndex: number): Lane[] {
+export function listLanes(
+  segments: Segment[],
+  maneuver: PlannedManeuver,
+  firstIndex: number,
+): Lane[] {
   const markings = findMarkings(segments, maneuver.segmentIndex, firstIndex);
-  if (markings.length === 0 || maneuver.type === 'merge' || maneuver.type === 'exitRoundabout') {
+  if (
+    markings.length === 0 ||
+    maneuver.type === 'merge' ||
+    maneuver.type === 'exitRoundabout'
+  ) {
     return [];
   }
-  const farSide = segments[maneuver.segmentIndex].flags & RoadFlag.LeftHandTraffic ? 'right' : 'left';
-  const candidates: TurnDirection[] = maneuver.direction === 'uturn' ? ['uturn', farSide] : MATCHING_MARKINGS[maneuver.direction];
-  const active = candidates.find(candidate => markings.some(directions => directions.includes(candidate)));
+  const farSide =
+    segments[maneuver.segmentIndex].flags & RoadFlag.LeftHandTraffic
+      ? 'right'
+      : 'left';
+  const candidates: TurnDirection[] =
+    maneuver.direction === 'uturn'
+      ? ['uturn', farSide]
+      : MATCHING_MARKINGS[maneuver.direction];
+  const active = candidates.find(candidate =>
+    markings.some(directions => directions.includes(candidate)),
+  );
   return active
-    ? markings.map(directions => ({ directions, activeDirection: directions.includes(active) ? active : null }))
+    ? markings.map(directions => ({
+        directions,
+        activeDirection: directions.includes(active) ? active : null,
+      }))
     : [];
 }

@@ -2,7 +2,12 @@ import { RoadClass, RoadFlag } from '../cell/format';
 import type { CostModel } from '../graph/costModel';
 import type { ManeuverType } from '../types';
 import { classifyJunction, type Instruction } from './classifyJunction';
-import { describeJunction, getDegreesBetween, getTurnDirection, type Branch } from './junction';
+import {
+  describeJunction,
+  getDegreesBetween,
+  getTurnDirection,
+  type Branch,
+} from './junction';
 import { sumSegments, type Segment } from './segments';
 
 /** Two turns closer than this are given as one. */
@@ -26,50 +31,111 @@ function isOnRoundabout({ flags }: { flags: number }): boolean {
 }
 
 function isCountedExit(branch: Branch): boolean {
-  return branch.isExit && !isOnRoundabout(branch) && !branch.isPrivate && branch.roadClass !== RoadClass.Driveway;
+  return (
+    branch.isExit &&
+    !isOnRoundabout(branch) &&
+    !branch.isPrivate &&
+    branch.roadClass !== RoadClass.Driveway
+  );
 }
 
 function leadsToHighway(segments: Segment[], linkIndex: number): boolean {
-  const road = segments.find((segment, index) => index > linkIndex && !(segment.flags & RoadFlag.Link));
+  const road = segments.find(
+    (segment, index) => index > linkIndex && !(segment.flags & RoadFlag.Link),
+  );
   return (road ?? segments[linkIndex]).roadClass <= RoadClass.Trunk;
 }
 
 /** The maneuvers for the segments from `startIndex` up to `endIndex`, which lie on one roundabout. */
-function planRoundabout(segments: Segment[], startIndex: number, endIndex: number, model: CostModel): PlannedManeuver[] {
+function planRoundabout(
+  segments: Segment[],
+  startIndex: number,
+  endIndex: number,
+  model: CostModel,
+): PlannedManeuver[] {
   const isEntered = startIndex > 0;
   const isLeft = endIndex < segments.length;
   let roundaboutExit: number | null = null;
   if (isEntered && isLeft) {
     roundaboutExit = 1;
     for (let index = startIndex + 1; index < endIndex; index++) {
-      const { branches } = describeJunction(segments[index - 1], segments[index], model);
+      const { branches } = describeJunction(
+        segments[index - 1],
+        segments[index],
+        model,
+      );
       roundaboutExit += Number(branches.some(isCountedExit));
     }
   }
   const maneuvers: PlannedManeuver[] = [];
   if (isEntered) {
-    const direction = isLeft ? getTurnDirection(getDegreesBetween(segments[startIndex - 1], segments[endIndex])) : 'straight';
-    maneuvers.push({ type: 'roundabout', direction, segmentIndex: startIndex, targetIndex: isLeft ? endIndex : startIndex, roundaboutExit });
+    const direction = isLeft
+      ? getTurnDirection(
+          getDegreesBetween(segments[startIndex - 1], segments[endIndex]),
+        )
+      : 'straight';
+    maneuvers.push({
+      type: 'roundabout',
+      direction,
+      segmentIndex: startIndex,
+      targetIndex: isLeft ? endIndex : startIndex,
+      roundaboutExit,
+    });
   }
   if (isLeft) {
-    const direction = getTurnDirection(getDegreesBetween(segments[endIndex - 1], segments[endIndex]));
-    maneuvers.push({ type: 'exitRoundabout', direction, segmentIndex: endIndex, targetIndex: endIndex, roundaboutExit });
+    const direction = getTurnDirection(
+      getDegreesBetween(segments[endIndex - 1], segments[endIndex]),
+    );
+    maneuvers.push({
+      type: 'exitRoundabout',
+      direction,
+      segmentIndex: endIndex,
+      targetIndex: endIndex,
+      roundaboutExit,
+    });
   }
   return maneuvers;
 }
 
 /** Returns what replaces two consecutive maneuvers, or null when both are needed. */
-function combineTurns(first: PlannedManeuver, second: PlannedManeuver, segments: Segment[], model: CostModel): PlannedManeuver[] | null {
-  if (!COMBINABLE_TYPES.includes(first.type) || !COMBINABLE_TYPES.includes(second.type) || first.direction === 'uturn' || second.direction === 'uturn') {
+function combineTurns(
+  first: PlannedManeuver,
+  second: PlannedManeuver,
+  segments: Segment[],
+  model: CostModel,
+): PlannedManeuver[] | null {
+  if (
+    !COMBINABLE_TYPES.includes(first.type) ||
+    !COMBINABLE_TYPES.includes(second.type) ||
+    first.direction === 'uturn' ||
+    second.direction === 'uturn'
+  ) {
     return null;
   }
-  const distanceM = sumSegments(segments.slice(first.segmentIndex, second.segmentIndex), 'distanceM');
-  const degrees = getDegreesBetween(segments[first.segmentIndex - 1], segments[second.segmentIndex]);
-  const combined: PlannedManeuver = { ...first, type: 'turn', targetIndex: second.targetIndex };
-  if (model.isMotorised && distanceM <= MEDIAN_WIDTH_M && Math.abs(degrees) >= UTURN_DEGREES) {
+  const distanceM = sumSegments(
+    segments.slice(first.segmentIndex, second.segmentIndex),
+    'distanceM',
+  );
+  const degrees = getDegreesBetween(
+    segments[first.segmentIndex - 1],
+    segments[second.segmentIndex],
+  );
+  const combined: PlannedManeuver = {
+    ...first,
+    type: 'turn',
+    targetIndex: second.targetIndex,
+  };
+  if (
+    model.isMotorised &&
+    distanceM <= MEDIAN_WIDTH_M &&
+    Math.abs(degrees) >= UTURN_DEGREES
+  ) {
     return [{ ...combined, direction: 'uturn' }];
   }
-  if (distanceM > COMBINED_TURN_DISTANCE_M[model.isMotorised ? 'motorised' : 'other']) {
+  if (
+    distanceM >
+    COMBINED_TURN_DISTANCE_M[model.isMotorised ? 'motorised' : 'other']
+  ) {
     return null;
   }
   if (Math.abs(degrees) > JOG_DEGREES) {
@@ -80,7 +146,10 @@ function combineTurns(first: PlannedManeuver, second: PlannedManeuver, segments:
 }
 
 /** The maneuvers between the departure and the arrival of one leg. */
-export function planManeuvers(segments: Segment[], model: CostModel): PlannedManeuver[] {
+export function planManeuvers(
+  segments: Segment[],
+  model: CostModel,
+): PlannedManeuver[] {
   const maneuvers: PlannedManeuver[] = [];
   for (let index = 0; index < segments.length; index++) {
     // A pedestrian walks around a roundabout in either direction, so exits cannot be counted.
@@ -94,13 +163,25 @@ export function planManeuvers(segments: Segment[], model: CostModel): PlannedMan
     }
     const instruction =
       index > 0 &&
-      classifyJunction(describeJunction(segments[index - 1], segments[index], model), model, () => leadsToHighway(segments, index));
+      classifyJunction(
+        describeJunction(segments[index - 1], segments[index], model),
+        model,
+        () => leadsToHighway(segments, index),
+      );
     if (!instruction) {
       continue;
     }
     const { type, direction } = instruction;
-    const maneuver = { type, direction, segmentIndex: index, targetIndex: index, roundaboutExit: null };
-    const replacement = maneuvers.length > 0 && combineTurns(maneuvers[maneuvers.length - 1], maneuver, segments, model);
+    const maneuver = {
+      type,
+      direction,
+      segmentIndex: index,
+      targetIndex: index,
+      roundaboutExit: null,
+    };
+    const replacement =
+      maneuvers.length > 0 &&
+      combineTurns(maneuvers[maneuvers.length - 1], maneuver, segments, model);
     if (replacement) {
       maneuvers.splice(-1, 1, ...replacement);
     } else {

@@ -1,7 +1,11 @@
 import { getLngScale } from '../cell/CellGeometry';
 import { RoadField, type RoadLabel } from '../cell/format';
 import { findArc, type CellGraph } from '../graph/cellGraph';
-import { COST_PER_SECOND, getCostPerM, type CostModel } from '../graph/costModel';
+import {
+  COST_PER_SECOND,
+  getCostPerM,
+  type CostModel,
+} from '../graph/costModel';
 import type { Path } from '../search/path';
 
 /** The part of one directed edge that a route travels. */
@@ -20,21 +24,38 @@ export interface Segment {
 }
 
 /** The part of a line of `lat, lng` pairs between two shares of its length. */
-function sliceLine(line: number[], startFraction: number, endFraction: number): number[] {
+function sliceLine(
+  line: number[],
+  startFraction: number,
+  endFraction: number,
+): number[] {
   const lngScale = getLngScale(line[0]);
   const positions = [0];
   for (let offset = 2; offset < line.length; offset += 2) {
-    const length = Math.hypot(line[offset] - line[offset - 2], (line[offset + 1] - line[offset - 1]) * lngScale);
+    const length = Math.hypot(
+      line[offset] - line[offset - 2],
+      (line[offset + 1] - line[offset - 1]) * lngScale,
+    );
     positions.push(positions[positions.length - 1] + length);
   }
   const interpolatePoint = (position: number): number[] => {
-    const index = Math.max(1, positions.findIndex(candidate => candidate >= position));
-    const share = (position - positions[index - 1]) / (positions[index] - positions[index - 1] || 1);
-    return [2 * index - 2, 2 * index - 1].map(offset => Math.round(line[offset] + share * (line[offset + 2] - line[offset])));
+    const index = Math.max(
+      1,
+      positions.findIndex(candidate => candidate >= position),
+    );
+    const share =
+      (position - positions[index - 1]) /
+      (positions[index] - positions[index - 1] || 1);
+    return [2 * index - 2, 2 * index - 1].map(offset =>
+      Math.round(line[offset] + share * (line[offset + 2] - line[offset])),
+    );
   };
   const start = startFraction * positions[positions.length - 1];
   const end = endFraction * positions[positions.length - 1];
-  const between = line.filter((_, offset) => positions[offset >> 1] > start && positions[offset >> 1] < end);
+  const between = line.filter(
+    (_, offset) =>
+      positions[offset >> 1] > start && positions[offset >> 1] < end,
+  );
   return [...interpolatePoint(start), ...between, ...interpolatePoint(end)];
 }
 
@@ -42,14 +63,22 @@ function sliceLine(line: number[], startFraction: number, endFraction: number): 
 function appendLine(coordinates: number[], line: number[]): void {
   for (let offset = 0; offset < line.length; offset += 2) {
     const end = coordinates.length;
-    if (end === 0 || coordinates[end - 2] !== line[offset] || coordinates[end - 1] !== line[offset + 1]) {
+    if (
+      end === 0 ||
+      coordinates[end - 2] !== line[offset] ||
+      coordinates[end - 1] !== line[offset + 1]
+    ) {
       coordinates.push(line[offset], line[offset + 1]);
     }
   }
 }
 
 /** Lists the segments of `path`, and appends their points to `coordinates`. */
-export function listSegments({ vertices, departure, arrival }: Path, model: CostModel, coordinates: number[]): Segment[] {
+export function listSegments(
+  { vertices, departure, arrival }: Path,
+  model: CostModel,
+  coordinates: number[],
+): Segment[] {
   return vertices.map(({ graph, vertex }, index) => {
     const { cell } = graph;
     const directedEdge = graph.directedEdges[vertex];
@@ -58,11 +87,23 @@ export function listSegments({ vertices, departure, arrival }: Path, model: Cost
     const endFraction = next ? 1 : arrival.fraction;
     const startIndex = Math.max(0, coordinates.length / 2 - 1);
     const line = cell.geometry.getCoordinates(directedEdge);
-    appendLine(coordinates, endFraction - startFraction < 1 ? sliceLine(line, startFraction, endFraction) : line);
+    appendLine(
+      coordinates,
+      endFraction - startFraction < 1
+        ? sliceLine(line, startFraction, endFraction)
+        : line,
+    );
 
-    const distanceM = (cell.lengthsDm[directedEdge >> 1] / 10) * (endFraction - startFraction);
-    const speedKmh = cell.getRoadField(directedEdge, RoadField.Speed + model.modeIndex);
-    const turnDelay = next?.graph === graph ? graph.arcDelays[findArc(graph, vertex, next.vertex)] : 0;
+    const distanceM =
+      (cell.lengthsDm[directedEdge >> 1] / 10) * (endFraction - startFraction);
+    const speedKmh = cell.getRoadField(
+      directedEdge,
+      RoadField.Speed + model.modeIndex,
+    );
+    const turnDelay =
+      next?.graph === graph
+        ? graph.arcDelays[findArc(graph, vertex, next.vertex)]
+        : 0;
     return {
       graph,
       directedEdge,
@@ -70,13 +111,17 @@ export function listSegments({ vertices, departure, arrival }: Path, model: Cost
       flags: cell.getFlags(directedEdge),
       label: cell.getLabel(directedEdge),
       distanceM,
-      durationS: (distanceM * getCostPerM(speedKmh) + turnDelay) / COST_PER_SECOND,
+      durationS:
+        (distanceM * getCostPerM(speedKmh) + turnDelay) / COST_PER_SECOND,
       startIndex,
       endIndex: coordinates.length / 2 - 1,
     };
   });
 }
 
-export function sumSegments(segments: Segment[], quantity: 'distanceM' | 'durationS'): number {
+export function sumSegments(
+  segments: Segment[],
+  quantity: 'distanceM' | 'durationS',
+): number {
   return segments.reduce((sum, segment) => sum + segment[quantity], 0);
 }

@@ -22,7 +22,10 @@ export interface Leg {
 }
 
 /** Looks past slip roads and short connections for the road that a maneuver leads onto. */
-function findTarget(segments: Segment[]): { label: RoadLabel; signs: RoadSigns } {
+function findTarget(segments: Segment[]): {
+  label: RoadLabel;
+  signs: RoadSigns;
+} {
   const signs: RoadSigns = {};
   let distanceM = 0;
   for (const segment of segments) {
@@ -47,21 +50,33 @@ function getBearingAt(coordinates: number[], index: number): number {
     lat: coordinates[start] / UNITS_PER_DEGREE,
     lng: coordinates[start + 1] / UNITS_PER_DEGREE,
   });
-  return Math.round(computeBearing(getPoint(offset), getPoint(offset + 2))) % 360;
+  return (
+    Math.round(computeBearing(getPoint(offset), getPoint(offset + 2))) % 360
+  );
 }
 
 function getDrivingSide({ flags }: Segment): Side {
   return flags & RoadFlag.LeftHandTraffic ? 'left' : 'right';
 }
 
-function getArrivalSide({ graph, edge, distanceM, isLeft }: Snap, { directedEdge }: Segment): TurnDirection {
-  if (distanceM < MINIMUM_SIDE_DISTANCE_M || graph.cell.getOriginal(directedEdge) >> 1 !== edge) {
+function getArrivalSide(
+  { graph, edge, distanceM, isLeft }: Snap,
+  { directedEdge }: Segment,
+): TurnDirection {
+  if (
+    distanceM < MINIMUM_SIDE_DISTANCE_M ||
+    graph.cell.getOriginal(directedEdge) >> 1 !== edge
+  ) {
     return 'straight';
   }
   return isLeft === ((directedEdge & 1) === 0) ? 'left' : 'right';
 }
 
-function createArrivalStep({ segments, destination }: Leg, isLast: boolean, coordinates: number[]): RouteStep {
+function createArrivalStep(
+  { segments, destination }: Leg,
+  isLast: boolean,
+  coordinates: number[],
+): RouteStep {
   const segment = segments[segments.length - 1];
   return {
     maneuver: {
@@ -86,7 +101,12 @@ export function roundToTenth(value: number): number {
   return Math.round(value * 10) / 10;
 }
 
-export function buildSteps(leg: Leg, isLast: boolean, model: CostModel, coordinates: number[]): RouteStep[] {
+export function buildSteps(
+  leg: Leg,
+  isLast: boolean,
+  model: CostModel,
+  coordinates: number[],
+): RouteStep[] {
   const { segments, path } = leg;
   const departure: PlannedManeuver = {
     type: 'depart',
@@ -97,15 +117,28 @@ export function buildSteps(leg: Leg, isLast: boolean, model: CostModel, coordina
   };
   const maneuvers = [departure, ...planManeuvers(segments, model)];
   const getEndIndex = (index: number): number =>
-    index + 1 < maneuvers.length ? maneuvers[index + 1].segmentIndex : segments.length;
+    index + 1 < maneuvers.length
+      ? maneuvers[index + 1].segmentIndex
+      : segments.length;
 
   const steps = maneuvers.map((maneuver, index): RouteStep => {
-    const { type, direction, roundaboutExit, segmentIndex, targetIndex } = maneuver;
+    const { type, direction, roundaboutExit, segmentIndex, targetIndex } =
+      maneuver;
     const stepSegments = segments.slice(segmentIndex, getEndIndex(index));
-    const { label, signs } = findTarget(segments.slice(targetIndex, getEndIndex(type === 'roundabout' ? index + 1 : index)));
+    const { label, signs } = findTarget(
+      segments.slice(
+        targetIndex,
+        getEndIndex(type === 'roundabout' ? index + 1 : index),
+      ),
+    );
     const geometryIndex = segments[segmentIndex].startIndex;
     return {
-      maneuver: { type, direction, bearing: getBearingAt(coordinates, geometryIndex), roundaboutExit },
+      maneuver: {
+        type,
+        direction,
+        bearing: getBearingAt(coordinates, geometryIndex),
+        roundaboutExit,
+      },
       geometryIndex,
       distanceM: roundToTenth(sumSegments(stepSegments, 'distanceM')),
       durationS: roundToTenth(sumSegments(stepSegments, 'durationS')),
@@ -113,7 +146,10 @@ export function buildSteps(leg: Leg, isLast: boolean, model: CostModel, coordina
       ref: label.ref ?? null,
       destinations: (index > 0 && signs.destinations) || [],
       exitNumber: (index > 0 && signs.exitNumber) || null,
-      lanes: index > 0 && model.isMotorised ? listLanes(segments, maneuver, maneuvers[index - 1].segmentIndex) : [],
+      lanes:
+        index > 0 && model.isMotorised
+          ? listLanes(segments, maneuver, maneuvers[index - 1].segmentIndex)
+          : [],
       drivingSide: getDrivingSide(segments[segmentIndex]),
     };
   });

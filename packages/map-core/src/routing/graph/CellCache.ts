@@ -1,5 +1,9 @@
 import { RoadCell } from '../cell/RoadCell';
-import { listLinkedCellIds, splitSections, type CellSections } from '../cell/sections';
+import {
+  listLinkedCellIds,
+  splitSections,
+  type CellSections,
+} from '../cell/sections';
 import { getCellTile } from '../cellGrid';
 import type { CellSource } from '../types';
 import { buildCellGraph, type CellGraph } from './cellGraph';
@@ -20,8 +24,25 @@ interface Entry {
 }
 
 export function getGraphSizeBytes(graph: CellGraph): number {
-  const { vertices, directedEdges, edgeCosts, firstArcs, arcTargets, arcCosts, arcDelays, landmarks } = graph;
-  return [vertices, directedEdges, edgeCosts, firstArcs, arcTargets, arcCosts, arcDelays].reduce(
+  const {
+    vertices,
+    directedEdges,
+    edgeCosts,
+    firstArcs,
+    arcTargets,
+    arcCosts,
+    arcDelays,
+    landmarks,
+  } = graph;
+  return [
+    vertices,
+    directedEdges,
+    edgeCosts,
+    firstArcs,
+    arcTargets,
+    arcCosts,
+    arcDelays,
+  ].reduce(
     (sum, array) => sum + array.byteLength,
     landmarks?.potentials.buffer.byteLength ?? 0,
   );
@@ -50,9 +71,16 @@ export class CellCache {
       return null;
     }
     if (!entry.graphsByModelKey.has(model.key)) {
-      const landmarks = await this.source.loadLandmarks?.(getCellTile(cellId), model.mode);
+      const landmarks = await this.source.loadLandmarks?.(
+        getCellTile(cellId),
+        model.mode,
+      );
       entry.cell ??= new RoadCell(cellId, entry.sections);
-      const graph = buildCellGraph(entry.cell, model, landmarks && decodeLandmarkTable(landmarks));
+      const graph = buildCellGraph(
+        entry.cell,
+        model,
+        landmarks && decodeLandmarkTable(landmarks),
+      );
       this.removeEntry(cellId);
       entry.graphsByModelKey.set(model.key, graph);
       entry.sizeBytes += getGraphSizeBytes(graph);
@@ -75,7 +103,9 @@ export class CellCache {
       sections,
       linkedCellIds: sections ? listLinkedCellIds(cellId, sections) : [],
       graphsByModelKey: new Map(),
-      sizeBytes: ENTRY_OVERHEAD_BYTES + (bytes?.length ?? 0) * DECODED_BYTES_PER_CELL_BYTE,
+      sizeBytes:
+        ENTRY_OVERHEAD_BYTES +
+        (bytes?.length ?? 0) * DECODED_BYTES_PER_CELL_BYTE,
     };
   }
 

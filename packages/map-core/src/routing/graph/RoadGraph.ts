@@ -1,7 +1,13 @@
 import type { Border } from '../cell/RoadCell';
 import { RouteFailureError } from '../routeFailure';
 import { getGraphSizeBytes, type CellCache } from './CellCache';
-import { findArc, findEntryVertex, findExitBorder, NO_VERTEX, type CellGraph } from './cellGraph';
+import {
+  findArc,
+  findEntryVertex,
+  findExitBorder,
+  NO_VERTEX,
+  type CellGraph,
+} from './cellGraph';
 import type { CostModel } from './costModel';
 
 /** The longest time for which a request keeps the JavaScript thread. */
@@ -51,7 +57,9 @@ export class RoadGraph {
       this.sliceStartMs = Date.now();
     }
     if (this.signal?.aborted) {
-      throw Object.assign(new Error('the route request was cancelled'), { name: 'AbortError' });
+      throw Object.assign(new Error('the route request was cancelled'), {
+        name: 'AbortError',
+      });
     }
   }
 
@@ -61,7 +69,9 @@ export class RoadGraph {
       await this.yieldIfDue();
       graph = await this.cache.loadGraph(cellId, this.model);
       this.graphsByCellId.set(cellId, graph);
-      this.sizeBytes += graph ? getGraphSizeBytes(graph) * BYTES_PER_GRAPH_BYTE : 0;
+      this.sizeBytes += graph
+        ? getGraphSizeBytes(graph) * BYTES_PER_GRAPH_BYTE
+        : 0;
       if (this.sizeBytes > this.capacityBytes) {
         throw new RouteFailureError({ code: 'route_too_long' });
       }
@@ -82,21 +92,35 @@ export class RoadGraph {
 export interface Traversal {
   findBorder(from: CellVertex): Border | undefined;
   listWithinCell(from: CellVertex): AdjacentVertex[];
-  listAcrossBorder(from: CellVertex, border: Border, neighbour: CellGraph): AdjacentVertex[];
+  listAcrossBorder(
+    from: CellVertex,
+    border: Border,
+    neighbour: CellGraph,
+  ): AdjacentVertex[];
 }
 
 export const successors: Traversal = {
   findBorder: ({ graph, vertex }) => findExitBorder(graph, vertex),
   listWithinCell({ graph, vertex }) {
     const adjacent: AdjacentVertex[] = [];
-    for (let arc = graph.firstArcs[vertex]; arc < graph.firstArcs[vertex + 1]; arc++) {
-      adjacent.push({ graph, vertex: graph.arcTargets[arc], arcCost: graph.arcCosts[arc] });
+    for (
+      let arc = graph.firstArcs[vertex];
+      arc < graph.firstArcs[vertex + 1];
+      arc++
+    ) {
+      adjacent.push({
+        graph,
+        vertex: graph.arcTargets[arc],
+        arcCost: graph.arcCosts[arc],
+      });
     }
     return adjacent;
   },
   listAcrossBorder(_from, border, graph) {
     const vertex = findEntryVertex(graph, border);
-    return vertex === NO_VERTEX ? [] : [{ graph, vertex, arcCost: graph.edgeCosts[vertex] }];
+    return vertex === NO_VERTEX
+      ? []
+      : [{ graph, vertex, arcCost: graph.edgeCosts[vertex] }];
   },
 };
 
@@ -118,8 +142,12 @@ export const predecessors: Traversal = {
   },
   listAcrossBorder(from, border, graph) {
     const counterpart = graph.cell.bordersByKey.get(border.key);
-    const vertex = counterpart ? graph.vertices[counterpart.directedEdge] : NO_VERTEX;
-    return vertex === NO_VERTEX ? [] : [{ graph, vertex, arcCost: from.graph.edgeCosts[from.vertex] }];
+    const vertex = counterpart
+      ? graph.vertices[counterpart.directedEdge]
+      : NO_VERTEX;
+    return vertex === NO_VERTEX
+      ? []
+      : [{ graph, vertex, arcCost: from.graph.edgeCosts[from.vertex] }];
   },
 };
 

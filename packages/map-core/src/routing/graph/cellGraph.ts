@@ -3,9 +3,20 @@
  * that the mode may use, and an arc is a permitted turn. An arc's cost is the cost of the turn plus
  * that of the edge it leads onto. The search therefore knows nothing of roads or restrictions.
  */
-import { Access, COST_FACTOR_UNIT, ROAD_ROW_SIZE, RoadField } from '../cell/format';
+import {
+  Access,
+  COST_FACTOR_UNIT,
+  ROAD_ROW_SIZE,
+  RoadField,
+} from '../cell/format';
 import type { Border, RoadCell } from '../cell/RoadCell';
-import { AVOIDED_COST_FACTOR, getCostPerM, getZones, Zone, type CostModel } from './costModel';
+import {
+  AVOIDED_COST_FACTOR,
+  getCostPerM,
+  getZones,
+  Zone,
+  type CostModel,
+} from './costModel';
 import type { LandmarkTable } from './landmarkTable';
 import { buildArcs, type Arcs } from './turnArcs';
 
@@ -45,12 +56,19 @@ function computeRoadCosts({ roads }: RoadCell, model: CostModel): RoadCosts {
     const modeOffset = offset + model.modeIndex;
     const access = roads[modeOffset + RoadField.Access];
     roadClasses[row] = roads[offset + RoadField.RoadClass];
-    flags[row] = roads[offset + RoadField.FlagsLow] | (roads[offset + RoadField.FlagsHigh] << 8);
+    flags[row] =
+      roads[offset + RoadField.FlagsLow] |
+      (roads[offset + RoadField.FlagsHigh] << 8);
     if (access !== Access.None) {
       zones[row] = getZones(model, roadClasses[row], flags[row], access);
-      const costFactor = roads[modeOffset + RoadField.CostFactor] / COST_FACTOR_UNIT;
-      const costPerM = Math.max(model.minimumCostPerM, getCostPerM(roads[modeOffset + RoadField.Speed]) * costFactor);
-      costsPerDm[row] = (costPerM / 10) * (zones[row] & Zone.Avoided ? AVOIDED_COST_FACTOR : 1);
+      const costFactor =
+        roads[modeOffset + RoadField.CostFactor] / COST_FACTOR_UNIT;
+      const costPerM = Math.max(
+        model.minimumCostPerM,
+        getCostPerM(roads[modeOffset + RoadField.Speed]) * costFactor,
+      );
+      costsPerDm[row] =
+        (costPerM / 10) * (zones[row] & Zone.Avoided ? AVOIDED_COST_FACTOR : 1);
     }
   }
   return { costsPerDm, zones, roadClasses, flags };
@@ -65,7 +83,8 @@ function numberVertices(cell: RoadCell, { costsPerDm }: RoadCosts): Vertices {
   let vertexCount = 0;
   for (let index = 0; index < directedEdgeCount; index++) {
     const directedEdge = exits[index] ^ 1;
-    const costPerDm = costsPerDm[2 * edgeRoads[directedEdge >> 1] + (directedEdge & 1)];
+    const costPerDm =
+      costsPerDm[2 * edgeRoads[directedEdge >> 1] + (directedEdge & 1)];
     if (costPerDm > 0) {
       vertices[directedEdge] = vertexCount;
       directedEdges[vertexCount] = directedEdge;
@@ -86,12 +105,20 @@ export function buildCellGraph(
   landmarks: LandmarkTable | null = null,
 ): CellGraph {
   const roadCosts = computeRoadCosts(cell, model);
-  const { vertices, directedEdges, edgeCosts } = numberVertices(cell, roadCosts);
-  const { firstArcs, arcTargets, arcCosts, arcDelays } = buildArcs(cell, model, roadCosts, {
-    vertices,
-    directedEdges,
-    edgeCosts,
-  });
+  const { vertices, directedEdges, edgeCosts } = numberVertices(
+    cell,
+    roadCosts,
+  );
+  const { firstArcs, arcTargets, arcCosts, arcDelays } = buildArcs(
+    cell,
+    model,
+    roadCosts,
+    {
+      vertices,
+      directedEdges,
+      edgeCosts,
+    },
+  );
   return {
     cell,
     vertexCount: directedEdges.length,
@@ -107,18 +134,27 @@ export function buildCellGraph(
 }
 
 /** The border at which `vertex` ends. Such a vertex has no arcs. */
-export function findExitBorder({ cell, directedEdges }: CellGraph, vertex: number): Border | undefined {
+export function findExitBorder(
+  { cell, directedEdges }: CellGraph,
+  vertex: number,
+): Border | undefined {
   return cell.bordersByNode.get(cell.startNodes[directedEdges[vertex] ^ 1]);
 }
 
 /** The vertex of `neighbour` that continues from `border`. Cells from different imports may lack it. */
 export function findEntryVertex(neighbour: CellGraph, border: Border): number {
   const counterpart = neighbour.cell.bordersByKey.get(border.key);
-  return counterpart ? neighbour.vertices[counterpart.directedEdge ^ 1] : NO_VERTEX;
+  return counterpart
+    ? neighbour.vertices[counterpart.directedEdge ^ 1]
+    : NO_VERTEX;
 }
 
 /** The index of the arc from `from` to `to`, or -1. */
-export function findArc({ firstArcs, arcTargets }: CellGraph, from: number, to: number): number {
+export function findArc(
+  { firstArcs, arcTargets }: CellGraph,
+  from: number,
+  to: number,
+): number {
   for (let arc = firstArcs[from]; arc < firstArcs[from + 1]; arc++) {
     if (arcTargets[arc] === to) {
       return arc;

@@ -3,7 +3,12 @@
  * steer the choice without counting as time. Speeds and factors come from the importer's profiles
  * and are stored in the cells. This module has the costs that arise between two edges.
  */
-import { Access, BEARING_STEP_COUNT, RoadClass, RoadFlag } from '../cell/format';
+import {
+  Access,
+  BEARING_STEP_COUNT,
+  RoadClass,
+  RoadFlag,
+} from '../cell/format';
 import { TRAVEL_MODES, type AvoidableFeature, type TravelMode } from '../types';
 
 /** Costs are integers, so that every JavaScript engine computes the same sums. */
@@ -45,7 +50,13 @@ const FULL_TURN_DEGREES = 80;
 const SHARP_TURN_WEIGHT = 1.6;
 
 /** Kinds of road whose penalty is paid once on entry, so that they serve the ends of a route but not as a shortcut. */
-export const Zone = { Destination: 1, Private: 2, Service: 4, Ferry: 8, Avoided: 16 } as const;
+export const Zone = {
+  Destination: 1,
+  Private: 2,
+  Service: 4,
+  Ferry: 8,
+  Avoided: 16,
+} as const;
 const ZONE_MASK_COUNT = 32;
 
 export const FEATURE_FLAGS: Record<AvoidableFeature | 'steps', number> = {
@@ -80,13 +91,24 @@ export function getTurnDegrees(bearingChange: number): number {
   return (((bearingChange << 24) >> 24) * 360) / BEARING_STEP_COUNT;
 }
 
-function createTurnTable(nearSideS: number, farSideS: number, uturnS: number): Int32Array {
-  const table = Int32Array.from({ length: BEARING_STEP_COUNT }, (_, bearingChange) => {
-    const degrees = getTurnDegrees(bearingChange);
-    const weight = (Math.abs(degrees) - STRAIGHT_LIMIT_DEGREES) / (FULL_TURN_DEGREES - STRAIGHT_LIMIT_DEGREES);
-    const clampedWeight = Math.max(0, Math.min(SHARP_TURN_WEIGHT, weight));
-    return Math.round(clampedWeight * (degrees > 0 ? nearSideS : farSideS) * COST_PER_SECOND);
-  });
+function createTurnTable(
+  nearSideS: number,
+  farSideS: number,
+  uturnS: number,
+): Int32Array {
+  const table = Int32Array.from(
+    { length: BEARING_STEP_COUNT },
+    (_, bearingChange) => {
+      const degrees = getTurnDegrees(bearingChange);
+      const weight =
+        (Math.abs(degrees) - STRAIGHT_LIMIT_DEGREES) /
+        (FULL_TURN_DEGREES - STRAIGHT_LIMIT_DEGREES);
+      const clampedWeight = Math.max(0, Math.min(SHARP_TURN_WEIGHT, weight));
+      return Math.round(
+        clampedWeight * (degrees > 0 ? nearSideS : farSideS) * COST_PER_SECOND,
+      );
+    },
+  );
   table[BEARING_STEP_COUNT / 2] = uturnS * COST_PER_SECOND;
   return table;
 }
@@ -94,20 +116,35 @@ function createTurnTable(nearSideS: number, farSideS: number, uturnS: number): I
 function createZoneTable(costs: ModeCosts): Int32Array {
   const penaltiesS = [
     [Zone.Destination, ACCESS_PENALTIES_S[Access.Destination]],
-    [Zone.Private, ACCESS_PENALTIES_S[Access.Private] - ACCESS_PENALTIES_S[Access.Destination]],
+    [
+      Zone.Private,
+      ACCESS_PENALTIES_S[Access.Private] -
+        ACCESS_PENALTIES_S[Access.Destination],
+    ],
     [Zone.Service, costs.serviceRoadPenaltyS],
     [Zone.Avoided, AVOIDED_ENTRY_PENALTY_S],
   ];
   return Int32Array.from({ length: ZONE_MASK_COUNT }, (_, zones) =>
-    penaltiesS.reduce((sum, [zone, penaltyS]) => sum + (zones & zone ? penaltyS * COST_PER_SECOND : 0), 0),
+    penaltiesS.reduce(
+      (sum, [zone, penaltyS]) =>
+        sum + (zones & zone ? penaltyS * COST_PER_SECOND : 0),
+      0,
+    ),
   );
 }
 
-export function getZones(model: CostModel, roadClass: number, flags: number, access: number): number {
+export function getZones(
+  model: CostModel,
+  roadClass: number,
+  flags: number,
+  access: number,
+): number {
   return (
     (access >= Access.Destination ? Zone.Destination : 0) |
     (access >= Access.Private ? Zone.Private : 0) |
-    (roadClass === RoadClass.Service || roadClass === RoadClass.Driveway ? Zone.Service : 0) |
+    (roadClass === RoadClass.Service || roadClass === RoadClass.Driveway
+      ? Zone.Service
+      : 0) |
     (flags & RoadFlag.Ferry ? Zone.Ferry : 0) |
     (flags & model.avoidedFlags ? Zone.Avoided : 0)
   );
@@ -116,9 +153,15 @@ export function getZones(model: CostModel, roadClass: number, flags: number, acc
 const modelsByKey = new Map<number, CostModel>();
 
 /** Avoiding a feature only raises costs, so a mode's landmark tables remain lower bounds. */
-export function getCostModel(mode: TravelMode, avoid: AvoidableFeature[] = []): CostModel {
+export function getCostModel(
+  mode: TravelMode,
+  avoid: AvoidableFeature[] = [],
+): CostModel {
   const modeIndex = TRAVEL_MODES.indexOf(mode);
-  const avoidedFlags = avoid.reduce((flags, feature) => flags | FEATURE_FLAGS[feature], 0);
+  const avoidedFlags = avoid.reduce(
+    (flags, feature) => flags | FEATURE_FLAGS[feature],
+    0,
+  );
   const key = avoidedFlags * TRAVEL_MODES.length + modeIndex;
   const costs = MODE_COSTS[mode];
   const model = modelsByKey.get(key) ?? {
@@ -129,8 +172,16 @@ export function getCostModel(mode: TravelMode, avoid: AvoidableFeature[] = []): 
     isMotorised: mode === 'car' || mode === 'motorbike',
     avoidedFlags,
     minimumCostPerM: getCostPerM(costs.topSpeedKmh),
-    turnDurations: createTurnTable(costs.nearSideTurnS, costs.farSideTurnS, costs.uturnS),
-    turnPenalties: createTurnTable(costs.turnPenaltyS, costs.turnPenaltyS, costs.uturnPenaltyS),
+    turnDurations: createTurnTable(
+      costs.nearSideTurnS,
+      costs.farSideTurnS,
+      costs.uturnS,
+    ),
+    turnPenalties: createTurnTable(
+      costs.turnPenaltyS,
+      costs.turnPenaltyS,
+      costs.uturnPenaltyS,
+    ),
     zonePenalties: createZoneTable(costs),
   };
   modelsByKey.set(key, model);

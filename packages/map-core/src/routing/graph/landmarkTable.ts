@@ -18,7 +18,9 @@ export interface LandmarkTable {
 const HEADER_LENGTH = 2;
 
 export function encodeLandmarkTable(table: LandmarkTable): Uint8Array {
-  const values = new Uint16Array(HEADER_LENGTH + table.components.length + table.potentials.length);
+  const values = new Uint16Array(
+    HEADER_LENGTH + table.components.length + table.potentials.length,
+  );
   values.set([table.columnCount, table.costPerUnit]);
   values.set(table.components, HEADER_LENGTH);
   values.set(table.potentials, HEADER_LENGTH + table.components.length);
@@ -29,7 +31,8 @@ export function decodeLandmarkTable(bytes: Uint8Array): LandmarkTable {
   // The copy is aligned for 16-bit access, which `bytes` may not be.
   const values = new Uint16Array(new Uint8Array(bytes).buffer);
   const [columnCount, costPerUnit] = values;
-  const potentialsStart = HEADER_LENGTH + (values.length - HEADER_LENGTH) / (columnCount + 1);
+  const potentialsStart =
+    HEADER_LENGTH + (values.length - HEADER_LENGTH) / (columnCount + 1);
   return {
     columnCount,
     costPerUnit,

@@ -1,9 +1,21 @@
 import { decodeVarints } from '../cell/bytes';
-import { Access, BEARING_STEP_COUNT, CONTROL_RECORD_LENGTH, RoadClass, RoadFlag } from '../cell/format';
+import {
+  Access,
+  BEARING_STEP_COUNT,
+  CONTROL_RECORD_LENGTH,
+  RoadClass,
+  RoadFlag,
+} from '../cell/format';
 import type { RoadCell } from '../cell/RoadCell';
 import { decodeRecords } from '../cell/sections';
 import type { RoadCosts, Vertices } from './cellGraph';
-import { ACCESS_PENALTIES_S, COST_PER_SECOND, FERRY_BOARDING_S, Zone, type CostModel } from './costModel';
+import {
+  ACCESS_PENALTIES_S,
+  COST_PER_SECOND,
+  FERRY_BOARDING_S,
+  Zone,
+  type CostModel,
+} from './costModel';
 
 const UTURN = BEARING_STEP_COUNT / 2;
 const BEARING_MASK = BEARING_STEP_COUNT - 1;
@@ -24,7 +36,10 @@ interface EdgeEnds {
   bannedExits: (number[] | undefined)[];
 }
 
-function decodeEdgeEnds({ sections, exits }: RoadCell, modeIndex: number): EdgeEnds {
+function decodeEdgeEnds(
+  { sections, exits }: RoadCell,
+  modeIndex: number,
+): EdgeEnds {
   const delaysS = new Uint8Array(exits.length);
   const accesses = new Uint8Array(exits.length);
   const controls = decodeVarints(sections.controls);
@@ -49,7 +64,11 @@ interface Junctions {
   maximumArcCount: number;
 }
 
-function summariseJunctions(cell: RoadCell, { flags, roadClasses }: RoadCosts, vertices: Int32Array): Junctions {
+function summariseJunctions(
+  cell: RoadCell,
+  { flags, roadClasses }: RoadCosts,
+  vertices: Int32Array,
+): Junctions {
   const { nodeCount, firstExits, exits, edgeRoads } = cell;
   const roadCounts = new Uint8Array(nodeCount);
   const topRoadClasses = new Uint8Array(nodeCount);
@@ -65,7 +84,10 @@ function summariseJunctions(cell: RoadCell, { flags, roadClasses }: RoadCosts, v
       if (roadClasses[row] < topRoadClass) {
         topRoadClass = roadClasses[row];
       }
-      if ((vertices[exit] >= 0 || vertices[exit ^ 1] >= 0) && !(flags[row] & RoadFlag.Copy)) {
+      if (
+        (vertices[exit] >= 0 || vertices[exit ^ 1] >= 0) &&
+        !(flags[row] & RoadFlag.Copy)
+      ) {
         roadCount++;
       }
     }
@@ -82,11 +104,26 @@ export function buildArcs(
   roadCosts: RoadCosts,
   { vertices, directedEdges, edgeCosts }: Vertices,
 ): Arcs {
-  const { startNodes, firstExits, exits, bearings, edgeRoads, edgeLabels, bordersByNode } = cell;
+  const {
+    startNodes,
+    firstExits,
+    exits,
+    bearings,
+    edgeRoads,
+    edgeLabels,
+    bordersByNode,
+  } = cell;
   const { turnDurations, turnPenalties, zonePenalties, isMotorised } = model;
   const { zones, roadClasses, flags } = roadCosts;
-  const { delaysS, accesses, bannedExits } = decodeEdgeEnds(cell, model.modeIndex);
-  const { roadCounts, topRoadClasses, maximumArcCount } = summariseJunctions(cell, roadCosts, vertices);
+  const { delaysS, accesses, bannedExits } = decodeEdgeEnds(
+    cell,
+    model.modeIndex,
+  );
+  const { roadCounts, topRoadClasses, maximumArcCount } = summariseJunctions(
+    cell,
+    roadCosts,
+    vertices,
+  );
   const nameChangePenalty = model.nameChangePenaltyS * COST_PER_SECOND;
   const vertexCount = directedEdges.length;
   const firstArcs = new Int32Array(vertexCount + 1);
@@ -108,22 +145,33 @@ export function buildArcs(
     const isJunction = roadCount > 2;
     const canReverse = roadCount !== 2 || isBlocked || !isMotorised;
     const topRoadClass = topRoadClasses[node];
-    const mustYield = isJunction && topRoadClass <= RoadClass.Tertiary && topRoadClass < roadClasses[row];
-    const entryDelay = (delaysS[entry] + (mustYield ? model.yieldS : 0)) * COST_PER_SECOND;
-    const gatePenalty = isBlocked ? 0 : ACCESS_PENALTIES_S[access] * COST_PER_SECOND;
+    const mustYield =
+      isJunction &&
+      topRoadClass <= RoadClass.Tertiary &&
+      topRoadClass < roadClasses[row];
+    const entryDelay =
+      (delaysS[entry] + (mustYield ? model.yieldS : 0)) * COST_PER_SECOND;
+    const gatePenalty = isBlocked
+      ? 0
+      : ACCESS_PENALTIES_S[access] * COST_PER_SECOND;
     const sideSign = flags[row] & RoadFlag.LeftHandTraffic ? -1 : 1;
     const arrivalBearing = bearings[entry ^ 1] + UTURN;
     const otherZones = ~zones[row];
     const label = edgeLabels[entry >> 1];
     const banned = bannedExits[entry];
 
-    for (let index = firstExits[node], end = firstExits[node + 1]; index < end; index++) {
+    for (
+      let index = firstExits[node], end = firstExits[node + 1];
+      index < end;
+      index++
+    ) {
       const exit = exits[index];
       const target = vertices[exit];
       if (target < 0 || (banned !== undefined && banned.includes(exit))) {
         continue;
       }
-      const turn = (sideSign * (bearings[exit] - arrivalBearing)) & BEARING_MASK;
+      const turn =
+        (sideSign * (bearings[exit] - arrivalBearing)) & BEARING_MASK;
       const isReversal = turn === UTURN;
       if (isReversal ? !canReverse : isBlocked) {
         continue;
@@ -132,11 +180,15 @@ export function buildArcs(
       let penalty = gatePenalty;
       if (isJunction || isReversal) {
         delay += turnDurations[turn];
-        penalty += turnPenalties[turn] + (edgeLabels[exit >> 1] === label ? 0 : nameChangePenalty);
+        penalty +=
+          turnPenalties[turn] +
+          (edgeLabels[exit >> 1] === label ? 0 : nameChangePenalty);
       }
-      const enteredZones = zones[2 * edgeRoads[exit >> 1] + (exit & 1)] & otherZones;
+      const enteredZones =
+        zones[2 * edgeRoads[exit >> 1] + (exit & 1)] & otherZones;
       if (enteredZones !== 0) {
-        delay += enteredZones & Zone.Ferry ? FERRY_BOARDING_S * COST_PER_SECOND : 0;
+        delay +=
+          enteredZones & Zone.Ferry ? FERRY_BOARDING_S * COST_PER_SECOND : 0;
         penalty += zonePenalties[enteredZones];
       }
       arcTargets[arcCount] = target;

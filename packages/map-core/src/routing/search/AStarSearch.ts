@@ -4,7 +4,12 @@
  * loop; `run` calls it repeatedly, and between calls loads cells and yields to other work.
  */
 import type { Border } from '../cell/RoadCell';
-import { findEntryVertex, findExitBorder, NO_VERTEX, type CellGraph } from '../graph/cellGraph';
+import {
+  findEntryVertex,
+  findExitBorder,
+  NO_VERTEX,
+  type CellGraph,
+} from '../graph/cellGraph';
 import type { CellVertex, RoadGraph } from '../graph/RoadGraph';
 import { BucketQueue, ensureLength } from './BucketQueue';
 import type { CostEstimator, Goal, Heuristic } from './heuristics';
@@ -57,9 +62,16 @@ export class AStarSearch {
   private bestCost = UNREACHED;
   private bestLabel = NO_LABEL;
   /** Set when `expandLabels` stopped at the border of a cell that the search has not entered. */
-  private pendingCrossing: { border: Border; label: number; cost: number } | null = null;
+  private pendingCrossing: {
+    border: Border;
+    label: number;
+    cost: number;
+  } | null = null;
 
-  async run(roadGraph: RoadGraph, query: SearchQuery): Promise<SearchResult | null> {
+  async run(
+    roadGraph: RoadGraph,
+    query: SearchQuery,
+  ): Promise<SearchResult | null> {
     this.bestCost = query.costLimit ?? UNREACHED;
     for (const { graph, vertex, cost } of query.sources) {
       this.relax(this.visitCell(graph, query), vertex, cost, NO_LABEL);
@@ -73,7 +85,12 @@ export class AStarSearch {
       }
       const neighbour = await roadGraph.loadNeighbour(crossing.border);
       if (neighbour) {
-        this.crossBorder(this.visitCell(neighbour, query), crossing.border, crossing.cost, crossing.label);
+        this.crossBorder(
+          this.visitCell(neighbour, query),
+          crossing.border,
+          crossing.cost,
+          crossing.label,
+        );
       }
     }
     const result = this.bestLabel === NO_LABEL ? null : this.tracePath();
@@ -89,14 +106,21 @@ export class AStarSearch {
     this.bestLabel = NO_LABEL;
   }
 
-  private visitCell(graph: CellGraph, { goals, heuristic, surcharges }: SearchQuery): VisitedCell {
+  private visitCell(
+    graph: CellGraph,
+    { goals, heuristic, surcharges }: SearchQuery,
+  ): VisitedCell {
     const visited = this.cellsById.get(graph.cell.id);
     if (visited) {
       return visited;
     }
     const firstLabel = this.labelCount;
     this.labelCount += graph.vertexCount;
-    this.costs = ensureLength(this.costs, this.labelCount).fill(UNREACHED, firstLabel, this.labelCount);
+    this.costs = ensureLength(this.costs, this.labelCount).fill(
+      UNREACHED,
+      firstLabel,
+      this.labelCount,
+    );
     this.cellIndexes = ensureLength(this.cellIndexes, this.labelCount);
     this.parents = ensureLength(this.parents, this.labelCount);
     this.cellIndexes.fill(this.cells.length, firstLabel, this.labelCount);
@@ -108,7 +132,10 @@ export class AStarSearch {
       graph,
       firstLabel,
       estimateCost: heuristic(graph),
-      goalsByVertex: cellGoals.length > 0 ? new Map(cellGoals.map(goal => [goal.vertex, goal])) : undefined,
+      goalsByVertex:
+        cellGoals.length > 0
+          ? new Map(cellGoals.map(goal => [goal.vertex, goal]))
+          : undefined,
       surchargesByVertex: surcharges?.get(graph.cell.id),
     };
     this.cells.push(cell);
@@ -116,7 +143,12 @@ export class AStarSearch {
     return cell;
   }
 
-  private relax(cell: VisitedCell, vertex: number, cost: number, parent: number): void {
+  private relax(
+    cell: VisitedCell,
+    vertex: number,
+    cost: number,
+    parent: number,
+  ): void {
     const label = cell.firstLabel + vertex;
     if (cost < this.costs[label]) {
       this.costs[label] = cost;
@@ -125,10 +157,20 @@ export class AStarSearch {
     }
   }
 
-  private crossBorder(neighbour: VisitedCell, border: Border, cost: number, parent: number): void {
+  private crossBorder(
+    neighbour: VisitedCell,
+    border: Border,
+    cost: number,
+    parent: number,
+  ): void {
     const vertex = findEntryVertex(neighbour.graph, border);
     if (vertex !== NO_VERTEX) {
-      this.relax(neighbour, vertex, cost + neighbour.graph.edgeCosts[vertex], parent);
+      this.relax(
+        neighbour,
+        vertex,
+        cost + neighbour.graph.edgeCosts[vertex],
+        parent,
+      );
     }
   }
 
@@ -181,11 +223,17 @@ export class AStarSearch {
 
   private tracePath(): SearchResult {
     const vertices: CellVertex[] = [];
-    for (let label = this.bestLabel; label !== NO_LABEL; label = this.parents[label]) {
+    for (
+      let label = this.bestLabel;
+      label !== NO_LABEL;
+      label = this.parents[label]
+    ) {
       const { graph, firstLabel } = this.cells[this.cellIndexes[label]];
       vertices.push({ graph, vertex: label - firstLabel });
     }
-    const goal = this.cells[this.cellIndexes[this.bestLabel]].goalsByVertex!.get(vertices[0].vertex)!;
+    const goal = this.cells[
+      this.cellIndexes[this.bestLabel]
+    ].goalsByVertex!.get(vertices[0].vertex)!;
     return { vertices: vertices.reverse(), goal };
   }
 }

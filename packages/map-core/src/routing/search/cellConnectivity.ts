@@ -4,7 +4,8 @@ import type { RoadGraph } from '../graph/RoadGraph';
 export function getCellDistance(firstId: number, secondId: number): number {
   return Math.hypot(
     (firstId % CELLS_PER_AXIS) - (secondId % CELLS_PER_AXIS),
-    Math.floor(firstId / CELLS_PER_AXIS) - Math.floor(secondId / CELLS_PER_AXIS),
+    Math.floor(firstId / CELLS_PER_AXIS) -
+      Math.floor(secondId / CELLS_PER_AXIS),
   );
 }
 
@@ -13,13 +14,26 @@ export function getCellDistance(firstId: number, secondId: number): number {
  * a search of the whole network when, for example, the destination is on an island. It grows both
  * sides towards each other, so it ends as soon as the smaller side is exhausted.
  */
-export async function areCellsLinked(roadGraph: RoadGraph, firstId: number, secondId: number): Promise<boolean> {
-  const sides = [firstId, secondId].map(id => ({ start: id, seen: new Set([id]), open: [id], missing: [] as number[] }));
+export async function areCellsLinked(
+  roadGraph: RoadGraph,
+  firstId: number,
+  secondId: number,
+): Promise<boolean> {
+  const sides = [firstId, secondId].map(id => ({
+    start: id,
+    seen: new Set([id]),
+    open: [id],
+    missing: [] as number[],
+  }));
   for (let turn = 0; ; turn++) {
     const side = sides[turn % 2];
     const other = sides[1 - (turn % 2)];
     const cellId = side.open
-      .sort((first, second) => getCellDistance(second, other.start) - getCellDistance(first, other.start))
+      .sort(
+        (first, second) =>
+          getCellDistance(second, other.start) -
+          getCellDistance(first, other.start),
+      )
       .pop();
     if (cellId === undefined) {
       side.missing.forEach(id => roadGraph.missingCellIds.add(id));

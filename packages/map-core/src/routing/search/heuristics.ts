@@ -16,25 +16,37 @@ export type Heuristic = (graph: CellGraph) => CostEstimator;
 const DISTANCE_SAFETY_FACTOR = 0.995;
 const CELL_HEIGHT_UNITS = 4400;
 
-export function createStraightLineHeuristic(goals: Goal[], model: CostModel): Heuristic {
+export function createStraightLineHeuristic(
+  goals: Goal[],
+  model: CostModel,
+): Heuristic {
   const points = goals.map(({ graph: { cell, directedEdges }, vertex }) => {
     const node = cell.startNodes[directedEdges[vertex] ^ 1];
     return cell.nodeCoordinates.subarray(2 * node, 2 * node + 2);
   });
   const [goalLat, goalLng] = points[0];
-  const costPerUnit = model.minimumCostPerM * METRES_PER_UNIT * DISTANCE_SAFETY_FACTOR;
+  const costPerUnit =
+    model.minimumCostPerM * METRES_PER_UNIT * DISTANCE_SAFETY_FACTOR;
   // Distances are measured to the first goal, and another goal may be nearer by this much.
   const offset = Math.min(
-    ...points.map(([lat, lng], index) => goals[index].remainingCost - Math.hypot(lat - goalLat, lng - goalLng) * costPerUnit),
+    ...points.map(
+      ([lat, lng], index) =>
+        goals[index].remainingCost -
+        Math.hypot(lat - goalLat, lng - goalLng) * costPerUnit,
+    ),
   );
   return ({ cell: { startNodes, nodeCoordinates }, directedEdges }) => {
-    const lngScale = getLngScale(Math.max(Math.abs(goalLat), Math.abs(nodeCoordinates[0])) + CELL_HEIGHT_UNITS);
+    const lngScale = getLngScale(
+      Math.max(Math.abs(goalLat), Math.abs(nodeCoordinates[0])) +
+        CELL_HEIGHT_UNITS,
+    );
     const { sqrt } = Math;
     return vertex => {
       const index = 2 * startNodes[directedEdges[vertex] ^ 1];
       const north = nodeCoordinates[index] - goalLat;
       const east = (nodeCoordinates[index + 1] - goalLng) * lngScale;
-      const estimate = (sqrt(north * north + east * east) * costPerUnit + offset) | 0;
+      const estimate =
+        (sqrt(north * north + east * east) * costPerUnit + offset) | 0;
       return estimate > 0 ? estimate : 0;
     };
   };
@@ -47,7 +59,12 @@ export function createLandmarkHeuristic(goals: Goal[]): Heuristic {
   const goalPotentials = new Int32Array(columnCount).map((_, column) =>
     goals.reduce(
       (minimum, { graph, vertex, remainingCost }) =>
-        Math.min(minimum, graph.landmarks!.potentials[vertex * columnCount + column] + Math.floor(remainingCost / costPerUnit) - 1),
+        Math.min(
+          minimum,
+          graph.landmarks!.potentials[vertex * columnCount + column] +
+            Math.floor(remainingCost / costPerUnit) -
+            1,
+        ),
       Infinity,
     ),
   );
@@ -57,7 +74,8 @@ export function createLandmarkHeuristic(goals: Goal[]): Heuristic {
       const rowStart = vertex * columnCount;
       let bound = 0;
       for (let column = 0; column < columnCount; column++) {
-        const difference = goalPotentials[column] - potentials[rowStart + column];
+        const difference =
+          goalPotentials[column] - potentials[rowStart + column];
         bound = difference > bound ? difference : bound;
       }
       return bound * costPerUnit;

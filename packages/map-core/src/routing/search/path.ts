@@ -1,7 +1,16 @@
 import { findArc } from '../graph/cellGraph';
-import { listAdjacent, predecessors, type CellVertex, type RoadGraph } from '../graph/RoadGraph';
+import {
+  listAdjacent,
+  predecessors,
+  type CellVertex,
+  type RoadGraph,
+} from '../graph/RoadGraph';
 import { AStarSearch, type Surcharges } from './AStarSearch';
-import { createLandmarkHeuristic, createStraightLineHeuristic, type Goal } from './heuristics';
+import {
+  createLandmarkHeuristic,
+  createStraightLineHeuristic,
+  type Goal,
+} from './heuristics';
 
 /** A point on a directed edge. */
 export interface EdgePosition extends CellVertex {
@@ -39,8 +48,13 @@ function getArcCost(from: CellVertex, to: CellVertex): number {
     : to.graph.edgeCosts[to.vertex];
 }
 
-export function computePathCost({ departure, arrival, vertices }: Path): number {
-  let cost = departure.penalty + getCostToEdgeEnd(departure) - getCostToEdgeEnd(arrival);
+export function computePathCost({
+  departure,
+  arrival,
+  vertices,
+}: Path): number {
+  let cost =
+    departure.penalty + getCostToEdgeEnd(departure) - getCostToEdgeEnd(arrival);
   for (let index = 1; index < vertices.length; index++) {
     cost += getArcCost(vertices[index - 1], vertices[index]);
   }
@@ -48,21 +62,45 @@ export function computePathCost({ departure, arrival, vertices }: Path): number 
 }
 
 /** The cheapest path that stays on one edge. */
-function findDirectPath(departures: Departure[], arrivals: EdgePosition[]): Path | null {
+function findDirectPath(
+  departures: Departure[],
+  arrivals: EdgePosition[],
+): Path | null {
   const paths = departures.flatMap(departure =>
     arrivals
-      .filter(({ graph, vertex, fraction }) => graph === departure.graph && vertex === departure.vertex && fraction >= departure.fraction)
+      .filter(
+        ({ graph, vertex, fraction }) =>
+          graph === departure.graph &&
+          vertex === departure.vertex &&
+          fraction >= departure.fraction,
+      )
       .map(arrival => ({ departure, arrival, vertices: [departure] })),
   );
-  return paths.sort((first, second) => computePathCost(first) - computePathCost(second))[0] ?? null;
+  return (
+    paths.sort(
+      (first, second) => computePathCost(first) - computePathCost(second),
+    )[0] ?? null
+  );
 }
 
 /** The search ends on the edge before an arrival, so that a path may leave an edge and return to an earlier point of it. */
-async function listGoals(roadGraph: RoadGraph, arrivals: EdgePosition[]): Promise<ArrivalGoal[]> {
+async function listGoals(
+  roadGraph: RoadGraph,
+  arrivals: EdgePosition[],
+): Promise<ArrivalGoal[]> {
   const goals: ArrivalGoal[] = [];
   for (const arrival of arrivals) {
-    for (const { graph, vertex, arcCost } of await listAdjacent(roadGraph, predecessors, arrival)) {
-      goals.push({ graph, vertex, remainingCost: arcCost - getCostToEdgeEnd(arrival), arrival });
+    for (const { graph, vertex, arcCost } of await listAdjacent(
+      roadGraph,
+      predecessors,
+      arrival,
+    )) {
+      goals.push({
+        graph,
+        vertex,
+        remainingCost: arcCost - getCostToEdgeEnd(arrival),
+        arrival,
+      });
     }
   }
   return goals;
@@ -81,7 +119,9 @@ export async function findPath(
 ): Promise<Path | null> {
   const directPath = findDirectPath(departures, arrivals);
   const components = departures.map(getComponent);
-  const goals = (await listGoals(roadGraph, arrivals)).filter(goal => components.includes(getComponent(goal)));
+  const goals = (await listGoals(roadGraph, arrivals)).filter(goal =>
+    components.includes(getComponent(goal)),
+  );
   if (goals.length === 0) {
     return directPath;
   }
@@ -107,7 +147,9 @@ export async function findPath(
   const [first] = result.vertices;
   const { arrival } = goals.find(goal => goal === result.goal)!;
   return {
-    departure: departures.find(({ graph, vertex }) => graph === first.graph && vertex === first.vertex)!,
+    departure: departures.find(
+      ({ graph, vertex }) => graph === first.graph && vertex === first.vertex,
+    )!,
     arrival,
     vertices: [...result.vertices, arrival],
   };

@@ -35,16 +35,25 @@ interface Candidate {
   inbound: Enclave;
 }
 
-async function findEnclave(roadGraph: RoadGraph, traversal: Traversal, starts: CellVertex[]): Promise<Enclave> {
+async function findEnclave(
+  roadGraph: RoadGraph,
+  traversal: Traversal,
+  starts: CellVertex[],
+): Promise<Enclave> {
   const queue = [...starts];
   const keys = new Set(starts.map(getVertexKey));
   for (let index = 0; index < queue.length; index++) {
     const from = queue[index];
     const border = traversal.findBorder(from);
-    if (keys.size > MAXIMUM_ENCLAVE_VERTEX_COUNT || (border && !(await roadGraph.loadCellGraph(border.neighbourId)))) {
+    if (
+      keys.size > MAXIMUM_ENCLAVE_VERTEX_COUNT ||
+      (border && !(await roadGraph.loadCellGraph(border.neighbourId)))
+    ) {
       return null;
     }
-    for (const next of border ? await listAdjacent(roadGraph, traversal, from) : traversal.listWithinCell(from)) {
+    for (const next of border
+      ? await listAdjacent(roadGraph, traversal, from)
+      : traversal.listWithinCell(from)) {
       if (keys.size < keys.add(getVertexKey(next)).size) {
         queue.push(next);
       }
@@ -59,27 +68,47 @@ function containsAny(enclave: Set<number>, vertices: CellVertex[]): boolean {
 
 /** Whether `vertices` lead nowhere that the start of `enclave` does not. */
 function isWithin(enclave: Enclave, vertices: CellVertex[]): boolean {
-  return !enclave || vertices.every(vertex => enclave.has(getVertexKey(vertex)));
+  return (
+    !enclave || vertices.every(vertex => enclave.has(getVertexKey(vertex)))
+  );
 }
 
-async function listCandidates(roadGraph: RoadGraph, waypoints: RouteWaypoint[], index: number): Promise<Candidate[]> {
+async function listCandidates(
+  roadGraph: RoadGraph,
+  waypoints: RouteWaypoint[],
+  index: number,
+): Promise<Candidate[]> {
   const { lat, lng } = waypoints[index];
   const heading = index === 0 ? waypoints[index].heading : undefined;
   const candidates: Candidate[] = [];
   let previousRadiusM = -1;
   for (const radiusM of SEARCH_RADII_M) {
-    for (const snap of await findSnaps(roadGraph, { lat, lng, heading }, radiusM)) {
-      if (snap.scoreM > (candidates[0]?.snap.scoreM ?? Infinity) + MAXIMUM_SUBSTITUTE_OFFSET_M) {
+    for (const snap of await findSnaps(
+      roadGraph,
+      { lat, lng, heading },
+      radiusM,
+    )) {
+      if (
+        snap.scoreM >
+        (candidates[0]?.snap.scoreM ?? Infinity) + MAXIMUM_SUBSTITUTE_OFFSET_M
+      ) {
         return candidates;
       }
       const departures = listDepartures(snap, heading, roadGraph.model);
       const arrivals = listArrivals(snap);
-      const isRedundant = candidates.some(({ outbound, inbound }) => isWithin(outbound, departures) && isWithin(inbound, arrivals));
+      const isRedundant = candidates.some(
+        ({ outbound, inbound }) =>
+          isWithin(outbound, departures) && isWithin(inbound, arrivals),
+      );
       if (snap.scoreM <= previousRadiusM || isRedundant) {
         continue;
       }
-      const outbound = index < waypoints.length - 1 ? await findEnclave(roadGraph, successors, departures) : null;
-      const inbound = index > 0 ? await findEnclave(roadGraph, predecessors, arrivals) : null;
+      const outbound =
+        index < waypoints.length - 1
+          ? await findEnclave(roadGraph, successors, departures)
+          : null;
+      const inbound =
+        index > 0 ? await findEnclave(roadGraph, predecessors, arrivals) : null;
       candidates.push({ snap, departures, arrivals, outbound, inbound });
       if (!outbound && !inbound) {
         return candidates;
@@ -101,12 +130,24 @@ function sumScoresM(chain: Candidate[]): number {
   return chain.reduce((sum, { snap }) => sum + snap.scoreM, 0);
 }
 
-export async function selectSnaps(roadGraph: RoadGraph, waypoints: RouteWaypoint[]): Promise<Snap[]> {
+export async function selectSnaps(
+  roadGraph: RoadGraph,
+  waypoints: RouteWaypoint[],
+): Promise<Snap[]> {
   const candidateLists: Candidate[][] = [];
-  for (let waypointIndex = 0; waypointIndex < waypoints.length; waypointIndex++) {
-    candidateLists.push(await listCandidates(roadGraph, waypoints, waypointIndex));
+  for (
+    let waypointIndex = 0;
+    waypointIndex < waypoints.length;
+    waypointIndex++
+  ) {
+    candidateLists.push(
+      await listCandidates(roadGraph, waypoints, waypointIndex),
+    );
     if (candidateLists[waypointIndex].length === 0) {
-      throw new RouteFailureError({ code: 'waypoint_far_from_road', waypointIndex });
+      throw new RouteFailureError({
+        code: 'waypoint_far_from_road',
+        waypointIndex,
+      });
     }
   }
   // The nearest chain that ends at each candidate of the current waypoint, the nearest first.
@@ -114,7 +155,9 @@ export async function selectSnaps(roadGraph: RoadGraph, waypoints: RouteWaypoint
   candidateLists.slice(1).forEach((candidates, legIndex) => {
     chains = candidates
       .flatMap(candidate => {
-        const chain = chains.find(previous => canReach(previous[legIndex], candidate));
+        const chain = chains.find(previous =>
+          canReach(previous[legIndex], candidate),
+        );
         return chain ? [[...chain, candidate]] : [];
       })
       .sort((first, second) => sumScoresM(first) - sumScoresM(second));

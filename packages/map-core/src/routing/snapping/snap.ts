@@ -28,61 +28,121 @@ export interface Snap extends EdgeProjection {
 }
 
 function listUsableDirections({ vertices }: CellGraph, edge: number): number[] {
-  return [2 * edge, 2 * edge + 1].filter(directedEdge => vertices[directedEdge] !== NO_VERTEX);
+  return [2 * edge, 2 * edge + 1].filter(
+    directedEdge => vertices[directedEdge] !== NO_VERTEX,
+  );
 }
 
-function getHeadingError(projection: EdgeProjection, directedEdge: number, heading: number): number {
-  return Math.abs(wrapDegrees(projection.bearing + 180 * (directedEdge & 1) - heading));
+function getHeadingError(
+  projection: EdgeProjection,
+  directedEdge: number,
+  heading: number,
+): number {
+  return Math.abs(
+    wrapDegrees(projection.bearing + 180 * (directedEdge & 1) - heading),
+  );
 }
 
-function computeOffsetM(graph: CellGraph, projection: EdgeProjection, heading: number | undefined): number {
+function computeOffsetM(
+  graph: CellGraph,
+  projection: EdgeProjection,
+  heading: number | undefined,
+): number {
   if (heading === undefined) {
     const flags = graph.cell.getFlags(2 * projection.edge);
-    return INDIRECT_ROAD_OFFSETS_M.reduce((sum, [flag, offsetM]) => sum + (flags & flag ? offsetM : 0), 0);
+    return INDIRECT_ROAD_OFFSETS_M.reduce(
+      (sum, [flag, offsetM]) => sum + (flags & flag ? offsetM : 0),
+      0,
+    );
   }
-  const errors = listUsableDirections(graph, projection.edge).map(directedEdge =>
-    getHeadingError(projection, directedEdge, heading),
+  const errors = listUsableDirections(graph, projection.edge).map(
+    directedEdge => getHeadingError(projection, directedEdge, heading),
   );
   return (Math.min(...errors) / 90) * HEADING_OFFSET_M;
 }
 
 /** The usable edges whose score is at most `radiusM`, the best first. */
-export async function findSnaps(roadGraph: RoadGraph, waypoint: RouteWaypoint, radiusM: number): Promise<Snap[]> {
+export async function findSnaps(
+  roadGraph: RoadGraph,
+  waypoint: RouteWaypoint,
+  radiusM: number,
+): Promise<Snap[]> {
   const snaps: Snap[] = [];
-  for (const tile of listTilesInBbox(createBboxAround(waypoint, radiusM), ROUTING_CELL_ZOOM)) {
+  for (const tile of listTilesInBbox(
+    createBboxAround(waypoint, radiusM),
+    ROUTING_CELL_ZOOM,
+  )) {
     const graph = await roadGraph.loadCellGraph(getCellId(tile));
     if (!graph) {
       continue;
     }
     const { geometry, originalsByCopy } = graph.cell;
-    for (const projection of geometry.findEdgesNear(waypoint.lat * UNITS_PER_DEGREE, waypoint.lng * UNITS_PER_DEGREE, radiusM)) {
+    for (const projection of geometry.findEdgesNear(
+      waypoint.lat * UNITS_PER_DEGREE,
+      waypoint.lng * UNITS_PER_DEGREE,
+      radiusM,
+    )) {
       const { edge, distanceM, fraction, bearing, isLeft } = projection;
-      if (listUsableDirections(graph, edge).length > 0 && !originalsByCopy.has(edge)) {
-        const scoreM = distanceM + computeOffsetM(graph, projection, waypoint.heading);
-        snaps.push({ graph, edge, distanceM, fraction, bearing, isLeft, scoreM });
+      if (
+        listUsableDirections(graph, edge).length > 0 &&
+        !originalsByCopy.has(edge)
+      ) {
+        const scoreM =
+          distanceM + computeOffsetM(graph, projection, waypoint.heading);
+        snaps.push({
+          graph,
+          edge,
+          distanceM,
+          fraction,
+          bearing,
+          isLeft,
+          scoreM,
+        });
       }
     }
   }
-  return snaps.filter(snap => snap.scoreM <= radiusM).sort((first, second) => first.scoreM - second.scoreM);
+  return snaps
+    .filter(snap => snap.scoreM <= radiusM)
+    .sort((first, second) => first.scoreM - second.scoreM);
 }
 
 /** The directed edges that leave the junction at which `snap` lies, or null when it lies between junctions. */
-function listJunctionExits({ graph: { cell }, edge, fraction }: Snap): number[] | null {
-  if ((Math.min(fraction, 1 - fraction) * cell.lengthsDm[edge]) / 10 > JUNCTION_RADIUS_M) {
+function listJunctionExits({
+  graph: { cell },
+  edge,
+  fraction,
+}: Snap): number[] | null {
+  if (
+    (Math.min(fraction, 1 - fraction) * cell.lengthsDm[edge]) / 10 >
+    JUNCTION_RADIUS_M
+  ) {
     return null;
   }
   const node = cell.startNodes[2 * edge + Math.round(fraction)];
-  const exits = Array.from(cell.exits.subarray(cell.firstExits[node], cell.firstExits[node + 1]));
+  const exits = Array.from(
+    cell.exits.subarray(cell.firstExits[node], cell.firstExits[node + 1]),
+  );
   return exits.length > 2 ? exits : null;
 }
 
-function listPositions(graph: CellGraph, directedEdges: number[], getFraction: (directedEdge: number) => number): EdgePosition[] {
+function listPositions(
+  graph: CellGraph,
+  directedEdges: number[],
+  getFraction: (directedEdge: number) => number,
+): EdgePosition[] {
   return directedEdges
-    .map(directedEdge => ({ graph, vertex: graph.vertices[directedEdge], fraction: getFraction(directedEdge) }))
+    .map(directedEdge => ({
+      graph,
+      vertex: graph.vertices[directedEdge],
+      fraction: getFraction(directedEdge),
+    }))
     .filter(({ vertex }) => vertex !== NO_VERTEX);
 }
 
-function listPositionsAlong({ graph, fraction }: Snap, edges: number[]): EdgePosition[] {
+function listPositionsAlong(
+  { graph, fraction }: Snap,
+  edges: number[],
+): EdgePosition[] {
   return listPositions(
     graph,
     edges.flatMap(edge => [2 * edge, 2 * edge + 1]),
@@ -90,21 +150,43 @@ function listPositionsAlong({ graph, fraction }: Snap, edges: number[]): EdgePos
   );
 }
 
-function createDeparture({ graph, vertex, fraction }: EdgePosition, isReversal: boolean, model: CostModel): Departure {
-  return { graph, vertex, fraction, isReversal, penalty: isReversal ? model.reversalPenaltyS * COST_PER_SECOND : 0 };
+function createDeparture(
+  { graph, vertex, fraction }: EdgePosition,
+  isReversal: boolean,
+  model: CostModel,
+): Departure {
+  return {
+    graph,
+    vertex,
+    fraction,
+    isReversal,
+    penalty: isReversal ? model.reversalPenaltyS * COST_PER_SECOND : 0,
+  };
 }
 
-export function listDepartures(snap: Snap, heading: number | undefined, model: CostModel): Departure[] {
+export function listDepartures(
+  snap: Snap,
+  heading: number | undefined,
+  model: CostModel,
+): Departure[] {
   const { graph } = snap;
   // With a heading the traveller is on one road, and the turn restrictions from that road apply.
   const exits = heading === undefined ? listJunctionExits(snap) : null;
   const positions = exits
-    ? listPositions(graph, exits.filter(exit => !graph.cell.originalsByCopy.has(exit >> 1)), () => 0)
+    ? listPositions(
+        graph,
+        exits.filter(exit => !graph.cell.originalsByCopy.has(exit >> 1)),
+        () => 0,
+      )
     : [];
-  return (positions.length > 0 ? positions : listPositionsAlong(snap, [snap.edge])).map(position =>
+  return (
+    positions.length > 0 ? positions : listPositionsAlong(snap, [snap.edge])
+  ).map(position =>
     createDeparture(
       position,
-      heading !== undefined && getHeadingError(snap, graph.directedEdges[position.vertex], heading) > 90,
+      heading !== undefined &&
+        getHeadingError(snap, graph.directedEdges[position.vertex], heading) >
+          90,
       model,
     ),
   );
@@ -126,8 +208,18 @@ export function listArrivals(snap: Snap): EdgePosition[] {
 }
 
 /** The ways to leave a stop: onwards, or back along the same road. */
-export function listDeparturesAfter(arrival: EdgePosition, model: CostModel): Departure[] {
+export function listDeparturesAfter(
+  arrival: EdgePosition,
+  model: CostModel,
+): Departure[] {
   const { graph, vertex, fraction } = arrival;
-  const reversals = listPositions(graph, [graph.cell.getOriginal(graph.directedEdges[vertex]) ^ 1], () => 1 - fraction);
-  return [createDeparture(arrival, false, model), ...reversals.map(position => createDeparture(position, true, model))];
+  const reversals = listPositions(
+    graph,
+    [graph.cell.getOriginal(graph.directedEdges[vertex]) ^ 1],
+    () => 1 - fraction,
+  );
+  return [
+    createDeparture(arrival, false, model),
+    ...reversals.map(position => createDeparture(position, true, model)),
+  ];
 }
