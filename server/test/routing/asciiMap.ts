@@ -35,16 +35,25 @@ export interface MapDefinition {
   ways: Record<string, OsmTags>;
   nodes?: Record<string, OsmTags>;
   /** `via` is one node or a list of ways. */
-  restrictions?: { from: string; via: string | string[]; to: string; tags: OsmTags }[];
+  restrictions?: {
+    from: string;
+    via: string | string[];
+    to: string;
+    tags: OsmTags;
+  }[];
   /** The width of a character. A line is twice as high. */
   columnM?: number;
   location?: LatLng;
 }
 
-type RouteOptions = Omit<RouteRequest, 'mode' | 'waypoints'> & { heading?: number };
+type RouteOptions = Omit<RouteRequest, 'mode' | 'waypoints'> & {
+  heading?: number;
+};
 
 function formatStep({ maneuver, street }: RouteStep) {
-  const detail = maneuver.roundaboutExit ?? (maneuver.direction === 'straight' ? null : maneuver.direction);
+  const detail =
+    maneuver.roundaboutExit ??
+    (maneuver.direction === 'straight' ? null : maneuver.direction);
   return [maneuver.type, detail, street?.nameLocal].filter(Boolean).join(' ');
 }
 
@@ -58,14 +67,22 @@ export class AsciiMap {
   ) {
     const { grid, columnM = 50, location = GEORGIA } = definition;
     const { z, x, y } = getTileAt(location, ROUTING_CELL_ZOOM);
-    const [west, , , north] = getTileBbox({ z, x: x + 2 * (index % MAPS_PER_ROW), y: y + 2 * Math.floor(index / MAPS_PER_ROW) });
+    const [west, , , north] = getTileBbox({
+      z,
+      x: x + 2 * (index % MAPS_PER_ROW),
+      y: y + 2 * Math.floor(index / MAPS_PER_ROW),
+    });
     const lines = grid.split('\n').filter(line => line.trim());
     const indent = Math.min(...lines.map(line => line.search(/\S/)));
     lines.forEach((line, row) => {
       for (const match of line.matchAll(/\w/g)) {
         // Every map lies across the corner of four cells, so that every test also crosses their borders.
         const column = match.index - indent - 3.3;
-        this.points[match[0]] = offsetPoint({ lat: north, lng: west }, column * columnM, (0.6 - row) * 2 * columnM);
+        this.points[match[0]] = offsetPoint(
+          { lat: north, lng: west },
+          column * columnM,
+          (0.6 - row) * 2 * columnM,
+        );
       }
     });
   }
@@ -74,10 +91,19 @@ export class AsciiMap {
     const { ways, nodes = {}, restrictions = [] } = this.definition;
     const firstId = this.index * IDS_PER_MAP + 1;
     const getNodeId = (name: string) => firstId + name.charCodeAt(0);
-    const getWayId = (name: string) => firstId + Object.keys(ways).indexOf(name);
-    const createWayMember = (name: string, role: string) => ({ type: 'way' as const, id: getWayId(name), role });
+    const getWayId = (name: string) =>
+      firstId + Object.keys(ways).indexOf(name);
+    const createWayMember = (name: string, role: string) => ({
+      type: 'way' as const,
+      id: getWayId(name),
+      role,
+    });
     return {
-      nodes: Object.entries(this.points).map(([name, point]) => ({ ...point, id: getNodeId(name), tags: nodes[name] })),
+      nodes: Object.entries(this.points).map(([name, point]) => ({
+        ...point,
+        id: getNodeId(name),
+        tags: nodes[name],
+      })),
       ways: Object.entries(ways).map(([name, tags]) => ({
         id: getWayId(name),
         nodeIds: [...name].map(getNodeId),
@@ -98,24 +124,41 @@ export class AsciiMap {
   }
 
   /** Each character of `waypoints` names a node. */
-  requestRoutes(mode: TravelMode, waypoints: string, { heading, ...options }: RouteOptions = {}) {
+  requestRoutes(
+    mode: TravelMode,
+    waypoints: string,
+    { heading, ...options }: RouteOptions = {},
+  ) {
     const [origin, ...rest] = [...waypoints].map(name => this.points[name]);
-    return this.server.api.post('/routes').send({ mode, waypoints: [{ ...origin, heading }, ...rest], ...options });
+    return this.server.api
+      .post('/routes')
+      .send({ mode, waypoints: [{ ...origin, heading }, ...rest], ...options });
   }
 
-  async getRoute(mode: TravelMode, waypoints: string, options?: RouteOptions): Promise<Route> {
-    return (await this.requestRoutes(mode, waypoints, options).expect(200)).body.routes[0];
+  async getRoute(
+    mode: TravelMode,
+    waypoints: string,
+    options?: RouteOptions,
+  ): Promise<Route> {
+    return (await this.requestRoutes(mode, waypoints, options).expect(200)).body
+      .routes[0];
   }
 
   /** The names of the nodes that the route passes, or the error code. */
-  async getPath(mode: TravelMode, waypoints: string, options?: RouteOptions): Promise<string> {
+  async getPath(
+    mode: TravelMode,
+    waypoints: string,
+    options?: RouteOptions,
+  ): Promise<string> {
     const { body } = await this.requestRoutes(mode, waypoints, options);
     return body.code ?? this.formatPath(body.routes[0]);
   }
 
   /** For example `turn left High Street` or `roundabout 2`. */
   async getSteps(mode: TravelMode, waypoints: string, options?: RouteOptions) {
-    return (await this.getRoute(mode, waypoints, options)).steps.map(formatStep);
+    return (await this.getRoute(mode, waypoints, options)).steps.map(
+      formatStep,
+    );
   }
 
   formatPath(route: Route) {
@@ -124,8 +167,16 @@ export class AsciiMap {
       const start = line[index];
       const lengthM = computeDistanceM(start, end);
       return Object.entries(this.points)
-        .map(([name, point]) => ({ name, fromStartM: computeDistanceM(start, point), toEndM: computeDistanceM(point, end) }))
-        .filter(({ fromStartM, toEndM }) => Math.min(fromStartM, toEndM) < NODE_RADIUS_M || fromStartM + toEndM - lengthM < 0.1)
+        .map(([name, point]) => ({
+          name,
+          fromStartM: computeDistanceM(start, point),
+          toEndM: computeDistanceM(point, end),
+        }))
+        .filter(
+          ({ fromStartM, toEndM }) =>
+            Math.min(fromStartM, toEndM) < NODE_RADIUS_M ||
+            fromStartM + toEndM - lengthM < 0.1,
+        )
         .sort((first, second) => first.fromStartM - second.fromStartM)
         .map(({ name }) => name);
     });
@@ -145,7 +196,11 @@ export async function createMapTester() {
       relations: elements.flatMap(({ relations }) => relations),
     });
   });
-  return (name: string, definition: MapDefinition, runTest: (map: AsciiMap) => Promise<void>) => {
+  return (
+    name: string,
+    definition: MapDefinition,
+    runTest: (map: AsciiMap) => Promise<void>,
+  ) => {
     const map = new AsciiMap(server, definition, maps.length);
     maps.push(map);
     it(name, () => runTest(map));
