@@ -1,6 +1,7 @@
 import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useAccountSynchronization } from '../api/account';
+import { useSavedPlaceSynchronization } from '../api/savedPlaces';
 import { useTripServices } from '../guidance/useTripServices';
 import { useIsForeground } from '../hooks/useIsForeground';
 import { useForegroundLocationTracking } from '../hooks/useUserLocation';
@@ -15,6 +16,7 @@ export function SessionServices(): null {
   useAccountSynchronization();
   useForegroundLocationTracking();
   useOfflineServices();
+  useSavedPlaceSynchronization();
   useTripServices();
   useSocialServices();
   return null;

@@ -177,6 +177,11 @@ describe('GET /places/{placeId}', () => {
     expect((await api.get(`/places/${id}`)).body.isRetired).toBe(true);
   });
 
+  it('returns 404 for a place that moderation has hidden', async () => {
+    const { id } = await insertPlace({ retiredAt: new Date(), overriddenColumns: ['retired_at'] });
+    expect((await api.get(`/places/${id}`)).status).toBe(404);
+  });
+
   it('returns 404 for an unknown id and 400 for a malformed one', async () => {
     expect((await api.get(`/places/${createPlaceId('way/1')}`)).status).toBe(
       404,

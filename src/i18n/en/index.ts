@@ -2,7 +2,6 @@ export { common } from './common';
 export { auth } from './auth';
 export { profile } from './profile';
 export { place } from './place';
-export { categories } from './categories';
 export { search } from './search';
 export { map } from './map';
 export { route } from './route';

@@ -145,12 +145,12 @@ async function selectDetails(
   );
 }
 
-/** Also finds a retired place, which a saved place or an old link may refer to. */
+/** Also finds a place that an import retired, since links and saved places outlive it, but not one hidden by moderation. */
 export async function findPlace(
   database: Database,
   placeId: string,
 ): Promise<PlaceDetail | undefined> {
-  const [place] = await selectDetails(database, sql`places.id = ${placeId}`);
+  const [place] = await selectDetails(database, sql`places.id = ${placeId} and not 'retired_at' = any(overridden_columns)`);
   return place;
 }
 

@@ -1,0 +1,11 @@
+export { useNameLanguage } from '../../config/settings';
+export * from './DisplayNameText';
+export * from './NameText';
+export * from './OpeningStatusText';
+export * from './PlaceMetaLine';
+export * from './PlaceRow';
+export * from './SaveButton';
+export * from './useCategoryLabels';
+export * from './useDisplayName';
+export * from './useOpeningStatusLabel';
+export * from './ContentRow';
