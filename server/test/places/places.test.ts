@@ -178,7 +178,10 @@ describe('GET /places/{placeId}', () => {
   });
 
   it('returns 404 for a place that moderation has hidden', async () => {
-    const { id } = await insertPlace({ retiredAt: new Date(), overriddenColumns: ['retired_at'] });
+    const { id } = await insertPlace({
+      retiredAt: new Date(),
+      overriddenColumns: ['retired_at'],
+    });
     expect((await api.get(`/places/${id}`)).status).toBe(404);
   });
 

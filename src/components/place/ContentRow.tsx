@@ -17,14 +17,30 @@ interface ContentRowProps {
 }
 
 /** A `ListRow` whose text is composed by the caller, for names in any script and coloured statuses. */
-export function ContentRow({ label, leading, trailingIcon, trailing, isExpanded, hasDivider = true, onPress, children }: ContentRowProps): ReactElement {
+export function ContentRow({
+  label,
+  leading,
+  trailingIcon,
+  trailing,
+  isExpanded,
+  hasDivider = true,
+  onPress,
+  children,
+}: ContentRowProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={[styles.row, hasDivider && styles.divider]}>
-      <Touchable label={label} aria-expanded={isExpanded} onPress={() => onPress()} style={[styles.row, styles.target]}>
+      <Touchable
+        label={label}
+        aria-expanded={isExpanded}
+        onPress={() => onPress()}
+        style={[styles.row, styles.target]}
+      >
         {leading}
         <View style={styles.text}>{children}</View>
-        {trailingIcon && <Icon name={trailingIcon} size={18} color="onSurfaceVariant" />}
+        {trailingIcon && (
+          <Icon name={trailingIcon} size={18} color="onSurfaceVariant" />
+        )}
       </Touchable>
       {trailing}
     </View>
@@ -33,7 +49,10 @@ export function ContentRow({ label, leading, trailingIcon, trailing, isExpanded,
 
 const useStyles = defineStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center' },
-  divider: { borderBottomWidth: StyleSheet.hairlineWidth, borderBottomColor: colors.outline },
+  divider: {
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.outline,
+  },
   target: { flex: 1, minHeight: 52, gap: spacing.md, paddingVertical: 11 },
   text: { flex: 1 },
 }));

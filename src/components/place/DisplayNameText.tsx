@@ -21,15 +21,28 @@ interface DisplayNameTextProps {
 }
 
 /** Both names, one beneath the other. */
-export function DisplayNameText({ name, variant = 'bodyStrong', numberOfLines, style }: DisplayNameTextProps): ReactElement {
+export function DisplayNameText({
+  name,
+  variant = 'bodyStrong',
+  numberOfLines,
+  style,
+}: DisplayNameTextProps): ReactElement {
   const isHeading = variant === 'display' || variant === 'title';
   return (
     <View style={style}>
-      <NameText role={isHeading ? 'heading' : undefined} variant={variant} numberOfLines={numberOfLines}>
+      <NameText
+        role={isHeading ? 'heading' : undefined}
+        variant={variant}
+        numberOfLines={numberOfLines}
+      >
         {name.primary}
       </NameText>
       {name.secondary !== null && (
-        <NameText variant={SECONDARY_VARIANTS[variant]} color="onSurfaceVariant" numberOfLines={numberOfLines}>
+        <NameText
+          variant={SECONDARY_VARIANTS[variant]}
+          color="onSurfaceVariant"
+          numberOfLines={numberOfLines}
+        >
           {name.secondary}
         </NameText>
       )}

@@ -11,14 +11,24 @@ interface OpeningStatusTextProps {
 }
 
 /** "Open until 19:00", or nothing when the status is unknown. It can be nested in other text. */
-export function OpeningStatusText({ place, variant = 'caption', prefix }: OpeningStatusTextProps): ReactElement | null {
+export function OpeningStatusText({
+  place,
+  variant = 'caption',
+  prefix,
+}: OpeningStatusTextProps): ReactElement | null {
   const label = useOpeningStatusLabel(place);
   const isCaption = variant === 'caption';
   return (
     label && (
-      <AppText variant={variant} color={isCaption ? 'onSurfaceVariant' : 'onSurface'}>
+      <AppText
+        variant={variant}
+        color={isCaption ? 'onSurfaceVariant' : 'onSurface'}
+      >
         {prefix}
-        <AppText variant={isCaption ? 'captionStrong' : variant} color={label.color}>
+        <AppText
+          variant={isCaption ? 'captionStrong' : variant}
+          color={label.color}
+        >
           {label.state}
         </AppText>
         {label.detail}

@@ -8,7 +8,10 @@ import { useCategoryLabels } from './useCategoryLabels';
 const SEPARATOR = ' · ';
 
 export interface PlaceMetaProps {
-  place: Pick<PlaceSummary, 'nameLocal' | 'category' | 'hours' | 'timeZone' | 'lat' | 'lng'>;
+  place: Pick<
+    PlaceSummary,
+    'nameLocal' | 'category' | 'hours' | 'timeZone' | 'lat' | 'lng'
+  >;
   distanceM?: number | null;
 }
 
@@ -16,7 +19,10 @@ export interface PlaceMetaProps {
 export function usePlaceCaption({ place, distanceM }: PlaceMetaProps): string {
   const { getCategoryLabel } = useCategoryLabels();
   const { formatDistance } = useFormatters();
-  return [place.nameLocal !== null && getCategoryLabel(place.category), typeof distanceM === 'number' && formatDistance(distanceM)]
+  return [
+    place.nameLocal !== null && getCategoryLabel(place.category),
+    typeof distanceM === 'number' && formatDistance(distanceM),
+  ]
     .filter(Boolean)
     .join(SEPARATOR);
 }

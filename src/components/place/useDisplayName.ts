@@ -1,5 +1,9 @@
 import type { Category } from '@okolo/map-core/categories';
-import { getDisplayName, type DisplayName, type NamedFeature } from '@okolo/map-core/names';
+import {
+  getDisplayName,
+  type DisplayName,
+  type NamedFeature,
+} from '@okolo/map-core/names';
 import { getCategoryLabel, type SavedPlace } from '@okolo/map-core/places';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +21,9 @@ export function useGetDisplayName(): (feature: LabelledFeature) => DisplayName {
   return useCallback(
     feature =>
       getDisplayName(feature, nameLanguage) ?? {
-        primary: feature.category ? getCategoryLabel(feature.category, language) : t('unnamedPoint'),
+        primary: feature.category
+          ? getCategoryLabel(feature.category, language)
+          : t('unnamedPoint'),
         secondary: null,
       },
     [nameLanguage, language, t],
@@ -35,8 +41,13 @@ export function useSavedPlaceName(): (savedPlace: SavedPlace) => DisplayName {
   return useCallback(
     savedPlace => {
       const name = getFeatureName(savedPlace);
-      const label = savedPlace.kind === 'favorite' ? savedPlace.label : t(`saved.${savedPlace.kind}`);
-      return label === null ? name : { primary: label, secondary: name.primary };
+      const label =
+        savedPlace.kind === 'favorite'
+          ? savedPlace.label
+          : t(`saved.${savedPlace.kind}`);
+      return label === null
+        ? name
+        : { primary: label, secondary: name.primary };
     },
     [getFeatureName, t],
   );

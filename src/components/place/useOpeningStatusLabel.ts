@@ -1,4 +1,9 @@
-import { getOpeningStatus, MINUTES_PER_DAY, type OpeningStatus, type PlaceHours } from '@okolo/map-core/hours';
+import {
+  getOpeningStatus,
+  MINUTES_PER_DAY,
+  type OpeningStatus,
+  type PlaceHours,
+} from '@okolo/map-core/hours';
 import type { TFunction } from 'i18next';
 import moment from 'moment';
 import { useTranslation } from 'react-i18next';
@@ -28,8 +33,10 @@ export function useHoursFormatters(): HoursFormatters {
   const language = useLanguage();
   return {
     // No time zone changed its offset on this date, so every wall-clock time exists on it.
-    formatMinuteOfDay: minute => formatTime(new Date(2001, 0, 10, 0, minute % MINUTES_PER_DAY)),
-    formatWeekday: (weekday, format) => moment().locale(language).day(weekday).format(format),
+    formatMinuteOfDay: minute =>
+      formatTime(new Date(2001, 0, 10, 0, minute % MINUTES_PER_DAY)),
+    formatWeekday: (weekday, format) =>
+      moment().locale(language).day(weekday).format(format),
   };
 }
 
@@ -38,24 +45,42 @@ function describeStatus(
   t: TFunction<'place'>,
   { formatMinuteOfDay, formatWeekday }: HoursFormatters,
 ): OpeningStatusLabel {
-  const label = isOpen ? ({ state: t('hours.open'), color: 'success' } as const) : ({ state: t('hours.closed'), color: 'error' } as const);
+  const label = isOpen
+    ? ({ state: t('hours.open'), color: 'success' } as const)
+    : ({ state: t('hours.closed'), color: 'error' } as const);
   if (!nextChange) {
     return { ...label, detail: isAlwaysOpen ? t('hours.aroundTheClock') : '' };
   }
   const { dayOffset, remainingMinutes } = nextChange;
-  const values = { time: formatMinuteOfDay(nextChange.minuteOfDay), weekday: formatWeekday(nextChange.weekday, 'ddd') };
+  const values = {
+    time: formatMinuteOfDay(nextChange.minuteOfDay),
+    weekday: formatWeekday(nextChange.weekday, 'ddd'),
+  };
   if (!isOpen) {
-    const key = (['opensToday', 'opensTomorrow'] as const)[dayOffset] ?? 'opensOnWeekday';
+    const key =
+      (['opensToday', 'opensTomorrow'] as const)[dayOffset] ?? 'opensOnWeekday';
     return { ...label, detail: t(`hours.${key}`, values) };
   }
   if (remainingMinutes <= CLOSING_SOON_MINUTES) {
-    return { state: t('hours.closesSoon'), color: 'warning', detail: t('hours.closesAt', values) };
+    return {
+      state: t('hours.closesSoon'),
+      color: 'warning',
+      detail: t('hours.closesAt', values),
+    };
   }
-  return { ...label, detail: t(remainingMinutes < MINUTES_PER_DAY ? 'hours.until' : 'hours.untilWeekday', values) };
+  return {
+    ...label,
+    detail: t(
+      remainingMinutes < MINUTES_PER_DAY ? 'hours.until' : 'hours.untilWeekday',
+      values,
+    ),
+  };
 }
 
 /** Null when the place's hours give no status. */
-export function useOpeningStatusLabel(place: PlaceHours): OpeningStatusLabel | null {
+export function useOpeningStatusLabel(
+  place: PlaceHours,
+): OpeningStatusLabel | null {
   const { t } = useTranslation('place');
   const formatters = useHoursFormatters();
   const status = getOpeningStatus(place, useNow(HOURS_REFRESH_INTERVAL_MS));

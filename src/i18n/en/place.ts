@@ -1,7 +1,10 @@
 export const place = {
   unnamedPoint: 'Point on the map',
   showOnMap: 'Show on the map',
-  retired: { title: 'No longer on the map', message: 'This place may have closed or moved.' },
+  retired: {
+    title: 'No longer on the map',
+    message: 'This place may have closed or moved.',
+  },
   near: 'Near {{address}}',
   copyAddress: 'Copy the address',
   coordinates: 'Coordinates',
@@ -29,7 +32,17 @@ export const place = {
     holidays: 'Hours may differ on holidays.',
     localTime: "Times are in the place's time zone.",
   },
-  contacts: { phone: 'Phone', website: 'Website', email: 'E-mail', wikipedia: 'Wikipedia', instagram: 'Instagram', facebook: 'Facebook', telegram: 'Telegram', whatsapp: 'WhatsApp', vk: 'VK' },
+  contacts: {
+    phone: 'Phone',
+    website: 'Website',
+    email: 'E-mail',
+    wikipedia: 'Wikipedia',
+    instagram: 'Instagram',
+    facebook: 'Facebook',
+    telegram: 'Telegram',
+    whatsapp: 'WhatsApp',
+    vk: 'VK',
+  },
   amenities: {
     wheelchair: 'Wheelchair access',
     wheelchairLimited: 'Limited wheelchair access',
@@ -91,5 +104,8 @@ export const place = {
     emptyTitle: 'No such language',
     emptyMessage: 'Check the spelling, or type its own name for itself.',
   },
-  errors: { saved_place_limit: 'You can keep up to 500 favourites. Remove one to add another.' },
+  errors: {
+    saved_place_limit:
+      'You can keep up to 500 favourites. Remove one to add another.',
+  },
 };

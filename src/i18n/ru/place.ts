@@ -1,7 +1,10 @@
 export const place = {
   unnamedPoint: 'Точка на карте',
   showOnMap: 'Показать на карте',
-  retired: { title: 'Больше нет на карте', message: 'Возможно, это место закрылось или переехало.' },
+  retired: {
+    title: 'Больше нет на карте',
+    message: 'Возможно, это место закрылось или переехало.',
+  },
   near: 'Рядом: {{address}}',
   copyAddress: 'Скопировать адрес',
   coordinates: 'Координаты',
@@ -31,7 +34,17 @@ export const place = {
     holidays: 'В праздники и каникулы часы могут отличаться.',
     localTime: 'Время указано местное.',
   },
-  contacts: { phone: 'Телефон', website: 'Сайт', email: 'Почта', wikipedia: 'Википедия', instagram: 'Instagram', facebook: 'Facebook', telegram: 'Telegram', whatsapp: 'WhatsApp', vk: 'ВКонтакте' },
+  contacts: {
+    phone: 'Телефон',
+    website: 'Сайт',
+    email: 'Почта',
+    wikipedia: 'Википедия',
+    instagram: 'Instagram',
+    facebook: 'Facebook',
+    telegram: 'Telegram',
+    whatsapp: 'WhatsApp',
+    vk: 'ВКонтакте',
+  },
   amenities: {
     wheelchair: 'Доступно на коляске',
     wheelchairLimited: 'Частично доступно на коляске',
@@ -93,5 +106,8 @@ export const place = {
     emptyTitle: 'Такого языка нет',
     emptyMessage: 'Проверьте написание или введите самоназвание языка.',
   },
-  errors: { saved_place_limit: 'В избранном помещается 500 мест. Удалите одно, чтобы добавить новое.' },
+  errors: {
+    saved_place_limit:
+      'В избранном помещается 500 мест. Удалите одно, чтобы добавить новое.',
+  },
 };

@@ -150,7 +150,10 @@ export async function findPlace(
   database: Database,
   placeId: string,
 ): Promise<PlaceDetail | undefined> {
-  const [place] = await selectDetails(database, sql`places.id = ${placeId} and not 'retired_at' = any(overridden_columns)`);
+  const [place] = await selectDetails(
+    database,
+    sql`places.id = ${placeId} and not 'retired_at' = any(overridden_columns)`,
+  );
   return place;
 }
 
