@@ -1,4 +1,5 @@
+import { savedPlaceHandler } from '../../api/savedPlaceChanges';
 import type { OutboxHandler } from './types';
 
 /** Every kind of item that the outbox can send. */
-export const outboxHandlers: OutboxHandler<unknown>[] = [];
+export const outboxHandlers: OutboxHandler<unknown>[] = [savedPlaceHandler];
