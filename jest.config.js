@@ -6,6 +6,6 @@ module.exports = {
   transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
   // These packages ship ES modules or untranspiled sources.
   transformIgnorePatterns: [
-    'node_modules/(?!(.*react-native.*|@react-navigation|@shopify|@gorhom|@sindresorhus|nanoid|flatbush|flatqueue|supercluster|kdbush|standard-navigation)/)',
+    'node_modules/(?!(.*react-native.*|@react-navigation|@mapbox|pbf|@shopify|@gorhom|@sindresorhus|nanoid|flatbush|flatqueue|supercluster|kdbush|standard-navigation)/)',
   ],
 };
