@@ -1,5 +1,5 @@
 import {
-  parseQuery,
+  createQueryTokens,
   splitQueryWords,
   type QueryToken,
 } from './query/parseQuery';
@@ -65,7 +65,7 @@ function highlightWord(
 
 /** Splits `text` into the parts that `query` matches and the rest. The parts join to `text` unchanged. */
 export function highlightMatches(text: string, query: string): TextSegment[] {
-  const { tokens } = parseQuery(splitQueryWords(query), true);
+  const tokens = createQueryTokens(splitQueryWords(query), true);
   const segments: TextSegment[] = [];
   for (const part of text.split(DISPLAYED_WORD_PATTERN).filter(Boolean)) {
     for (const segment of highlightWord(part, tokens)) {
@@ -78,4 +78,11 @@ export function highlightMatches(text: string, query: string): TextSegment[] {
     }
   }
   return segments;
+}
+
+/** Whether every word of `query` matches a word of `text`. For short lists that have no index. */
+export function matchesAllWords(text: string, query: string): boolean {
+  const tokens = createQueryTokens(splitQueryWords(query), true);
+  const targets = splitWords(text).map(getToken);
+  return tokens.length > 0 && tokens.every(token => targets.some(target => matchToken(token, target) > 0));
 }

@@ -52,7 +52,7 @@ export interface SearchResult extends LatLng {
   bbox: Bbox | null;
   /** The street and house number of a place, in the requested language. */
   address: string | null;
-  /** The name of the containing settlement, in the requested language. */
+  /** The containing settlement, or for a locality its country, in the requested language. */
   locality: string | null;
   hours: string | null;
   timeZone: string | null;

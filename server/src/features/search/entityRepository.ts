@@ -1,7 +1,7 @@
 import type { Category } from '@okolo/map-core/categories';
 import type { NamedFeature, Names } from '@okolo/map-core/names';
 import type { DocumentKind, SearchEntity } from '@okolo/map-core/search';
-import { sql } from 'kysely';
+import { sql, type AliasedRawBuilder, type RawBuilder } from 'kysely';
 import type { Database } from '../../database/connection';
 
 const ENTITY_COLUMNS = [
@@ -13,10 +13,17 @@ const ENTITY_COLUMNS = [
   'lng',
 ] as const;
 
-const localityColumn = sql<NamedFeature | null>`(
-  select json_build_object('nameLocal', name_local, 'names', names, 'countryCode', country_code)
-  from localities where localities.source_ref = locality_ref
-)`.as('locality');
+function selectLocality(sourceRef: RawBuilder<unknown>): AliasedRawBuilder<NamedFeature | null, 'locality'> {
+  return sql<NamedFeature | null>`(
+    select json_build_object('nameLocal', parent.name_local, 'names', parent.names)
+    from localities as parent where parent.source_ref = ${sourceRef}
+  )`.as('locality');
+}
+
+const localityColumn = selectLocality(sql`locality_ref`);
+const countryColumn = selectLocality(
+  sql`nullif('country/' || localities.country_code, localities.source_ref)`,
+);
 
 async function loadPlaces(
   database: Database,
@@ -70,7 +77,7 @@ async function loadLocalities(
     .selectFrom('localities')
     .select([
       ...ENTITY_COLUMNS,
-      'kind as localityKind',
+      'kind as localityKind', countryColumn,
       'west',
       'south',
       'east',

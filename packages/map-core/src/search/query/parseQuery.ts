@@ -44,10 +44,13 @@ function createQueryToken(word: string, isUnfinished: boolean): QueryToken {
   };
 }
 
+/** Without the lookup of categories, which is most of the cost of `parseQuery`. */
+export function createQueryTokens(words: string[], isPartial: boolean): QueryToken[] {
+  return words.map((word, index) => createQueryToken(word, isPartial && index === words.length - 1));
+}
+
 export function parseQuery(words: string[], isPartial: boolean): ParsedQuery {
-  const tokens = words.map((word, index) =>
-    createQueryToken(word, isPartial && index === words.length - 1),
-  );
+  const tokens = createQueryTokens(words, isPartial);
   let queryTags: TagQualities = new Map();
   for (let start = 0; start < words.length; start++) {
     const lastEnd = Math.min(words.length, start + MAXIMUM_PHRASE_WORD_COUNT);
