@@ -33,8 +33,10 @@ export const search = {
   },
   empty: {
     title: 'No places found',
-    message: 'Type the name as you see or hear it, in any alphabet, or add the town.',
-    offlineMessage: 'Without a connection, only your downloaded maps are searched.',
+    message:
+      'Type the name as you see or hear it, in any alphabet, or add the town.',
+    offlineMessage:
+      'Without a connection, only your downloaded maps are searched.',
     openNowMessage: 'Nothing like this is known to be open right now.',
     openNowAction: 'Show closed places too',
     areaMessage: 'There is nothing like this in this part of the map.',

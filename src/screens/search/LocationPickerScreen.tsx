@@ -19,9 +19,15 @@ import { useSearchCenter } from './hooks/useSearchCenter';
 import { useSearchSession } from './hooks/useSearchSession';
 import { createPickedLocation, getResultFields } from './pickedLocation';
 import { addRecentSearch } from './recentSearches';
-import { resolveLocationRequest, type PickedLocation } from './useLocationPicker';
+import {
+  resolveLocationRequest,
+  type PickedLocation,
+} from './useLocationPicker';
 
-export function LocationPickerScreen({ route: { params }, navigation }: ScreenProps<'LocationPicker'>): ReactElement {
+export function LocationPickerScreen({
+  route: { params },
+  navigation,
+}: ScreenProps<'LocationPicker'>): ReactElement {
   const { requestId, title, allowsMyLocation = true } = params;
   const { t } = useTranslation('search');
   const session = useSearchSession(useSearchCenter(params.center, 'user'));
@@ -30,7 +36,10 @@ export function LocationPickerScreen({ route: { params }, navigation }: ScreenPr
   const hideMap = useCallback(() => setIsMapShown(false), []);
   useBackInterceptor(isMapShown ? hideMap : null);
   useEffect(
-    () => navigation.addListener('beforeRemove', () => resolveLocationRequest(requestId, null)),
+    () =>
+      navigation.addListener('beforeRemove', () =>
+        resolveLocationRequest(requestId, null),
+      ),
     [navigation, requestId],
   );
 
@@ -58,20 +67,44 @@ export function LocationPickerScreen({ route: { params }, navigation }: ScreenPr
 
   return (
     <Screen title={title}>
-      <SearchHeader autoFocus value={session.text} onChangeText={session.setText} />
+      <SearchHeader
+        autoFocus
+        value={session.text}
+        onChangeText={session.setText}
+      />
       {session.query === '' ? (
-        <ScreenScroll keyboardDismissMode="on-drag" contentContainerStyle={styles.shortcuts}>
+        <ScreenScroll
+          keyboardDismissMode="on-drag"
+          contentContainerStyle={styles.shortcuts}
+        >
           <View>
             {allowsMyLocation && <MyLocationRow onPick={pickLocation} />}
-            <ListRow icon="map" accent="green" title={t('picker.chooseOnMap')} onPress={() => setIsMapShown(true)} />
+            <ListRow
+              icon="map"
+              accent="green"
+              title={t('picker.chooseOnMap')}
+              onPress={() => setIsMapShown(true)}
+            />
           </View>
           <SavedPlaceList savedPlaces={savedPlaces} onSelect={pickSavedPlace} />
-          <RecentSearchList onSelectQuery={session.submitText} onSelectResult={pickResult} />
+          <RecentSearchList
+            onSelectQuery={session.submitText}
+            onSelectResult={pickResult}
+          />
         </ScreenScroll>
       ) : (
-        <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
-          {session.results.data?.isOffline && <OfflineBadge style={styles.badge} />}
-          <ResultList session={session} onSelectResult={pickResult} onSelectSavedPlace={pickSavedPlace} />
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+        >
+          {session.results.data?.isOffline && (
+            <OfflineBadge style={styles.badge} />
+          )}
+          <ResultList
+            session={session}
+            onSelectResult={pickResult}
+            onSelectSavedPlace={pickSavedPlace}
+          />
         </ScrollView>
       )}
     </Screen>

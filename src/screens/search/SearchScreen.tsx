@@ -22,12 +22,20 @@ import { useShowResult } from './hooks/useShowResult';
 import { addRecentSearch } from './recentSearches';
 
 /** Shortcuts while the field is empty, a list while the user types, and a map once the query is submitted. */
-export function SearchScreen({ route: { params }, navigation }: ScreenProps<'Search'>): ReactElement {
+export function SearchScreen({
+  route: { params },
+  navigation,
+}: ScreenProps<'Search'>): ReactElement {
   const { t } = useTranslation('search');
-  const session = useSearchSession(useSearchCenter(params?.center, 'viewport'), params?.query);
+  const session = useSearchSession(
+    useSearchCenter(params?.center, 'viewport'),
+    params?.query,
+  );
   const [isMapShown, setIsMapShown] = useState(Boolean(params?.query));
   const { showResult, showSavedPlace } = useShowResult();
-  const favorites = useSavedPlaces().data?.filter(({ kind }) => kind === 'favorite');
+  const favorites = useSavedPlaces().data?.filter(
+    ({ kind }) => kind === 'favorite',
+  );
 
   function showMap(query: string): void {
     Keyboard.dismiss();
@@ -55,10 +63,16 @@ export function SearchScreen({ route: { params }, navigation }: ScreenProps<'Sea
   function renderContent(): ReactElement {
     if (session.query === '') {
       return (
-        <ScreenScroll keyboardDismissMode="on-drag" contentContainerStyle={styles.shortcuts}>
+        <ScreenScroll
+          keyboardDismissMode="on-drag"
+          contentContainerStyle={styles.shortcuts}
+        >
           <HomeWorkShortcuts onSelect={showSavedPlace} />
           <CategoryShortcuts onSelect={showMap} />
-          <RecentSearchList onSelectQuery={submitQuery} onSelectResult={openResult} />
+          <RecentSearchList
+            onSelectQuery={submitQuery}
+            onSelectResult={openResult}
+          />
           <SavedPlaceList
             savedPlaces={favorites ?? []}
             onSelect={showSavedPlace}
@@ -73,12 +87,27 @@ export function SearchScreen({ route: { params }, navigation }: ScreenProps<'Sea
     return (
       <>
         <FilterBar session={session}>
-          <Chip label={t('showOnMap')} icon="map-outline" onPress={() => submitQuery(session.text)} />
+          <Chip
+            label={t('showOnMap')}
+            icon="map-outline"
+            onPress={() => submitQuery(session.text)}
+          />
         </FilterBar>
-        <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
-          <ResultList session={session} onSelectResult={openResult} onSelectSavedPlace={showSavedPlace} />
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+        >
+          <ResultList
+            session={session}
+            onSelectResult={openResult}
+            onSelectSavedPlace={showSavedPlace}
+          />
           {extraSections.map((Section, index) => (
-            <Section key={index} query={session.query} center={session.center} />
+            <Section
+              key={index}
+              query={session.query}
+              center={session.center}
+            />
           ))}
         </ScrollView>
       </>

@@ -1,5 +1,8 @@
 import type { SearchResult } from '@okolo/map-core/search';
-import { createPersistedStore, userStorage } from '../../storage/persistedStore';
+import {
+  createPersistedStore,
+  userStorage,
+} from '../../storage/persistedStore';
 import { getResultId } from './searchResults';
 
 const MAXIMUM_RECENT_COUNT = 12;
@@ -8,21 +11,29 @@ const MAXIMUM_RECENT_COUNT = 12;
 export type RecentSearch = { query: string } | { result: SearchResult };
 
 /** Stays on the phone, newest first. */
-export const useRecentSearchStore = createPersistedStore<{ items: RecentSearch[] }>(userStorage, 'recentSearches', {
+export const useRecentSearchStore = createPersistedStore<{
+  items: RecentSearch[];
+}>(userStorage, 'recentSearches', {
   items: [],
 });
 
 export function getRecentSearchKey(item: RecentSearch): string {
-  return 'query' in item ? `query ${item.query.trim().toLowerCase()}` : getResultId(item.result);
+  return 'query' in item
+    ? `query ${item.query.trim().toLowerCase()}`
+    : getResultId(item.result);
 }
 
 export function removeRecentSearch(removedItem: RecentSearch): void {
   useRecentSearchStore.setState(({ items }) => ({
-    items: items.filter(item => getRecentSearchKey(item) !== getRecentSearchKey(removedItem)),
+    items: items.filter(
+      item => getRecentSearchKey(item) !== getRecentSearchKey(removedItem),
+    ),
   }));
 }
 
 export function addRecentSearch(item: RecentSearch): void {
   removeRecentSearch(item);
-  useRecentSearchStore.setState(({ items }) => ({ items: [item, ...items].slice(0, MAXIMUM_RECENT_COUNT) }));
+  useRecentSearchStore.setState(({ items }) => ({
+    items: [item, ...items].slice(0, MAXIMUM_RECENT_COUNT),
+  }));
 }

@@ -7,7 +7,12 @@ const FRAME_RADIUS_M = 3000;
 export const CLOSE_ZOOM = 16.5;
 
 /** One building can be both a place and an address, so the kind is part of the id. */
-export function getResultId({ kind, sourceRef, lat, lng }: SearchResult): string {
+export function getResultId({
+  kind,
+  sourceRef,
+  lat,
+  lng,
+}: SearchResult): string {
   return `${kind} ${sourceRef ?? `${lat},${lng}`}`;
 }
 
@@ -19,6 +24,13 @@ export function getResultsCamera(results: SearchResult[]): CameraTarget | null {
   }
   const neighbours = results
     .slice(0, FRAMED_RESULT_COUNT)
-    .filter(result => computeDistanceM(best, result) <= Math.max(FRAME_RADIUS_M, best.distanceM));
-  return { bbox: best.bbox ?? computeBbox(neighbours), maximumZoom: CLOSE_ZOOM };
+    .filter(
+      result =>
+        computeDistanceM(best, result) <=
+        Math.max(FRAME_RADIUS_M, best.distanceM),
+    );
+  return {
+    bbox: best.bbox ?? computeBbox(neighbours),
+    maximumZoom: CLOSE_ZOOM,
+  };
 }

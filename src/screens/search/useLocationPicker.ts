@@ -22,23 +22,33 @@ export interface PickedLocation extends LatLng, NamedFeature {
 }
 
 // Navigation params must be serialisable, so the screen reaches its caller through an id.
-const resolversByRequestId = new Map<string, (location: PickedLocation | null) => void>();
+const resolversByRequestId = new Map<
+  string,
+  (location: PickedLocation | null) => void
+>();
 
 /** Only the first call for a request has an effect. */
-export function resolveLocationRequest(requestId: string, location: PickedLocation | null): void {
+export function resolveLocationRequest(
+  requestId: string,
+  location: PickedLocation | null,
+): void {
   resolversByRequestId.get(requestId)?.(location);
   resolversByRequestId.delete(requestId);
 }
 
 /** Returns a function that opens the picker, and resolves to the location or to null when the user goes back. */
-export function useLocationPicker(): (options: LocationPickerOptions) => Promise<PickedLocation | null> {
+export function useLocationPicker(): (
+  options: LocationPickerOptions,
+) => Promise<PickedLocation | null> {
   const navigation = useNavigation();
   return useCallback(
     options =>
       new Promise(resolve => {
         const requestId = createId();
         resolversByRequestId.set(requestId, resolve);
-        navigation.dispatch(StackActions.push('LocationPicker', { ...options, requestId }));
+        navigation.dispatch(
+          StackActions.push('LocationPicker', { ...options, requestId }),
+        );
       }),
     [navigation],
   );

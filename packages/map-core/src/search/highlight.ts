@@ -84,5 +84,8 @@ export function highlightMatches(text: string, query: string): TextSegment[] {
 export function matchesAllWords(text: string, query: string): boolean {
   const tokens = createQueryTokens(splitQueryWords(query), true);
   const targets = splitWords(text).map(getToken);
-  return tokens.length > 0 && tokens.every(token => targets.some(target => matchToken(token, target) > 0));
+  return (
+    tokens.length > 0 &&
+    tokens.every(token => targets.some(target => matchToken(token, target) > 0))
+  );
 }

@@ -3,7 +3,11 @@ export {
   createPlaceDocument,
   createStreetDocument,
 } from './documents/searchDocument';
-export { highlightMatches, matchesAllWords, type TextSegment } from './highlight';
+export {
+  highlightMatches,
+  matchesAllWords,
+  type TextSegment,
+} from './highlight';
 export { formatCoordinates } from './query/coordinates';
 export { MAXIMUM_QUERY_LENGTH } from './query/parseQuery';
 export {

@@ -13,7 +13,9 @@ const ENTITY_COLUMNS = [
   'lng',
 ] as const;
 
-function selectLocality(sourceRef: RawBuilder<unknown>): AliasedRawBuilder<NamedFeature | null, 'locality'> {
+function selectLocality(
+  sourceRef: RawBuilder<unknown>,
+): AliasedRawBuilder<NamedFeature | null, 'locality'> {
   return sql<NamedFeature | null>`(
     select json_build_object('nameLocal', parent.name_local, 'names', parent.names)
     from localities as parent where parent.source_ref = ${sourceRef}
@@ -77,7 +79,8 @@ async function loadLocalities(
     .selectFrom('localities')
     .select([
       ...ENTITY_COLUMNS,
-      'kind as localityKind', countryColumn,
+      'kind as localityKind',
+      countryColumn,
       'west',
       'south',
       'east',

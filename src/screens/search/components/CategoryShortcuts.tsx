@@ -8,11 +8,23 @@ import { useCategoryLabels } from '../../../components/place';
 import { spacing } from '../../../styles';
 
 const SHORTCUT_CATEGORIES: Category[] = [
-  'cafe', 'restaurant', 'hotel', 'pharmacy', 'supermarket', 'atm', 'fuel', 'parking', 'beach',
+  'cafe',
+  'restaurant',
+  'hotel',
+  'pharmacy',
+  'supermarket',
+  'atm',
+  'fuel',
+  'parking',
+  'beach',
 ];
 
 /** A shortcut searches for the category's label, as if the user had typed it. */
-export function CategoryShortcuts({ onSelect }: { onSelect(query: string): void }): ReactElement {
+export function CategoryShortcuts({
+  onSelect,
+}: {
+  onSelect(query: string): void;
+}): ReactElement {
   const { t } = useTranslation('search');
   const { getCategoryLabel } = useCategoryLabels();
   return (

@@ -5,7 +5,13 @@ import { Chip, ChipRow, OfflineBadge } from '../../../components/common';
 import type { SearchSession } from '../hooks/useSearchSession';
 
 /** `children` are further chips. */
-export function FilterBar({ session, children }: { session: SearchSession; children?: ReactNode }): ReactElement {
+export function FilterBar({
+  session,
+  children,
+}: {
+  session: SearchSession;
+  children?: ReactNode;
+}): ReactElement {
   const { t } = useTranslation('search');
   return (
     <ChipRow>
@@ -21,7 +27,12 @@ export function FilterBar({ session, children }: { session: SearchSession; child
         onPress={() => session.setIsOpenNow(!session.isOpenNow)}
       />
       {session.area && (
-        <Chip label={t('inThisArea')} trailingIcon="close" isSelected onPress={() => session.setArea(null)} />
+        <Chip
+          label={t('inThisArea')}
+          trailingIcon="close"
+          isSelected
+          onPress={() => session.setArea(null)}
+        />
       )}
       {children}
     </ChipRow>

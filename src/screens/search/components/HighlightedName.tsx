@@ -10,12 +10,26 @@ interface HighlightedNameProps extends Pick<AppTextProps, 'variant' | 'color'> {
 }
 
 /** Matches differ in colour only, because a change of font would break the joins of Arabic. */
-export function HighlightedName({ name, query, variant, color }: HighlightedNameProps): ReactElement {
+export function HighlightedName({
+  name,
+  query,
+  variant,
+  color,
+}: HighlightedNameProps): ReactElement {
   const segments = useMemo(() => highlightMatches(name, query), [name, query]);
   return (
-    <AppText variant={variant} color={color} numberOfLines={2} style={styles.name}>
+    <AppText
+      variant={variant}
+      color={color}
+      numberOfLines={2}
+      style={styles.name}
+    >
       {segments.map(({ text, isMatch }, index) => (
-        <NameText key={index} variant={variant} color={isMatch ? 'primary' : color}>
+        <NameText
+          key={index}
+          variant={variant}
+          color={isMatch ? 'primary' : color}
+        >
           {text}
         </NameText>
       ))}

@@ -12,7 +12,11 @@ import { SAVED_PLACE_ICONS } from './SavedPlaceRow';
 const SHORTCUT_KINDS = ['home', 'work'] as const;
 
 /** A shortcut that is not set yet asks for its location. */
-export function HomeWorkShortcuts({ onSelect }: { onSelect(savedPlace: SavedPlace): void }): ReactElement {
+export function HomeWorkShortcuts({
+  onSelect,
+}: {
+  onSelect(savedPlace: SavedPlace): void;
+}): ReactElement {
   const { t } = useTranslation('search');
   const styles = useStyles();
   const savedPlaces = useSavedPlaces().data;
@@ -20,7 +24,9 @@ export function HomeWorkShortcuts({ onSelect }: { onSelect(savedPlace: SavedPlac
   const getDisplayName = useGetDisplayName();
   const pickLocation = useLocationPicker();
 
-  async function addShortcut(kind: (typeof SHORTCUT_KINDS)[number]): Promise<void> {
+  async function addShortcut(
+    kind: (typeof SHORTCUT_KINDS)[number],
+  ): Promise<void> {
     const location = await pickLocation({ title: t(`saved.pick.${kind}`) });
     if (location) {
       savePlace(kind, location);
@@ -31,20 +37,31 @@ export function HomeWorkShortcuts({ onSelect }: { onSelect(savedPlace: SavedPlac
     <View style={styles.row}>
       {SHORTCUT_KINDS.map(kind => {
         const savedPlace = savedPlaces?.find(item => item.kind === kind);
-        const detail = savedPlace ? getDisplayName(savedPlace).primary : t('saved.add');
+        const detail = savedPlace
+          ? getDisplayName(savedPlace).primary
+          : t('saved.add');
         return (
           <Touchable
             key={kind}
             label={`${t(`saved.${kind}`)}, ${detail}`}
-            onPress={() => (savedPlace ? onSelect(savedPlace) : addShortcut(kind))}
+            onPress={() =>
+              savedPlace ? onSelect(savedPlace) : addShortcut(kind)
+            }
             style={styles.shortcut}
           >
-            <Icon name={SAVED_PLACE_ICONS[kind]} color={savedPlace ? 'primary' : 'onSurfaceVariant'} />
+            <Icon
+              name={SAVED_PLACE_ICONS[kind]}
+              color={savedPlace ? 'primary' : 'onSurfaceVariant'}
+            />
             <View style={styles.text}>
               <AppText variant="bodyStrong" numberOfLines={1}>
                 {t(`saved.${kind}`)}
               </AppText>
-              <NameText variant="caption" color="onSurfaceVariant" numberOfLines={1}>
+              <NameText
+                variant="caption"
+                color="onSurfaceVariant"
+                numberOfLines={1}
+              >
                 {detail}
               </NameText>
             </View>

@@ -22,7 +22,10 @@ interface PointPickerProps {
 }
 
 /** A map that moves under a fixed pin, with the name of the point below. */
-export function PointPicker({ initialCenter, onPick }: PointPickerProps): ReactElement {
+export function PointPicker({
+  initialCenter,
+  onPick,
+}: PointPickerProps): ReactElement {
   const { t } = useTranslation('search');
   const styles = useStyles();
   const mapRef = useRef<ThemedMapHandle>(null);
@@ -60,7 +63,9 @@ export function PointPicker({ initialCenter, onPick }: PointPickerProps): ReactE
             color="routeLine"
             label={t('picker.myLocation')}
             style={styles.locationButton}
-            onPress={() => mapRef.current?.moveCamera({ center: userMarker.location })}
+            onPress={() =>
+              mapRef.current?.moveCamera({ center: userMarker.location })
+            }
           />
         )}
       </View>
@@ -69,7 +74,11 @@ export function PointPicker({ initialCenter, onPick }: PointPickerProps): ReactE
           {t('picker.moveMap')}
         </AppText>
         <DisplayNameText
-          name={result ? getName(result) : { primary: formatCoordinates(point), secondary: null }}
+          name={
+            result
+              ? getName(result)
+              : { primary: formatCoordinates(point), secondary: null }
+          }
           variant="title"
           numberOfLines={1}
           style={styles.name}
@@ -78,7 +87,9 @@ export function PointPicker({ initialCenter, onPick }: PointPickerProps): ReactE
           label={t('picker.confirm')}
           isDisabled={isMoving}
           isPending={isLoading}
-          onPress={() => onPick(createPickedLocation('map', getPointFields(point, result)))}
+          onPress={() =>
+            onPick(createPickedLocation('map', getPointFields(point, result)))
+          }
         />
       </View>
     </>
@@ -87,10 +98,19 @@ export function PointPicker({ initialCenter, onPick }: PointPickerProps): ReactE
 
 const useStyles = defineStyles(({ colors }) => ({
   map: { flex: 1, marginBottom: -radius.sheet },
-  pinLayer: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+  pinLayer: {
+    ...StyleSheet.absoluteFill,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
   // The tip of the icon, not its middle, marks the centre of the map.
   pin: { marginBottom: PIN_SIZE },
-  locationButton: { position: 'absolute', right: spacing.lg, bottom: radius.sheet + spacing.xxxl },
+  locationButton: {
+    position: 'absolute',
+    right: spacing.lg,
+    bottom: radius.sheet + spacing.xxxl,
+  },
   card: {
     gap: spacing.xs,
     padding: spacing.lg,

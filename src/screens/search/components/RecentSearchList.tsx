@@ -2,9 +2,18 @@ import type { SearchResult } from '@okolo/map-core/search';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { IconButton, ListRow, SectionHeader, showToast } from '../../../components/common';
+import {
+  IconButton,
+  ListRow,
+  SectionHeader,
+  showToast,
+} from '../../../components/common';
 import { useResultName } from '../hooks/useResultName';
-import { getRecentSearchKey, removeRecentSearch, useRecentSearchStore } from '../recentSearches';
+import {
+  getRecentSearchKey,
+  removeRecentSearch,
+  useRecentSearchStore,
+} from '../recentSearches';
 import { ResultRow } from './ResultRow';
 
 interface RecentSearchListProps {
@@ -12,7 +21,10 @@ interface RecentSearchListProps {
   onSelectResult(result: SearchResult): void;
 }
 
-export function RecentSearchList({ onSelectQuery, onSelectResult }: RecentSearchListProps): ReactElement | null {
+export function RecentSearchList({
+  onSelectQuery,
+  onSelectResult,
+}: RecentSearchListProps): ReactElement | null {
   const { t } = useTranslation(['search', 'common']);
   const getResultName = useResultName();
   const items = useRecentSearchStore(state => state.items);
@@ -30,21 +42,40 @@ export function RecentSearchList({ onSelectQuery, onSelectResult }: RecentSearch
 
   return (
     <View>
-      <SectionHeader title={t('recent.title')} action={{ label: t('common:clear'), onPress: clearItems }} />
+      <SectionHeader
+        title={t('recent.title')}
+        action={{ label: t('common:clear'), onPress: clearItems }}
+      />
       {items.map(item => {
         const key = getRecentSearchKey(item);
         const removeButton = (
           <IconButton
             icon="close-outline"
             color="onSurfaceVariant"
-            label={t('recent.remove', { name: 'query' in item ? item.query : getResultName(item.result).primary })}
+            label={t('recent.remove', {
+              name:
+                'query' in item
+                  ? item.query
+                  : getResultName(item.result).primary,
+            })}
             onPress={() => removeRecentSearch(item)}
           />
         );
         return 'query' in item ? (
-          <ListRow key={key} icon="time-outline" title={item.query} trailing={removeButton} onPress={() => onSelectQuery(item.query)} />
+          <ListRow
+            key={key}
+            icon="time-outline"
+            title={item.query}
+            trailing={removeButton}
+            onPress={() => onSelectQuery(item.query)}
+          />
         ) : (
-          <ResultRow key={key} result={item.result} trailing={removeButton} onPress={() => onSelectResult(item.result)} />
+          <ResultRow
+            key={key}
+            result={item.result}
+            trailing={removeButton}
+            onPress={() => onSelectResult(item.result)}
+          />
         );
       })}
     </View>

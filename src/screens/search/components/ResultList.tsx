@@ -31,7 +31,12 @@ function useMatchingSavedPlaces(query: string): SavedPlace[] {
   return useMemo(
     () =>
       (savedPlaces ?? [])
-        .filter(item => item.kind !== 'favorite' || item.label !== null || item.placeId === null)
+        .filter(
+          item =>
+            item.kind !== 'favorite' ||
+            item.label !== null ||
+            item.placeId === null,
+        )
         .filter(item => matchesAllWords(getName(item).primary, query))
         .slice(0, MAXIMUM_SAVED_MATCH_COUNT),
     [savedPlaces, getName, query],
@@ -39,16 +44,26 @@ function useMatchingSavedPlaces(query: string): SavedPlace[] {
 }
 
 /** The rows of a search, or its loading, empty or error state. The parent scrolls. */
-export function ResultList({ session, selectedId, onSelectResult, onSelectSavedPlace }: ResultListProps): ReactElement {
+export function ResultList({
+  session,
+  selectedId,
+  onSelectResult,
+  onSelectSavedPlace,
+}: ResultListProps): ReactElement {
   const { t } = useTranslation('search');
   const matchingSavedPlaces = useMatchingSavedPlaces(session.query);
   const savedPlaces = onSelectSavedPlace ? matchingSavedPlaces : [];
-  const isSelected = (result: SearchResult): boolean => getResultId(result) === selectedId;
+  const isSelected = (result: SearchResult): boolean =>
+    getResultId(result) === selectedId;
   return (
     <>
       <View style={styles.rows}>
         {savedPlaces.map(savedPlace => (
-          <SavedPlaceRow key={savedPlace.id} savedPlace={savedPlace} onPress={() => onSelectSavedPlace?.(savedPlace)} />
+          <SavedPlaceRow
+            key={savedPlace.id}
+            savedPlace={savedPlace}
+            onPress={() => onSelectSavedPlace?.(savedPlace)}
+          />
         ))}
       </View>
       <QueryView query={session.results}>
@@ -57,7 +72,10 @@ export function ResultList({ session, selectedId, onSelectResult, onSelectSavedP
             <EmptyResults session={session} />
           ) : (
             <View role="group" aria-label={t('results')} style={styles.rows}>
-              {[...results.filter(isSelected), ...results.filter(result => !isSelected(result))].map(result => (
+              {[
+                ...results.filter(isSelected),
+                ...results.filter(result => !isSelected(result)),
+              ].map(result => (
                 <ResultRow
                   key={getResultId(result)}
                   result={result}

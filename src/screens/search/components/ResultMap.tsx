@@ -1,11 +1,19 @@
-import BottomSheet, { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetScrollViewMethods,
+} from '@gorhom/bottom-sheet';
 import type { Bbox } from '@okolo/map-core/geo';
 import type { SearchResult } from '@okolo/map-core/search';
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip } from '../../../components/common';
-import { getCategoryMarker, ThemedMap, type MapPin, type ThemedMapHandle } from '../../../components/map';
+import {
+  getCategoryMarker,
+  ThemedMap,
+  type MapPin,
+  type ThemedMapHandle,
+} from '../../../components/map';
 import { defineStyles, floatingShadow, radius, spacing } from '../../../styles';
 import { useResultName } from '../hooks/useResultName';
 import type { SearchSession } from '../hooks/useSearchSession';
@@ -31,7 +39,9 @@ function useResultPins(results: SearchResult[] | undefined): MapPin[] {
       (results ?? []).map((result, index) => ({
         id: getResultId(result),
         location: { lat: result.lat, lng: result.lng },
-        ...(result.category ? getCategoryMarker(result.category) : { icon: 'ionicons/location', color: 'coral' }),
+        ...(result.category
+          ? getCategoryMarker(result.category)
+          : { icon: 'ionicons/location', color: 'coral' }),
         title: getName(result).primary,
         subtitle: getName(result).secondary,
         priority: -index,
@@ -41,7 +51,10 @@ function useResultPins(results: SearchResult[] | undefined): MapPin[] {
 }
 
 /** The results as pins, under a sheet that lists them. */
-export function ResultMap({ session, onSelectResult }: ResultMapProps): ReactElement {
+export function ResultMap({
+  session,
+  onSelectResult,
+}: ResultMapProps): ReactElement {
   const { t } = useTranslation('search');
   const styles = useStyles();
   const mapRef = useRef<ThemedMapHandle>(null);
@@ -55,7 +68,9 @@ export function ResultMap({ session, onSelectResult }: ResultMapProps): ReactEle
 
   const { area, results } = session;
   const pins = useResultPins(results.data?.value);
-  const currentResults = results.isPlaceholderData ? undefined : results.data?.value;
+  const currentResults = results.isPlaceholderData
+    ? undefined
+    : results.data?.value;
   useEffect(() => {
     const camera = currentResults && !area && getResultsCamera(currentResults);
     if (camera) {
@@ -63,11 +78,20 @@ export function ResultMap({ session, onSelectResult }: ResultMapProps): ReactEle
     }
   }, [currentResults, area]);
 
-  const halfHeight = Math.max(COLLAPSED_SHEET_HEIGHT + 1, Math.round(height * HALF_SHEET_FRACTION));
-  const snapPoints = useMemo(() => [COLLAPSED_SHEET_HEIGHT, halfHeight, '100%'], [halfHeight]);
+  const halfHeight = Math.max(
+    COLLAPSED_SHEET_HEIGHT + 1,
+    Math.round(height * HALF_SHEET_FRACTION),
+  );
+  const snapPoints = useMemo(
+    () => [COLLAPSED_SHEET_HEIGHT, halfHeight, '100%'],
+    [halfHeight],
+  );
 
   return (
-    <View style={styles.container} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+    <View
+      style={styles.container}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+    >
       <ThemedMap
         ref={mapRef}
         initialCamera={{ center: session.center, zoom: INITIAL_ZOOM }}
@@ -109,7 +133,11 @@ export function ResultMap({ session, onSelectResult }: ResultMapProps): ReactEle
         >
           <FilterBar session={session} />
           <BottomSheetScrollView ref={listRef}>
-            <ResultList session={session} selectedId={selectedId} onSelectResult={onSelectResult} />
+            <ResultList
+              session={session}
+              selectedId={selectedId}
+              onSelectResult={onSelectResult}
+            />
           </BottomSheetScrollView>
         </BottomSheet>
       )}

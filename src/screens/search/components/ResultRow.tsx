@@ -6,7 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, IconTile, type IconName } from '../../../components/common';
 import { CategoryIcon } from '../../../components/map';
-import { ContentRow, OpeningStatusText, useCategoryLabels } from '../../../components/place';
+import {
+  ContentRow,
+  OpeningStatusText,
+  useCategoryLabels,
+} from '../../../components/place';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useCoarseLocation } from '../../../hooks/useUserLocation';
 import { spacing } from '../../../styles';
@@ -40,32 +44,56 @@ function useResultCaption(result: SearchResult): string {
   const { kind, category, localityKind, address, locality } = result;
   const getParts = (): (string | null | false)[] => {
     if (kind === 'place') {
-      const showsLocality = address === null || result.distanceM > LOCAL_DISTANCE_M;
-      return [result.nameLocal !== null && category && getCategoryLabel(category), address, showsLocality && locality];
+      const showsLocality =
+        address === null || result.distanceM > LOCAL_DISTANCE_M;
+      return [
+        result.nameLocal !== null && category && getCategoryLabel(category),
+        address,
+        showsLocality && locality,
+      ];
     }
-    return [t(`kinds.${kind === 'locality' ? localityKind ?? 'town' : kind}`), address, locality];
+    return [
+      t(`kinds.${kind === 'locality' ? (localityKind ?? 'town') : kind}`),
+      address,
+      locality,
+    ];
   };
   return getParts()
     .flatMap(part => (part ? [isolateDirection(part)] : []))
     .join(' · ');
 }
 
-export function ResultRow({ result, query = '', trailing, onPress }: ResultRowProps): ReactElement {
+export function ResultRow({
+  result,
+  query = '',
+  trailing,
+  onPress,
+}: ResultRowProps): ReactElement {
   const { formatDistance } = useFormatters();
   const userLocation = useCoarseLocation();
   const name = useResultName()(result);
   const caption = useResultCaption(result);
-  const distance = formatDistance(userLocation ? computeDistanceM(userLocation, result) : result.distanceM);
+  const distance = formatDistance(
+    userLocation ? computeDistanceM(userLocation, result) : result.distanceM,
+  );
   const showsDistance = !trailing && result.localityKind !== 'country';
   const { category, hours, timeZone, lat, lng } = result;
   return (
     <ContentRow
-      label={[formatDisplayName(name), caption, showsDistance && distance].filter(Boolean).join(', ')}
+      label={[formatDisplayName(name), caption, showsDistance && distance]
+        .filter(Boolean)
+        .join(', ')}
       leading={
         category ? (
           <CategoryIcon category={category} />
         ) : (
-          <IconTile name={result.localityKind === 'country' ? 'earth-outline' : KIND_ICONS[result.kind]} />
+          <IconTile
+            name={
+              result.localityKind === 'country'
+                ? 'earth-outline'
+                : KIND_ICONS[result.kind]
+            }
+          />
         )
       }
       trailing={trailing}
@@ -73,20 +101,44 @@ export function ResultRow({ result, query = '', trailing, onPress }: ResultRowPr
     >
       <View style={styles.content}>
         <View style={styles.text}>
-          <HighlightedName name={name.primary} query={query} variant="bodyStrong" />
+          <HighlightedName
+            name={name.primary}
+            query={query}
+            variant="bodyStrong"
+          />
           {name.secondary !== null && (
-            <HighlightedName name={name.secondary} query={query} variant="caption" color="onSurfaceVariant" />
+            <HighlightedName
+              name={name.secondary}
+              query={query}
+              variant="caption"
+              color="onSurfaceVariant"
+            />
           )}
         </View>
         {showsDistance && (
-          <AppText variant="caption" color="onSurfaceVariant" isNumeric style={styles.distance}>
+          <AppText
+            variant="caption"
+            color="onSurfaceVariant"
+            isNumeric
+            style={styles.distance}
+          >
             {distance}
           </AppText>
         )}
       </View>
-      <AppText variant="caption" color="onSurfaceVariant" numberOfLines={2} style={styles.caption}>
+      <AppText
+        variant="caption"
+        color="onSurfaceVariant"
+        numberOfLines={2}
+        style={styles.caption}
+      >
         {caption}
-        {timeZone !== null && <OpeningStatusText place={{ hours, timeZone, lat, lng }} prefix={caption && ' · '} />}
+        {timeZone !== null && (
+          <OpeningStatusText
+            place={{ hours, timeZone, lat, lng }}
+            prefix={caption && ' · '}
+          />
+        )}
       </AppText>
     </ContentRow>
   );

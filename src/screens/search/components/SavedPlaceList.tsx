@@ -14,16 +14,27 @@ interface SavedPlaceListProps {
   onSeeAll?(): void;
 }
 
-export function SavedPlaceList({ savedPlaces, onSelect, onSeeAll }: SavedPlaceListProps): ReactElement | null {
+export function SavedPlaceList({
+  savedPlaces,
+  onSelect,
+  onSeeAll,
+}: SavedPlaceListProps): ReactElement | null {
   const { t } = useTranslation(['search', 'common']);
   if (savedPlaces.length === 0) {
     return null;
   }
   return (
     <View>
-      <SectionHeader title={t('saved.title')} action={onSeeAll && { label: t('common:seeAll'), onPress: onSeeAll }} />
+      <SectionHeader
+        title={t('saved.title')}
+        action={onSeeAll && { label: t('common:seeAll'), onPress: onSeeAll }}
+      />
       {savedPlaces.slice(0, MAXIMUM_ROW_COUNT).map(savedPlace => (
-        <SavedPlaceRow key={savedPlace.id} savedPlace={savedPlace} onPress={() => onSelect(savedPlace)} />
+        <SavedPlaceRow
+          key={savedPlace.id}
+          savedPlace={savedPlace}
+          onPress={() => onSelect(savedPlace)}
+        />
       ))}
     </View>
   );

@@ -5,16 +5,28 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton, SearchField } from '../../../components/common';
 import { spacing } from '../../../styles';
 
-interface SearchHeaderProps extends Omit<ComponentProps<typeof SearchField>, 'placeholder'> {
+interface SearchHeaderProps extends Omit<
+  ComponentProps<typeof SearchField>,
+  'placeholder'
+> {
   /** Without it there is no back button. */
   onBack?(): void;
 }
 
-export function SearchHeader({ onBack, ...fieldProps }: SearchHeaderProps): ReactElement {
+export function SearchHeader({
+  onBack,
+  ...fieldProps
+}: SearchHeaderProps): ReactElement {
   const { t } = useTranslation(['search', 'common']);
   return (
     <View style={[styles.header, onBack && styles.withButton]}>
-      {onBack && <IconButton icon="chevron-back" label={t('common:back')} onPress={onBack} />}
+      {onBack && (
+        <IconButton
+          icon="chevron-back"
+          label={t('common:back')}
+          onPress={onBack}
+        />
+      )}
       <SearchField
         placeholder={t('placeholder')}
         maxLength={MAXIMUM_QUERY_LENGTH}

@@ -9,10 +9,13 @@ export function useBackInterceptor(onBack: (() => void) | null): void {
       if (!onBack) {
         return undefined;
       }
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        onBack();
-        return true;
-      });
+      const subscription = BackHandler.addEventListener(
+        'hardwareBackPress',
+        () => {
+          onBack();
+          return true;
+        },
+      );
       return () => subscription.remove();
     }, [onBack]),
   );

@@ -7,12 +7,22 @@ import { useMapStore } from '../../map/mapStore';
 const WORLD_CENTER = { lat: 30, lng: 20 };
 
 /** Fixed when the screen opens, so that results do not reorder while the user moves. */
-export function useSearchCenter(requestedCenter: LatLng | undefined, preference: 'viewport' | 'user'): LatLng {
+export function useSearchCenter(
+  requestedCenter: LatLng | undefined,
+  preference: 'viewport' | 'user',
+): LatLng {
   const userLocation = useCoarseLocation();
   const [center] = useState(() => {
     const viewportCenter = useMapStore.getState().viewport?.center;
-    const preferredCenter = preference === 'user' ? userLocation : viewportCenter;
-    return requestedCenter ?? preferredCenter ?? userLocation ?? viewportCenter ?? WORLD_CENTER;
+    const preferredCenter =
+      preference === 'user' ? userLocation : viewportCenter;
+    return (
+      requestedCenter ??
+      preferredCenter ??
+      userLocation ??
+      viewportCenter ??
+      WORLD_CENTER
+    );
   });
   return center;
 }

@@ -21,14 +21,22 @@ export interface SearchSession {
 }
 
 /** The typed text, the filters and their results. */
-export function useSearchSession(initialCenter: LatLng, initialText = ''): SearchSession {
+export function useSearchSession(
+  initialCenter: LatLng,
+  initialText = '',
+): SearchSession {
   const [input, setInput] = useState({ text: initialText, isSubmitted: true });
   const [isOpenNow, setIsOpenNow] = useState(false);
   const [area, setArea] = useState<Bbox | null>(null);
   const [center, setCenter] = useState(initialCenter);
   const debouncedText = useDebouncedValue(input.text, TYPING_DELAY_MS);
   const query = (input.isSubmitted ? input.text : debouncedText).trim();
-  const results = useSearch({ query, center, isOpenNow, bbox: area ?? undefined });
+  const results = useSearch({
+    query,
+    center,
+    isOpenNow,
+    bbox: area ?? undefined,
+  });
 
   return {
     text: input.text,

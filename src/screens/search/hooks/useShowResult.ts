@@ -16,12 +16,20 @@ export function useShowResult(): ShowActions {
   const getResultName = useResultName();
   const getSavedPlaceName = useSavedPlaceName();
 
-  function showLocation({ lat, lng, placeId }: SavedPlace | SearchResult, name: DisplayName | null): void {
+  function showLocation(
+    { lat, lng, placeId }: SavedPlace | SearchResult,
+    name: DisplayName | null,
+  ): void {
     const location = { lat, lng };
     showOnMap(
       placeId
         ? { kind: 'place', placeId, location }
-        : { kind: 'point', location, title: name?.primary, subtitle: name?.secondary },
+        : {
+            kind: 'point',
+            location,
+            title: name?.primary,
+            subtitle: name?.secondary,
+          },
     );
   }
 
@@ -30,9 +38,13 @@ export function useShowResult(): ShowActions {
       if (result.bbox) {
         showOnMap({ kind: 'area', bbox: result.bbox });
       } else {
-        showLocation(result, result.kind === 'point' ? null : getResultName(result));
+        showLocation(
+          result,
+          result.kind === 'point' ? null : getResultName(result),
+        );
       }
     },
-    showSavedPlace: savedPlace => showLocation(savedPlace, getSavedPlaceName(savedPlace)),
+    showSavedPlace: savedPlace =>
+      showLocation(savedPlace, getSavedPlaceName(savedPlace)),
   };
 }

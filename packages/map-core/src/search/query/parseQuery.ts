@@ -45,8 +45,13 @@ function createQueryToken(word: string, isUnfinished: boolean): QueryToken {
 }
 
 /** Without the lookup of categories, which is most of the cost of `parseQuery`. */
-export function createQueryTokens(words: string[], isPartial: boolean): QueryToken[] {
-  return words.map((word, index) => createQueryToken(word, isPartial && index === words.length - 1));
+export function createQueryTokens(
+  words: string[],
+  isPartial: boolean,
+): QueryToken[] {
+  return words.map((word, index) =>
+    createQueryToken(word, isPartial && index === words.length - 1),
+  );
 }
 
 export function parseQuery(words: string[], isPartial: boolean): ParsedQuery {
