@@ -16,7 +16,7 @@ export type SharedRow<Table extends SharedTable> = Omit<
   'regionIds'
 > & { sourceRef: string };
 
-const BATCH_ROW_COUNT = 5000;
+const BATCH_ROW_COUNT = 10_000;
 
 function toSnakeCase(name: string): string {
   return name.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);

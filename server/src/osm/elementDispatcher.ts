@@ -10,7 +10,7 @@ import { ElementStore } from './pbf/elementStore';
 import { InvalidExtractError } from './pbf/invalidExtractError';
 import type { PbfElement } from './pbf/readElementBlocks';
 
-type ElementConsumer = Pick<
+export type ElementConsumer = Pick<
   ImportStage,
   'addNode' | 'addWay' | 'addRelation' | 'addShape'
 >;
@@ -36,13 +36,13 @@ function removeNullCharacters(tags: OsmTags): OsmTags {
 
 /** Validates the elements of an extract, resolves their geometry and passes them to the consumers. */
 export class ElementDispatcher {
-  private store = new ElementStore();
+  private readonly store = new ElementStore();
   private previousType: OsmElementType = 'node';
   private previousId = 0;
   private untaggedNodeCount = 0;
   private nodeReferenceCount = 0;
 
-  constructor(private consumers: ElementConsumer[]) {}
+  constructor(private readonly consumers: ElementConsumer[]) {}
 
   dispatchElements(elements: PbfElement[]): void {
     for (const element of elements) {
@@ -63,10 +63,7 @@ export class ElementDispatcher {
     }
   }
 
-  /** Releases the geometry and the consumers, and checks that the extract was complete. */
-  finish(): void {
-    this.store = new ElementStore();
-    this.consumers = [];
+  assertComplete(): void {
     // The format has no end marker, so a file cut between two blocks shows only by its unused nodes.
     if (
       this.untaggedNodeCount >= MINIMUM_SAMPLE_SIZE &&

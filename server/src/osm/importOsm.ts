@@ -3,10 +3,9 @@ import type { StorageContext } from '../context';
 import { runInTransaction } from '../database/transaction';
 import { OperatorError } from '../operatorError';
 import { Coverage } from './coverage';
-import { ElementDispatcher } from './elementDispatcher';
 import type { ImportedRegion } from './importStage';
 import { InvalidExtractError } from './pbf/invalidExtractError';
-import { readElementBlocks } from './pbf/readElementBlocks';
+import { readExtract } from './readExtract';
 import {
   findOrCreateRegion,
   isCoverageDisjoint,
@@ -40,21 +39,21 @@ async function importFile(
   await sql`select pg_advisory_xact_lock(hashtext('osm_import'))`.execute(
     context.database,
   );
-  await sql`set local work_mem = '64MB'`.execute(context.database);
+  // ANALYZE samples 300 rows for each unit of the statistics target, and a small sample is enough here.
+  await sql`set local work_mem = '64MB'; set local default_statistics_target = 10`.execute(
+    context.database,
+  );
   const name = regionName ?? getDefaultRegionName(source);
   const id = await findOrCreateRegion(context, name);
 
   const stages = createImportStages();
   const coverage = new Coverage();
-  const dispatcher = new ElementDispatcher([coverage, ...stages]);
-  for await (const { elements, fraction } of readElementBlocks(filePath)) {
-    dispatcher.dispatchElements(elements);
+  await readExtract(filePath, [coverage, ...stages], async fraction => {
     for (const stage of stages) {
       await stage.flush?.(context, id);
     }
     onProgress?.('reading', fraction);
-  }
-  dispatcher.finish();
+  });
   if (coverage.isEmpty()) {
     throw new InvalidExtractError('it has no roads, buildings or places');
   }

@@ -11,13 +11,16 @@ import { DETAILED_BORDER_MIN_ZOOM } from '../../osm/mapFeatures/lineRules';
 const DETAILED_EXTENT = 4096;
 const GENERALIZED_EXTENT = 1024;
 const BUFFER_RATIO = 1 / 64;
-const SIMPLIFICATION_TOLERANCE_UNITS = 1;
+/** Natural outlines are surveyed less exactly than roads, and simplified more. */
+const ROAD_TOLERANCE_UNITS = 1;
+const NATURAL_TOLERANCE_UNITS = { detailed: 3, generalized: 1.2 };
+const MAXIMUM_TOLERANCE_RATIO = 0.03;
 /** Below this zoom level the error of the overview's coast is under a pixel. */
 const SEA_PATCH_MIN_ZOOM = 7;
 /** Exceeds the error of the overview's borders. */
 const REGION_MARGIN_DEGREES = 0.03;
 
-// The fragments below refer to `tile`: its z, extent, envelope, and bounds, which include the buffer.
+// The fragments below refer to `tile`: a row of `tiles` in renderTileBatch. Its bounds include the buffer.
 
 const selectStoredFeatures = sql`
   select layer, sort_key, source_ref,
@@ -58,7 +61,7 @@ const selectOcean = sql`
 const selectMergedFeatures = sql`
   select layer, sort_key, properties,
     case st_dimension(geometries)
-      when 1 then st_simplify(st_linemerge(geometries, properties ? 'oneway'), ${sql.lit(SIMPLIFICATION_TOLERANCE_UNITS)})
+      when 1 then st_simplify(st_linemerge(geometries, properties ? 'oneway'), case layer when 'road' then ${sql.lit(ROAD_TOLERANCE_UNITS)} else tile.natural_tolerance end)
       else geometries
     end as geometry
   from (
@@ -67,7 +70,11 @@ const selectMergedFeatures = sql`
       select layer, sort_key, properties,
         st_asmvtgeom(
           case when layer in ('landcover', 'water')
-            then st_simplify(geometry, (st_xmax(tile.envelope) - st_xmin(tile.envelope)) / tile.extent * ${sql.lit(SIMPLIFICATION_TOLERANCE_UNITS)})
+            then st_simplify(geometry, tile.unit_size * least(
+              case layer when 'landcover' then tile.natural_tolerance else ${sql.lit(ROAD_TOLERANCE_UNITS)} end,
+              -- A small area keeps its shape.
+              (st_xmax(geometry) - st_xmin(geometry)) / tile.unit_size * ${sql.lit(MAXIMUM_TOLERANCE_RATIO)}
+            ))
             else geometry
           end,
           tile.envelope, tile.extent,
@@ -88,12 +95,16 @@ export async function renderTileBatch(
 ): Promise<{ tile: Tile; data: Buffer }[]> {
   const { rows } = await sql<Tile & { data: Buffer | null }>`
     with tiles as materialized (
-      select z, x, y, tile_index, envelope,
-        st_expand(envelope, (st_xmax(envelope) - st_xmin(envelope)) * ${sql.lit(BUFFER_RATIO)}) as bounds,
-        case z when ${sql.lit(MAXIMUM_TILE_ZOOM)} then ${sql.lit(DETAILED_EXTENT)} else ${sql.lit(GENERALIZED_EXTENT)} end as extent
+      select z, x, y, tile_index, envelope, extent, natural_tolerance, width / extent as unit_size,
+        st_expand(envelope, width * ${sql.lit(BUFFER_RATIO)}) as bounds
       from unnest(${tiles.map(({ z }) => z)}::integer[], ${tiles.map(({ x }) => x)}::integer[], ${tiles.map(({ y }) => y)}::integer[])
-          with ordinality as requested (z, x, y, tile_index),
-        st_tileenvelope(z, x, y) as envelope
+          with ordinality as requested (z, x, y, tile_index)
+        join (values
+          (true, ${sql.lit(DETAILED_EXTENT)}, ${sql.lit(NATURAL_TOLERANCE_UNITS.detailed)}),
+          (false, ${sql.lit(GENERALIZED_EXTENT)}, ${sql.lit(NATURAL_TOLERANCE_UNITS.generalized)})
+        ) as levels (is_detailed, extent, natural_tolerance) on is_detailed = (z = ${sql.lit(MAXIMUM_TILE_ZOOM)}),
+        st_tileenvelope(z, x, y) as envelope,
+        lateral (select st_xmax(envelope) - st_xmin(envelope) as width) as size
     )
     select z, x, y, (
       select string_agg(data, '' order by layer)

@@ -8,6 +8,7 @@ import { sql } from 'kysely';
 import type { StorageContext } from '../../context';
 import { replaceRegionRows, type SharedRow } from '../bulkWrite';
 import { findCountryCode } from '../countryCode';
+import { isInsideRing } from '../geometry/measure';
 import {
   computePolygonBbox,
   computeShapePoint,
@@ -81,6 +82,7 @@ async function updateSupersededWorldCities(
 
 export function createLocalityStage(): ImportStage {
   const rowsByName = new Map<string, SharedRow<'localities'>[]>();
+  const boundedRefs = new Set<string>();
 
   /** A locality is often mapped both as a node and as an area. The node keeps its ref and takes the area's bounds. */
   function mergeIntoNode(
@@ -102,7 +104,24 @@ export function createLocalityStage(): ImportStage {
     }
     return nodeRow !== undefined;
   }
-  const boundedRefs = new Set<string>();
+
+  /** The outline of a city can bear its administrative name, which differs from that of its node. */
+  function isOutlineOfSettlement(
+    { kind }: SharedRow<'localities'>,
+    { polygons }: OsmShape,
+  ): boolean {
+    return (
+      (kind === 'city' || kind === 'town') &&
+      polygons.length > 0 &&
+      [...rowsByName.values()]
+        .flat()
+        .some(
+          row =>
+            row.kind === kind &&
+            isInsideRing([row.lng, row.lat], polygons[0][0]),
+        )
+    );
+  }
 
   return {
     name: 'localities',
@@ -123,7 +142,7 @@ export function createLocalityStage(): ImportStage {
         return;
       }
       const row = createLocalityRow(shape);
-      if (row) {
+      if (row && !isOutlineOfSettlement(row, shape)) {
         rowsByName.set(row.nameLocal, [
           ...(rowsByName.get(row.nameLocal) ?? []),
           row,

@@ -8,13 +8,22 @@ const EQUAL_DISTANCE_TOLERANCE = 1e-6;
 interface Segment {
   from: Point;
   to: Point;
+  isFromOpenEnd: boolean;
+  isToOpenEnd: boolean;
 }
 
-/** `offset` is the distance from the segment's infinite line, positive on its left. */
+export interface CoastProximity {
+  distance: number;
+  /** The distance from the nearest segment's infinite line, which is negative on the side of the sea. */
+  offset: number;
+  /** The nearest point is one where the coast breaks off, so the side is only an extrapolation. */
+  isPastEnd: boolean;
+}
+
 function measureSegment(
-  { from, to }: Segment,
+  { from, to, isFromOpenEnd, isToOpenEnd }: Segment,
   [x, y]: Point,
-): { distance: number; offset: number } {
+): CoastProximity {
   const length = Math.hypot(to[0] - from[0], to[1] - from[1]);
   const directionX = (to[0] - from[0]) / length;
   const directionY = (to[1] - from[1]) / length;
@@ -23,7 +32,21 @@ function measureSegment(
   return {
     distance: Math.hypot(offset, Math.max(0, -along, along - length)),
     offset,
+    isPastEnd: (along < 0 && isFromOpenEnd) || (along > length && isToOpenEnd),
   };
+}
+
+function listSegments(line: Point[]): Segment[] {
+  const isOpen = String(line[0]) !== String(line[line.length - 1]);
+  return line
+    .slice(1)
+    .map((to, index) => ({
+      from: line[index],
+      to,
+      isFromOpenEnd: isOpen && index === 0,
+      isToOpenEnd: isOpen && index === line.length - 2,
+    }))
+    .filter(({ from, to }) => from[0] !== to[0] || from[1] !== to[1]);
 }
 
 /** Tells on which side of a coast a point lies. The lines have the land on their left. */
@@ -32,11 +55,7 @@ export class CoastIndex {
   private readonly index: Flatbush;
 
   constructor(lines: Point[][]) {
-    this.segments = lines
-      .flatMap(line =>
-        line.slice(1).map((to, index) => ({ from: line[index], to })),
-      )
-      .filter(({ from, to }) => from[0] !== to[0] || from[1] !== to[1]);
+    this.segments = lines.flatMap(listSegments);
     this.index = new Flatbush(this.segments.length);
     for (const { from, to } of this.segments) {
       this.index.add(
@@ -50,9 +69,13 @@ export class CoastIndex {
   }
 
   /** Null when the coast is farther away than `radius`. */
-  findSide(point: Point, radius: number): 'land' | 'sea' | null {
+  findProximity(point: Point, radius: number): CoastProximity | null {
     const [x, y] = point;
-    let nearest = { distance: radius, offset: 0 };
+    let nearest: CoastProximity = {
+      distance: radius,
+      offset: 0,
+      isPastEnd: false,
+    };
     for (const segmentIndex of this.index.search(
       x - radius,
       y - radius,
@@ -69,9 +92,6 @@ export class CoastIndex {
         nearest = candidate;
       }
     }
-    if (nearest.distance >= radius) {
-      return null;
-    }
-    return nearest.offset >= 0 ? 'land' : 'sea';
+    return nearest.distance < radius ? nearest : null;
   }
 }

@@ -14,15 +14,17 @@ const SAMPLE_OFFSET = 5;
 const COASTLINE_AUTHORITY_RADIUS = 3 * COASTLINE_SAMPLE_SPACING;
 /** The overview's coast is ignored within this distance of the coastline, which exceeds its error. */
 export const OVERVIEW_EXCLUSION_RADIUS = 3500;
+/** Past an end of the coastline, the overview applies again after this distance. */
+const TRANSITION_LENGTH = 600;
 const FRAME_DISTANCE = 1e7;
 
 /** All lines have the land on their left. */
 export interface SeaEvidence {
   coastlines: Point[][];
   overviewCoast: Point[][];
-  /** Points on the edge of the patch, by what the overview has there. */
-  edgeLandPoints: Point[];
-  edgeSeaPoints: Point[];
+  /** Points on the edge of the patch and around the coastlines' ends, by what the overview has there. */
+  overviewLandPoints: Point[];
+  overviewSeaPoints: Point[];
   roadPoints: Point[];
 }
 
@@ -61,25 +63,31 @@ function sampleBothSides(lines: Point[][], spacing: number): Sample[] {
 }
 
 function listSamples(evidence: SeaEvidence, coast: CoastIndex): Sample[] {
-  const isFartherThan = (radius: number) => (sample: Sample) =>
-    coast.findSide(sample.point, radius) === null;
+  const overviewSamples = [
+    ...sampleBothSides(evidence.overviewCoast, OVERVIEW_SAMPLE_SPACING),
+    ...evidence.overviewLandPoints.map(point => ({ point, isSea: false })),
+    ...evidence.overviewSeaPoints.map(point => ({ point, isSea: true })),
+  ];
+  const isBeyondCoastline = (point: Point): boolean => {
+    const proximity = coast.findProximity(point, OVERVIEW_EXCLUSION_RADIUS);
+    return (
+      !proximity ||
+      (proximity.isPastEnd && proximity.distance > TRANSITION_LENGTH)
+    );
+  };
   const [x, y] = evidence.coastlines[0][0];
   return [
     // A sample can fall on the far side of a narrow pier or canal, so each is checked.
     ...sampleBothSides(evidence.coastlines, COASTLINE_SAMPLE_SPACING).map(
       ({ point }) => ({
         point,
-        isSea: coast.findSide(point, 2 * SAMPLE_OFFSET) === 'sea',
+        isSea: (coast.findProximity(point, 2 * SAMPLE_OFFSET)?.offset ?? 0) < 0,
       }),
     ),
-    ...sampleBothSides(evidence.overviewCoast, OVERVIEW_SAMPLE_SPACING).filter(
-      isFartherThan(OVERVIEW_EXCLUSION_RADIUS),
-    ),
+    ...overviewSamples.filter(({ point }) => isBeyondCoastline(point)),
     ...evidence.roadPoints
-      .map(point => ({ point, isSea: false }))
-      .filter(isFartherThan(COASTLINE_AUTHORITY_RADIUS)),
-    ...evidence.edgeLandPoints.map(point => ({ point, isSea: false })),
-    ...evidence.edgeSeaPoints.map(point => ({ point, isSea: true })),
+      .filter(isBeyondCoastline)
+      .map(point => ({ point, isSea: false })),
     // A distant frame makes every Voronoi edge of the other samples finite.
     ...[
       [-1, -1],
@@ -117,8 +125,10 @@ export function createSeaField(evidence: SeaEvidence): SeaField {
   return {
     dividers,
     isSea(point) {
-      const side = coast.findSide(point, COASTLINE_AUTHORITY_RADIUS);
-      return side ? side === 'sea' : samples[delaunay.find(...point)].isSea;
+      const proximity = coast.findProximity(point, COASTLINE_AUTHORITY_RADIUS);
+      return proximity && !proximity.isPastEnd
+        ? proximity.offset < 0
+        : samples[delaunay.find(...point)].isSea;
     },
   };
 }

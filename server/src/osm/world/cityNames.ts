@@ -1,63 +1,28 @@
-// GeoNames lists a city's names in many languages without saying which is which. The script tells
-// the language for some. Russian shares its script, so its name is the most central candidate: the
-// one with the least edit distance to the other Cyrillic names and to the transliterated main name.
-import { transliterate, type Names } from '@okolo/map-core/names';
-import { distance as computeEditDistance } from 'fastest-levenshtein';
-import { RUSSIAN_CITY_NAMES } from './russianCityNames';
+// GeoNames lists a city's names in many languages without saying which is which. A name is assigned
+// to a language only when it is the one name in that language's alphabet. Russian shares its
+// alphabet with many languages, so the names of well-known cities are also listed explicitly.
+import type { Names } from '@okolo/map-core/names';
+import listedCityNames from './listedCityNames.json';
 
+/** By language, country code and GeoNames name. */
+const LISTED_NAMES: Record<
+  string,
+  Record<string, Record<string, string> | undefined>
+> = listedCityNames;
+
+/** The lookahead leaves out Belarusian, Bulgarian, Ukrainian and pre-reform spellings. */
+const RUSSIAN_PATTERN =
+  /^(?!Гор[ао]д |.*(ъ(?![еёюя])|[сцз]ьк))[А-ЯЁ][а-яё][А-яЁё -]*$/;
 const LANGUAGE_PATTERNS = Object.entries({
+  ru: RUSSIAN_PATTERN,
   el: /^[\p{Script=Greek} -]+$/u,
   hy: /^[\p{Script=Armenian} -]+$/u,
   ka: /^[\p{Script=Georgian} -]+$/u,
   ko: /^[\p{Script=Hangul} ]+$/u,
   th: /^[\p{Script=Thai} ]+$/u,
-  ja: /^[\p{Script=Katakana}ー・]+$/u,
 });
-const RUSSIAN_PATTERN = /^(?!Горад |Город )[А-ЯЁ][А-яЁё -]+$/;
-const CYRILLIC_PATTERN = /^\p{Script=Cyrillic}/u;
 /** Leaves out airport codes, and machine romanisations, which are in lower case. */
 const SEARCHABLE_PATTERN = /^(?![A-Z]{3}$)\p{Lu}/u;
-const MAIN_NAME_WEIGHT = 2;
-
-function selectCentralName(
-  candidates: string[],
-  references: string[],
-): string | undefined {
-  const costs = candidates.map(candidate =>
-    references.reduce(
-      (sum, reference) => sum + computeEditDistance(candidate, reference),
-      0,
-    ),
-  );
-  return candidates[costs.indexOf(Math.min(...costs))];
-}
-
-function selectRussianName(
-  mainName: string,
-  countryCode: string,
-  alternateNames: string[],
-): string | undefined {
-  const cyrillicNames = alternateNames.filter(name =>
-    CYRILLIC_PATTERN.test(name),
-  );
-  const candidates = cyrillicNames.filter(name => RUSSIAN_PATTERN.test(name));
-  const romanisations = candidates.map(
-    name =>
-      (candidates.length > 1 && transliterate(name, 'Latn', 'RU')) || name,
-  );
-  const costs = candidates.map(
-    (candidate, index) =>
-      MAIN_NAME_WEIGHT * computeEditDistance(romanisations[index], mainName) +
-      cyrillicNames.reduce(
-        (sum, name) => sum + computeEditDistance(candidate, name),
-        0,
-      ),
-  );
-  return (
-    RUSSIAN_CITY_NAMES.get(`${countryCode} ${mainName}`) ??
-    candidates[costs.indexOf(Math.min(...costs))]
-  );
-}
 
 export function selectCityNames(
   mainName: string,
@@ -65,13 +30,11 @@ export function selectCityNames(
   alternateNames: string[],
 ): Names {
   const names: Names = { en: mainName };
-  const russianName = selectRussianName(mainName, countryCode, alternateNames);
-  if (russianName) {
-    names.ru = russianName;
-  }
   for (const [language, pattern] of LANGUAGE_PATTERNS) {
     const candidates = alternateNames.filter(name => pattern.test(name));
-    const name = selectCentralName(candidates, candidates);
+    const name =
+      LISTED_NAMES[language][countryCode]?.[mainName] ??
+      (candidates.length === 1 ? candidates[0] : null);
     if (name) {
       names[language] = name;
     }
@@ -79,12 +42,15 @@ export function selectCityNames(
   return names;
 }
 
+/** A town keeps only the names that may be Russian, which bounds the size of the search index. */
 export function selectSearchableNames(
   alternateNames: string[],
   names: Names,
+  kind: 'city' | 'town',
 ): string[] {
   const knownNames = Object.values(names);
+  const pattern = kind === 'city' ? SEARCHABLE_PATTERN : RUSSIAN_PATTERN;
   return alternateNames.filter(
-    name => SEARCHABLE_PATTERN.test(name) && !knownNames.includes(name),
+    name => pattern.test(name) && !knownNames.includes(name),
   );
 }

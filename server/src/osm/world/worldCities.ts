@@ -65,9 +65,7 @@ export function createWorldCities(): WorldLocality[] {
       const point = { lat: loc.coordinates[1], lng: loc.coordinates[0] };
       const alternateNames = namesByCityId.get(cityId) ?? [];
       const names = selectCityNames(name, countryCode, alternateNames);
-      const language = getCountryLanguage(countryCode);
-      // Katakana spells foreign names, and is not how a Japanese city is written.
-      const nameLocal = language === 'ja' ? name : (names[language] ?? name);
+      const nameLocal = names[getCountryLanguage(countryCode)] ?? name;
       const [west, south, east, north] = createBboxAround(
         point,
         estimateLocalityRadiusM(profile),
@@ -78,8 +76,7 @@ export function createWorldCities(): WorldLocality[] {
           kind,
           nameLocal,
           names,
-          alternativeNames:
-            kind === 'city' ? selectSearchableNames(alternateNames, names) : [],
+          alternativeNames: selectSearchableNames(alternateNames, names, kind),
           importance: computeLocalityImportance(profile),
           population: profile.population,
           countryCode,
