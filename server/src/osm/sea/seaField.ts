@@ -28,10 +28,16 @@ export interface SeaEvidence {
   roadPoints: Point[];
 }
 
+export interface Face {
+  /** Any point inside the face. */
+  point: Point;
+  touchesEdge: boolean;
+}
+
 export interface SeaField {
   /** Together with the coastlines, these cut the patch into faces that are all land or all sea. */
   dividers: Point[][];
-  isSea(point: Point): boolean;
+  isSea(face: Face): boolean;
 }
 
 interface Sample {
@@ -124,8 +130,12 @@ export function createSeaField(evidence: SeaEvidence): SeaField {
   });
   return {
     dividers,
-    isSea(point) {
-      const proximity = coast.findProximity(point, COASTLINE_AUTHORITY_RADIUS);
+    isSea({ point, touchesEdge }) {
+      // The Voronoi cell of a sample on a thin pier or creek reaches far past its tip, as an enclosed face.
+      const proximity = coast.findProximity(
+        point,
+        touchesEdge ? COASTLINE_AUTHORITY_RADIUS : OVERVIEW_EXCLUSION_RADIUS,
+      );
       return proximity && !proximity.isPastEnd
         ? proximity.offset < 0
         : samples[delaunay.find(...point)].isSea;

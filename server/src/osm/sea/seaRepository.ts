@@ -5,7 +5,11 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../database/connection';
 import { createEnvelope } from '../regionRepository';
 import type { Point } from './coastIndex';
-import { OVERVIEW_EXCLUSION_RADIUS, type SeaEvidence } from './seaField';
+import {
+  OVERVIEW_EXCLUSION_RADIUS,
+  type Face,
+  type SeaEvidence,
+} from './seaField';
 
 /** A patch extends this far beyond the data, so that its edge follows the overview again. */
 const PATCH_MARGIN = OVERVIEW_EXCLUSION_RADIUS + 1500;
@@ -30,6 +34,12 @@ const BUFFER_TOLERANCE = 100;
 
 const isLandRoad = sql`
   layer = 'road' and properties ->> 'class' in ('motorway', 'trunk', 'primary', 'secondary', 'tertiary', 'minor', 'service')
+    and details ->> 'structure' is null
+`;
+
+/** Without a coastline, paths and land use are the best evidence of where the shore is. */
+const isLandFeature = sql`
+  layer in ('road', 'landcover') and properties ->> 'class' not in ('ferry', 'pier', 'aerialway', 'wetland')
     and details ->> 'structure' is null
 `;
 
@@ -129,13 +139,13 @@ export async function readSeaEvidence(
   return rows[0];
 }
 
-/** Cuts the patch along its coastlines and `dividers`. Each face comes with a point inside it. */
+/** Cuts the patch along its coastlines and `dividers`. */
 export async function splitPatch(
   database: Database,
   patch: Patch,
   dividers: Point[][],
-): Promise<{ geometry: string; point: Point }[]> {
-  const { rows } = await sql<{ geometry: string; point: Point }>`
+): Promise<(Face & { geometry: string })[]> {
+  const { rows } = await sql<Face & { geometry: string }>`
     with faces as (
       select (st_dump(st_polygonize(array[st_unaryunion(st_collect(array[
         st_boundary(${patch.area}::geometry),
@@ -143,7 +153,8 @@ export async function splitPatch(
         st_setsrid(st_geomfromgeojson(${JSON.stringify({ type: 'MultiLineString', coordinates: dividers })}), 3857)
       ]), ${GRID_SIZE})]))).geom as geometry
     )
-    select geometry, array[st_x(point), st_y(point)] as point
+    select geometry, array[st_x(point), st_y(point)] as point,
+      st_dwithin(st_boundary(${patch.area}::geometry), geometry, ${CONTACT_DISTANCE}) as touches_edge
     from faces, st_pointonsurface(geometry) as point
     where st_intersects(${patch.area}::geometry, point)
   `.execute(database);
@@ -178,7 +189,7 @@ export async function savePatch(
       select distinct st_snaptogrid(vertex.geom, ${FOOTPRINT_SAMPLE_SPACING}) as point
       from offshore, map_features, st_dumppoints(st_segmentize(geometry, ${FOOTPRINT_SAMPLE_SPACING})) as vertex
       where st_intersects(zone, geometry) and st_intersects(zone, vertex.geom)
-        and (${isLandRoad} or layer = 'building' or layer = 'landcover' and properties ->> 'class' = 'sand' and ${seaFaces === null})
+        and (layer = 'building' or ${seaFaces ? isLandRoad : isLandFeature})
     ), footprint as (
       -- The adjoining land takes part in the closing, so that no lagoon remains behind the features.
       select st_buffer(st_buffer(st_union(

@@ -20,9 +20,7 @@ async function listSeaFaces(
 ): Promise<string[]> {
   const field = createSeaField(await readSeaEvidence(database, patch));
   const faces = await splitPatch(database, patch, field.dividers);
-  return faces
-    .filter(face => field.isSea(face.point))
-    .map(face => face.geometry);
+  return faces.filter(face => field.isSea(face)).map(face => face.geometry);
 }
 
 /** Replaces the world overview's coast around the regions. Adjoining regions share one patch, so their sea has no seam. */
