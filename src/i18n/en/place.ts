@@ -9,7 +9,6 @@ export const place = {
   copyAddress: 'Copy the address',
   coordinates: 'Coordinates',
   about: 'About',
-  cuisine: 'Cuisine',
   stars_one: '{{count}} star',
   stars_other: '{{count}} stars',
   source: 'Place data © OpenStreetMap contributors',
@@ -100,9 +99,9 @@ export const place = {
     title: 'Language of place names',
     search: 'Search languages',
     automatic: 'Same as the app',
-    preview: 'Names look like this',
+    hint: 'Places and streets are named in this language wherever the map has it. The local name always stands beside it.',
     emptyTitle: 'No such language',
-    emptyMessage: 'Check the spelling, or type its own name for itself.',
+    emptyMessage: 'Check the spelling, or search by its native name.',
   },
   errors: {
     saved_place_limit:

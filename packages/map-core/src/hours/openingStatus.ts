@@ -33,6 +33,7 @@ export interface WeekHours {
   comments: string[];
   /** Whether other hours apply on holidays, which `days` ignores. */
   hasHolidayRules: boolean;
+  utcOffsetMinutes: number;
 }
 
 interface Schedule {
@@ -174,5 +175,6 @@ export function getWeekHours(
     })),
     comments: [...new Set(rules.flatMap(rule => rule.comment || []))],
     hasHolidayRules: rules.some(rule => rule.weekdays.includes('holiday')),
+ utcOffsetMinutes: now.utcOffsetMinutes,
   };
 }

@@ -1,4 +1,5 @@
 export {
+  findTranslation,
   getDisplayName,
   formatDisplayName,
   isolateDirection,
@@ -8,6 +9,7 @@ export { extractAlternativeNames, extractNames } from './extraction';
 export {
   getLanguageScript,
   listLanguageFallbacks,
+  listReadableScripts,
   normalizeLanguageTag,
 } from './language';
 export {
