@@ -12,7 +12,8 @@ import { createChunkTestDatabase } from '../support/offlineDatabase';
 import { startTestServer } from '../support/testServer';
 
 const { api, context } = await startTestServer();
-const ORIGIN = { lat: 41.64, lng: 41.63 };
+// Far from any world city, whose rarer translations the offline rows drop.
+const ORIGIN = { lat: 42.5, lng: 35 };
 
 const offsetM = fc.integer({ min: -3000, max: 3000 });
 const point = fc.tuple(offsetM, offsetM).map(([eastM, northM]) => {
@@ -42,8 +43,10 @@ const cafeTags = {
   'addr:street': 'ზღვის ქუჩა',
   'addr:housenumber': '3',
 };
+const streetNodes = [{ id: 2, ...offsetPoint(ORIGIN, 0, 50) }, { id: 3, ...offsetPoint(ORIGIN, 500, 50) }];
 await importElements(context, {
-  nodes: [{ id: 1, ...ORIGIN, tags: cafeTags }, ...nodes],
+  nodes: [{ id: 1, ...ORIGIN, tags: cafeTags }, { id: 4, lat: 42.5, lng: 35.002, tags: { amenity: 'fuel' } }, ...streetNodes, ...nodes],
+  ways: [{ id: 1, nodeIds: [2, 3], tags: { highway: 'residential', name: 'პორტის ქუჩა' } }],
 });
 const database = await createChunkTestDatabase(context);
 
@@ -56,6 +59,11 @@ it('returns the same detail offline as online', async () => {
     await api.get(`/places/${placeId}`)
   ).body;
   expect(await findLocalPlace(database, placeId)).toEqual(expectedPlace);
+});
+
+it('gives the nearest street to a place without an address', async () => {
+  const place = await findLocalPlace(database, createPlaceId('node/4'));
+  expect(place?.address).toMatchObject({ street: { nameLocal: 'პორტის ქუჩა' }, isApproximate: true });
 });
 
 it('returns null for a place that is not downloaded', async () => {

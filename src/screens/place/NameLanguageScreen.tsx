@@ -2,7 +2,13 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, EmptyState, Icon, SearchField, Touchable } from '../../components/common';
+import {
+  AppText,
+  EmptyState,
+  Icon,
+  SearchField,
+  Touchable,
+} from '../../components/common';
 import { Screen } from '../../components/layout';
 import { DisplayNameText } from '../../components/place';
 import { useLanguage, useSettingsStore } from '../../config/settings';
@@ -10,7 +16,11 @@ import { INTERFACE_LANGUAGES } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { usePlatform } from '../../platform';
 import { defineStyles, spacing } from '../../styles';
-import { filterLanguageOptions, getLanguageLabel, listLanguageOptions } from './languages';
+import {
+  filterLanguageOptions,
+  getLanguageLabel,
+  listLanguageOptions,
+} from './languages';
 
 interface Choice {
   /** Null follows the interface language. */
@@ -19,7 +29,9 @@ interface Choice {
   nativeName: string;
 }
 
-export function NameLanguageScreen({ navigation }: ScreenProps<'NameLanguage'>): ReactElement {
+export function NameLanguageScreen({
+  navigation,
+}: ScreenProps<'NameLanguage'>): ReactElement {
   const { t } = useTranslation('place');
   const styles = useStyles();
   const language = useLanguage();
@@ -28,12 +40,24 @@ export function NameLanguageScreen({ navigation }: ScreenProps<'NameLanguage'>):
   const [query, setQuery] = useState('');
 
   const options = useMemo(
-    () => listLanguageOptions(language, [selectedTag ?? language, ...languageTags.map(tag => tag.split('-')[0]), ...INTERFACE_LANGUAGES]),
+    () =>
+      listLanguageOptions(language, [
+        selectedTag ?? language,
+        ...languageTags.map(tag => tag.split('-')[0]),
+        ...INTERFACE_LANGUAGES,
+      ]),
     [language, selectedTag, languageTags],
   );
   const choices: Choice[] = query.trim()
     ? filterLanguageOptions(options, query)
-    : [{ tag: null, label: t('nameLanguage.automatic'), nativeName: getLanguageLabel(language, language) }, ...options];
+    : [
+        {
+          tag: null,
+          label: t('nameLanguage.automatic'),
+          nativeName: getLanguageLabel(language, language),
+        },
+        ...options,
+      ];
 
   function renderChoice({ tag, label, nativeName }: Choice): ReactElement {
     const isSelected = tag === selectedTag;
@@ -48,8 +72,16 @@ export function NameLanguageScreen({ navigation }: ScreenProps<'NameLanguage'>):
           navigation.goBack();
         }}
       >
-        <DisplayNameText name={{ primary: label, secondary: nativeName === label ? null : nativeName }} style={styles.name} />
-        {isSelected && <Icon name="checkmark-circle" size={24} color="primary" />}
+        <DisplayNameText
+          name={{
+            primary: label,
+            secondary: nativeName === label ? null : nativeName,
+          }}
+          style={styles.name}
+        />
+        {isSelected && (
+          <Icon name="checkmark-circle" size={24} color="primary" />
+        )}
       </Touchable>
     );
   }
@@ -57,7 +89,11 @@ export function NameLanguageScreen({ navigation }: ScreenProps<'NameLanguage'>):
   return (
     <Screen title={t('nameLanguage.title')}>
       <View style={styles.header}>
-        <SearchField value={query} onChangeText={setQuery} placeholder={t('nameLanguage.search')} />
+        <SearchField
+          value={query}
+          onChangeText={setQuery}
+          placeholder={t('nameLanguage.search')}
+        />
         <AppText variant="caption" color="onSurfaceVariant">
           {t('nameLanguage.hint')}
         </AppText>
@@ -66,7 +102,13 @@ export function NameLanguageScreen({ navigation }: ScreenProps<'NameLanguage'>):
         data={choices}
         keyExtractor={choice => choice.tag ?? ''}
         renderItem={({ item }) => renderChoice(item)}
-        ListEmptyComponent={<EmptyState icon="language-outline" title={t('nameLanguage.emptyTitle')} message={t('nameLanguage.emptyMessage')} />}
+        ListEmptyComponent={
+          <EmptyState
+            icon="language-outline"
+            title={t('nameLanguage.emptyTitle')}
+            message={t('nameLanguage.emptyMessage')}
+          />
+        }
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

@@ -30,7 +30,10 @@ export function PlaceScreen({ route }: ScreenProps<'Place'>): ReactElement {
   const { value: place, isOffline } = query.data;
   return (
     <PlaceLayout key={place.id} place={place}>
-      <PlaceHeading place={place} isOffline={isOffline || isConnectionError(query.error)} />
+      <PlaceHeading
+        place={place}
+        isOffline={isOffline || isConnectionError(query.error)}
+      />
       <PlaceActions place={place} />
       <DetailsSection place={place} />
       <AboutSection place={place} />

@@ -6,12 +6,16 @@ import { Screen } from '../../components/layout';
 import type { ScreenProps } from '../../navigation/types';
 import { LocalCard } from './components/LocalCard';
 
-export function ShowLocalScreen({ route }: ScreenProps<'ShowLocal'>): ReactElement {
+export function ShowLocalScreen({
+  route,
+}: ScreenProps<'ShowLocal'>): ReactElement {
   const { t } = useTranslation('place');
   const query = usePlace(route.params.placeId);
   return (
     <Screen title={t('showLocal.title')}>
-      <QueryView query={query}>{({ value }) => <LocalCard place={value} />}</QueryView>
+      <QueryView query={query}>
+        {({ value }) => <LocalCard place={value} />}
+      </QueryView>
     </Screen>
   );
 }

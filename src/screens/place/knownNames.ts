@@ -1,4 +1,7 @@
-import { INTERNATIONAL_NAME_KEY, listLanguageFallbacks } from '@okolo/map-core/names';
+import {
+  INTERNATIONAL_NAME_KEY,
+  listLanguageFallbacks,
+} from '@okolo/map-core/names';
 import type { PlaceDetail } from '@okolo/map-core/places';
 import { i18n, type InterfaceLanguage } from '../../i18n';
 import { getLanguageLabel } from './languages';
@@ -11,23 +14,40 @@ export interface KnownName {
 
 /** Lists each distinct name once: the local one, the reader's languages, alternative names, and then the other languages. */
 export function listKnownNames(
-  { nameLocal, names, alternativeNames }: Pick<PlaceDetail, 'nameLocal' | 'names' | 'alternativeNames'>,
+  {
+    nameLocal,
+    names,
+    alternativeNames,
+  }: Pick<PlaceDetail, 'nameLocal' | 'names' | 'alternativeNames'>,
   nameLanguage: string,
   language: InterfaceLanguage,
 ): KnownName[] {
   const t = i18n.getFixedT(language, 'place');
   const describeTranslation = (tag: string): KnownName => ({
     name: names[tag],
-    label: tag === INTERNATIONAL_NAME_KEY ? t('names.international') : getLanguageLabel(tag, language),
+    label:
+      tag === INTERNATIONAL_NAME_KEY
+        ? t('names.international')
+        : getLanguageLabel(tag, language),
   });
-  const preferredTags = [...listLanguageFallbacks(nameLanguage), language, 'en', INTERNATIONAL_NAME_KEY];
+  const preferredTags = [
+    ...listLanguageFallbacks(nameLanguage),
+    language,
+    'en',
+    INTERNATIONAL_NAME_KEY,
+  ];
   const candidates = [
-    ...(nameLocal === null ? [] : [{ name: nameLocal, label: t('names.local') }]),
+    ...(nameLocal === null
+      ? []
+      : [{ name: nameLocal, label: t('names.local') }]),
     ...preferredTags.filter(tag => tag in names).map(describeTranslation),
     ...alternativeNames.map(name => ({ name, label: t('names.alternative') })),
     ...Object.keys(names)
       .map(describeTranslation)
       .sort((left, right) => left.label.localeCompare(right.label, language)),
   ];
-  return candidates.filter(({ name }, index) => candidates.findIndex(other => other.name === name) === index);
+  return candidates.filter(
+    ({ name }, index) =>
+      candidates.findIndex(other => other.name === name) === index,
+  );
 }

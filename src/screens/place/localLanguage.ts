@@ -1,7 +1,13 @@
-import { detectScript, listReadableScripts, splitLocalName, type NamedFeature } from '@okolo/map-core/names';
+import {
+  detectScript,
+  listReadableScripts,
+  splitLocalName,
+  type NamedFeature,
+} from '@okolo/map-core/names';
 import { countries } from 'countries-list';
 
-const COUNTRIES: Record<string, { languages: string[] } | undefined> = countries;
+const COUNTRIES: Record<string, { languages: string[] } | undefined> =
+  countries;
 
 /** "How do I get to this place?" */
 export const DIRECTIONS_REQUESTS: Record<string, string | undefined> = {
@@ -41,15 +47,22 @@ export const DIRECTIONS_REQUESTS: Record<string, string | undefined> = {
  * Returns the language that is spoken where `features` are, from the languages of the country. Each
  * feature, most telling first, narrows them by its script and by a translation that equals its local name.
  */
-export function findLocalLanguage(countryCode: string | null, features: (NamedFeature | null)[]): string | null {
+export function findLocalLanguage(
+  countryCode: string | null,
+  features: (NamedFeature | null)[],
+): string | null {
   let candidates = COUNTRIES[countryCode ?? '']?.languages ?? [];
   const narrowCandidates = (isMatch: (language: string) => boolean): void => {
-    candidates = candidates.some(isMatch) ? candidates.filter(isMatch) : candidates;
+    candidates = candidates.some(isMatch)
+      ? candidates.filter(isMatch)
+      : candidates;
   };
   for (const feature of features) {
     if (feature?.nameLocal) {
       const { main } = splitLocalName(feature.nameLocal, feature.names);
-      narrowCandidates(language => listReadableScripts(language).includes(detectScript(main)));
+      narrowCandidates(language =>
+        listReadableScripts(language).includes(detectScript(main)),
+      );
       narrowCandidates(language => feature.names[language] === main);
     }
   }

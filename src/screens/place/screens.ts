@@ -15,5 +15,8 @@ export const placeScreens: ScreenRegistry<PlaceParamList> = {
   Place: { component: PlaceScreen, path: 'p/:placeId' },
   ShowLocal: { component: ShowLocalScreen },
   SavedPlaces: { component: SavedPlacesScreen, path: 'saved-places' },
-  NameLanguage: { component: NameLanguageScreen, path: 'settings/name-language' },
+  NameLanguage: {
+    component: NameLanguageScreen,
+    path: 'settings/name-language',
+  },
 };

@@ -175,6 +175,6 @@ export function getWeekHours(
     })),
     comments: [...new Set(rules.flatMap(rule => rule.comment || []))],
     hasHolidayRules: rules.some(rule => rule.weekdays.includes('holiday')),
- utcOffsetMinutes: now.utcOffsetMinutes,
+    utcOffsetMinutes: now.utcOffsetMinutes,
   };
 }

@@ -60,7 +60,7 @@ export interface LocalPlaceRow {
 
 function isEmpty(value: unknown): boolean {
   return (
-    value === null ||
+    value === null || value === false ||
     (typeof value === 'object' && Object.keys(value).length === 0)
   );
 }
@@ -165,7 +165,7 @@ export function decodePlaceDetail(row: LocalPlaceRow): PlaceDetail {
     }),
     address: decodeJson<PlaceAddress>(row.address, {
       houseNumber: null,
-      street: null,
+      street: null, isApproximate: false,
       postcode: null,
       locality: null,
     }),

@@ -19,6 +19,8 @@ export interface NearbyPlace extends PlaceSummary {
 export interface PlaceAddress {
   houseNumber: string | null;
   street: NamedFeature | null;
+  /** True when no address is mapped and `street` is merely the nearest one. */
+  isApproximate: boolean;
   postcode: string | null;
   locality: NamedFeature | null;
 }

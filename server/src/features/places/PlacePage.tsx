@@ -13,14 +13,14 @@ import { PageLayout } from '../../web/PageLayout';
 const LABELS = {
   en: {
     open: 'Open in Okolo',
-    address: 'Address',
+    address: 'Address', near: 'Near',
     contacts: 'Contacts',
     retired: 'This place is no longer on the map.',
     credit: '© OpenStreetMap contributors',
   },
   ru: {
     open: 'Открыть в Okolo',
-    address: 'Адрес',
+    address: 'Адрес', near: 'Рядом',
     contacts: 'Контакты',
     retired: 'Этого места больше нет на карте.',
     credit: '© участники OpenStreetMap',
@@ -74,7 +74,7 @@ export function PlacePage({
       </section>
       {address && (
         <section class="card">
-          <h2>{labels.address}</h2>
+          <h2>{place.address.isApproximate ? labels.near : labels.address}</h2>
           <p>
             <bdi>{address.primary}</bdi>
           </p>

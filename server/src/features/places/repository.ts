@@ -26,6 +26,9 @@ export interface NearbyRange {
   rowCount: number;
 }
 
+/** About 150 m from north to south. */
+const NEAREST_STREET_RADIUS_DEGREES = 0.0014;
+
 const SUMMARY_COLUMNS = sql`
   places.id, places.source_ref, places.name_local, places.names, places.country_code, places.category,
   places.importance, places.lat, places.lng, places.hours, places.time_zone`;
@@ -99,7 +102,7 @@ export async function findPins(
 interface DetailRow
   extends
     Omit<PlaceDetail, 'address'>,
-    Pick<PlaceAddress, 'houseNumber' | 'postcode'> {
+    Pick<PlaceAddress, 'houseNumber' | 'postcode' | 'isApproximate'> {
   street: string | null;
   streetNames: Names;
   localityName: string | null;
@@ -112,20 +115,29 @@ async function selectDetails(
 ): Promise<PlaceDetail[]> {
   // The mapped city outranks the nearest settlement, whose translations apply only if it is the same one.
   const { rows } = await sql<DetailRow>`
-    select ${SUMMARY_COLUMNS}, places.alternative_names, house_number, street, street_names, postcode,
+    select ${SUMMARY_COLUMNS}, places.alternative_names, postcode,
+      case when street is not null then house_number end as house_number,
+      coalesce(street, nearest_street.name_local) as street,
+      coalesce(nearest_street.names, street_names) as street_names,
+      nearest_street.name_local is not null as is_approximate,
       coalesce(city, localities.name_local) as locality_name,
       case when city is null or city = localities.name_local then localities.names end as locality_names,
       phone, email, website, brand, cuisines, facts, retired_at is not null as is_retired
     from places
     left join localities on localities.source_ref = locality_ref
+    left join lateral (
+      select name_local, names from streets
+      where places.street is null and st_dwithin(geometry, places.location, ${NEAREST_STREET_RADIUS_DEGREES})
+      order by st_distance(geometry, places.location), source_ref
+      limit 1
+    ) as nearest_street on true
     where ${condition}
-    order by category, street collate "C", id`.execute(database);
+    order by category, coalesce(street, nearest_street.name_local) collate "C", id`.execute(database);
   return rows.map(
     ({
       houseNumber,
       street,
-      streetNames,
-      postcode,
+      streetNames, isApproximate, postcode,
       localityName,
       localityNames,
       ...place
@@ -134,7 +146,7 @@ async function selectDetails(
       address: {
         houseNumber,
         street:
-          street === null ? null : { nameLocal: street, names: streetNames },
+          street === null ? null : { nameLocal: street, names: streetNames }, isApproximate,
         postcode,
         locality:
           localityName === null

@@ -55,7 +55,7 @@ export const placeDetailSchema = placeSummarySchema
     alternativeNames: z.array(z.string()),
     address: z.object({
       houseNumber: z.string().nullable(),
-      street: namedFeatureSchema.nullable(),
+      street: namedFeatureSchema.nullable(), isApproximate: z.boolean(),
       postcode: z.string().nullable(),
       locality: namedFeatureSchema.nullable(),
     }),

@@ -1,8 +1,17 @@
-import { getCuisineLabel, listAmenities, type Amenity, type PlaceDetail } from '@okolo/map-core/places';
+import {
+  getCuisineLabel,
+  listAmenities,
+  type Amenity,
+  type PlaceDetail,
+} from '@okolo/map-core/places';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Badge, SectionHeader, type IconName } from '../../../components/common';
+import {
+  Badge,
+  SectionHeader,
+  type IconName,
+} from '../../../components/common';
 import { NameText } from '../../../components/place';
 import { useLanguage } from '../../../config/settings';
 import { spacing } from '../../../styles';
@@ -26,11 +35,20 @@ const AMENITY_ICONS: Record<Amenity, IconName> = {
 };
 
 /** The description, cuisines and amenities. */
-export function AboutSection({ place }: { place: PlaceDetail }): ReactElement | null {
+export function AboutSection({
+  place,
+}: {
+  place: PlaceDetail;
+}): ReactElement | null {
   const { t } = useTranslation('place');
   const language = useLanguage();
-  const description: string | undefined = place.facts[`description:${language}`] ?? place.facts.description;
-  const cuisines = [...new Set(place.cuisines.map(cuisine => getCuisineLabel(cuisine, language)))];
+  const description: string | undefined =
+    place.facts[`description:${language}`] ?? place.facts.description;
+  const cuisines = [
+    ...new Set(
+      place.cuisines.map(cuisine => getCuisineLabel(cuisine, language)),
+    ),
+  ];
   const amenities = listAmenities(place);
   const hasBadges = cuisines.length + amenities.length > 0;
 
@@ -44,10 +62,21 @@ export function AboutSection({ place }: { place: PlaceDetail }): ReactElement | 
       {hasBadges && (
         <View style={styles.badges}>
           {cuisines.map(cuisine => (
-            <Badge key={cuisine} tone="primary" icon="restaurant-outline" label={cuisine} style={styles.badge} />
+            <Badge
+              key={cuisine}
+              tone="primary"
+              icon="restaurant-outline"
+              label={cuisine}
+              style={styles.badge}
+            />
           ))}
           {amenities.map(amenity => (
-            <Badge key={amenity} icon={AMENITY_ICONS[amenity]} label={t(`amenities.${amenity}`)} style={styles.badge} />
+            <Badge
+              key={amenity}
+              icon={AMENITY_ICONS[amenity]}
+              label={t(`amenities.${amenity}`)}
+              style={styles.badge}
+            />
           ))}
         </View>
       )}
@@ -58,5 +87,10 @@ export function AboutSection({ place }: { place: PlaceDetail }): ReactElement | 
 const styles = StyleSheet.create({
   section: { gap: spacing.sm },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  badge: { maxWidth: '100%', paddingVertical: 7, paddingHorizontal: spacing.md, gap: 6 },
+  badge: {
+    maxWidth: '100%',
+    paddingVertical: 7,
+    paddingHorizontal: spacing.md,
+    gap: 6,
+  },
 });

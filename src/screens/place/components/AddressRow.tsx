@@ -1,5 +1,6 @@
 import { formatDisplayName } from '@okolo/map-core/names';
-import type { PlaceDetail } from '@okolo/map-core/places';
+import { formatLocalAddress, type PlaceDetail } from '@okolo/map-core/places';
+import { formatCoordinates } from '@okolo/map-core/search';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconTile } from '../../../components/common';
@@ -7,15 +8,18 @@ import { ContentRow, DisplayNameText } from '../../../components/place';
 import { useSystemActions } from '../../../hooks/useSystemActions';
 import { usePlaceAddress } from '../hooks/usePlaceAddress';
 
-const COORDINATE_DECIMAL_COUNT = 5;
 
 /** Copies the local form of the address, which is what a taxi app or a courier needs. */
 export function AddressRow({ place }: { place: PlaceDetail }): ReactElement {
   const { t } = useTranslation('place');
   const { copyText } = useSystemActions();
-  const { displayName, localAddress } = usePlaceAddress(place);
-  const coordinates = [place.lat, place.lng].map(degrees => degrees.toFixed(COORDINATE_DECIMAL_COUNT)).join(', ');
-  const name = displayName ?? { primary: t('coordinates'), secondary: coordinates };
+  const displayName = usePlaceAddress(place);
+ const localAddress = formatLocalAddress(place.address, place.countryCode);
+  const coordinates = formatCoordinates(place);
+  const name = displayName ?? {
+    primary: t('coordinates'),
+    secondary: coordinates,
+  };
   return (
     <ContentRow
       label={`${t('copyAddress')}: ${formatDisplayName(name)}`}

@@ -1,4 +1,8 @@
-import { listPlaceContacts, type PlaceContactKind, type PlaceDetail } from '@okolo/map-core/places';
+import {
+  listPlaceContacts,
+  type PlaceContactKind,
+  type PlaceDetail,
+} from '@okolo/map-core/places';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -20,7 +24,11 @@ const CONTACT_ICONS: Record<PlaceContactKind, IconName> = {
 };
 
 /** Hours, address and contacts. */
-export function DetailsSection({ place }: { place: PlaceDetail }): ReactElement {
+export function DetailsSection({
+  place,
+}: {
+  place: PlaceDetail;
+}): ReactElement {
   const { t } = useTranslation('place');
   const { openUrl, copyText } = useSystemActions();
   return (
@@ -36,7 +44,12 @@ export function DetailsSection({ place }: { place: PlaceDetail }): ReactElement 
           onPress={() => openUrl(url)}
           trailing={
             (kind === 'phone' || kind === 'email') && (
-              <IconButton icon="copy-outline" color="onSurfaceVariant" label={t('names.copy', { name: text })} onPress={() => copyText(text)} />
+              <IconButton
+                icon="copy-outline"
+                color="onSurfaceVariant"
+                label={t('names.copy', { name: text })}
+                onPress={() => copyText(text)}
+              />
             )
           }
         />

@@ -1,16 +1,30 @@
-import { getWeekHours, MINUTES_PER_DAY, type OpeningPeriod } from '@okolo/map-core/hours';
+import {
+  getWeekHours,
+  MINUTES_PER_DAY,
+  type OpeningPeriod,
+} from '@okolo/map-core/hours';
 import type { PlaceDetail } from '@okolo/map-core/places';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, IconTile, ListRow } from '../../../components/common';
-import { ContentRow, HOURS_REFRESH_INTERVAL_MS, OpeningStatusText, useHoursFormatters, useOpeningStatusLabel } from '../../../components/place';
+import {
+  ContentRow,
+  HOURS_REFRESH_INTERVAL_MS,
+  OpeningStatusText,
+  useHoursFormatters,
+  useOpeningStatusLabel,
+} from '../../../components/place';
 import { useNow } from '../../../hooks/useNow';
 import { defineStyles, spacing } from '../../../styles';
 import { capitalize } from '../languages';
 
 /** The status and today's hours, which expand into the week. Hours that are not understood show as written. */
-export function HoursRow({ place }: { place: PlaceDetail }): ReactElement | null {
+export function HoursRow({
+  place,
+}: {
+  place: PlaceDetail;
+}): ReactElement | null {
   const { t } = useTranslation('place');
   const styles = useStyles();
   const { formatMinuteOfDay, formatWeekday } = useHoursFormatters();
@@ -20,36 +34,62 @@ export function HoursRow({ place }: { place: PlaceDetail }): ReactElement | null
   const week = getWeekHours(place, nowMs);
 
   if (!week) {
-    return place.hours === null ? null : <ListRow icon="time-outline" title={t('hours.title')} subtitle={place.hours} />;
+    return place.hours === null ? null : (
+      <ListRow
+        icon="time-outline"
+        title={t('hours.title')}
+        subtitle={place.hours}
+      />
+    );
   }
 
-  function formatPeriod({ startMinute, endMinute, isOpenEnded, isCertain }: OpeningPeriod): string {
+  function formatPeriod({
+    startMinute,
+    endMinute,
+    isOpenEnded,
+    isCertain,
+  }: OpeningPeriod): string {
     if (startMinute === 0 && endMinute === MINUTES_PER_DAY) {
       return t(isCertain ? 'hours.allDay' : 'hours.uncertain');
     }
     const time = formatMinuteOfDay(startMinute);
-    return isOpenEnded ? t('hours.from', { time }) : `${time} – ${formatMinuteOfDay(endMinute)}`;
+    return isOpenEnded
+      ? t('hours.from', { time })
+      : `${time} – ${formatMinuteOfDay(endMinute)}`;
   }
 
   function formatDay(periods: OpeningPeriod[], separator: string): string {
     return periods.map(formatPeriod).join(separator) || t('hours.closed');
   }
 
-  const today = t('hours.today', { hours: formatDay(week.days[0].periods, ', ') });
-  const isInOtherTimeZone = week.utcOffsetMinutes !== -new Date(nowMs).getTimezoneOffset();
-  const notes = [...week.comments, week.hasHolidayRules && t('hours.holidays'), isInOtherTimeZone && t('hours.localTime')].filter(Boolean);
+  const today = t('hours.today', {
+    hours: formatDay(week.days[0].periods, ', '),
+  });
+  const isInOtherTimeZone =
+    week.utcOffsetMinutes !== -new Date(nowMs).getTimezoneOffset();
+  const notes = [
+    ...week.comments,
+    week.hasHolidayRules && t('hours.holidays'),
+    isInOtherTimeZone && t('hours.localTime'),
+  ].filter(Boolean);
 
   return (
     <View style={styles.divider}>
       <ContentRow
-        label={[t('hours.title'), status && status.state + status.detail, today].filter(Boolean).join(', ')}
+        label={[t('hours.title'), status && status.state + status.detail, today]
+          .filter(Boolean)
+          .join(', ')}
         leading={<IconTile name="time-outline" />}
         trailingIcon={isExpanded ? 'chevron-up' : 'chevron-down'}
         isExpanded={isExpanded}
         hasDivider={false}
         onPress={() => setIsExpanded(!isExpanded)}
       >
-        {status ? <OpeningStatusText place={place} variant="bodyStrong" /> : <AppText variant="bodyStrong">{t('hours.title')}</AppText>}
+        {status ? (
+          <OpeningStatusText place={place} variant="bodyStrong" />
+        ) : (
+          <AppText variant="bodyStrong">{t('hours.title')}</AppText>
+        )}
         <AppText variant="caption" color="onSurfaceVariant">
           {today}
         </AppText>
@@ -60,8 +100,15 @@ export function HoursRow({ place }: { place: PlaceDetail }): ReactElement | null
             const variant = index === 0 ? 'bodyStrong' : 'body';
             return (
               <View key={weekday} accessible style={styles.day}>
-                <AppText variant={variant}>{capitalize(formatWeekday(weekday, 'dddd'))}</AppText>
-                <AppText variant={variant} color={periods.length > 0 ? 'onSurface' : 'onSurfaceVariant'} isNumeric style={styles.periods}>
+                <AppText variant={variant}>
+                  {capitalize(formatWeekday(weekday, 'dddd'))}
+                </AppText>
+                <AppText
+                  variant={variant}
+                  color={periods.length > 0 ? 'onSurface' : 'onSurfaceVariant'}
+                  isNumeric
+                  style={styles.periods}
+                >
                   {formatDay(periods, '\n')}
                 </AppText>
               </View>
@@ -79,8 +126,17 @@ export function HoursRow({ place }: { place: PlaceDetail }): ReactElement | null
 }
 
 const useStyles = defineStyles(({ colors }) => ({
-  divider: { borderBottomWidth: StyleSheet.hairlineWidth, borderBottomColor: colors.outline },
-  week: { gap: spacing.sm, marginBottom: spacing.md, padding: spacing.lg, borderRadius: spacing.lg, backgroundColor: colors.surfaceVariant },
+  divider: {
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.outline,
+  },
+  week: {
+    gap: spacing.sm,
+    marginBottom: spacing.md,
+    padding: spacing.lg,
+    borderRadius: spacing.lg,
+    backgroundColor: colors.surfaceVariant,
+  },
   day: { flexDirection: 'row', gap: spacing.md },
   periods: { flex: 1, textAlign: 'right' },
 }));

@@ -1,5 +1,5 @@
 import { findTranslation } from '@okolo/map-core/names';
-import { getCategoryLabel, type PlaceDetail } from '@okolo/map-core/places';
+import { formatLocalAddress, getCategoryLabel, type PlaceDetail } from '@okolo/map-core/places';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -22,8 +22,16 @@ const NAME_LINE_COUNT = 3;
 
 /** The largest size at which the longest word fits on a line, and the whole name on a few. */
 function computeNameFontSize(name: string): number {
-  const lineLength = Math.max(name.length / NAME_LINE_COUNT, ...name.split(/[\s-]/).map(word => word.length));
-  return Math.round(Math.max(NAME_FONT_SIZES.minimum, Math.min(NAME_FONT_SIZES.maximum, LINE_CAPACITY / lineLength)));
+  const lineLength = Math.max(
+    name.length / NAME_LINE_COUNT,
+    ...name.split(/[\s-]/).map(word => word.length),
+  );
+  return Math.round(
+    Math.max(
+      NAME_FONT_SIZES.minimum,
+      Math.min(NAME_FONT_SIZES.maximum, LINE_CAPACITY / lineLength),
+    ),
+  );
 }
 
 /** The local name and address, large enough for a driver to read, with their meaning for the user beneath. */
@@ -33,16 +41,34 @@ export function LocalCard({ place }: { place: PlaceDetail }): ReactElement {
   const language = useLanguage();
   const { copyText } = useSystemActions();
   const displayName = useDisplayName(place);
-  const { address, localAddress, displayName: addressName } = usePlaceAddress(place);
+  const addressName = usePlaceAddress(place);
+ const { address } = place;
+ const localAddress = formatLocalAddress(address, place.countryCode);
 
-  const localLanguage = findLocalLanguage(place.countryCode, [address.locality, address.street, place]);
+  const localLanguage = findLocalLanguage(place.countryCode, [
+    address.locality,
+    address.street,
+    place,
+  ]);
   const request = DIRECTIONS_REQUESTS[localLanguage ?? ''];
   // A sign in English often has a spelling in the local script, which a driver reads more easily.
-  const name = (localLanguage && findTranslation(place.names, localLanguage)) ?? place.nameLocal ?? getCategoryLabel(place.category, localLanguage ?? 'en');
-  const { hasVoice, isSpeaking, toggleSpeech } = useLocalSpeech([request, `${name}.`, localAddress].filter(Boolean).join(' '), localLanguage);
+  const name =
+    (localLanguage && findTranslation(place.names, localLanguage)) ??
+    place.nameLocal ??
+    getCategoryLabel(place.category, localLanguage ?? 'en');
+  const { hasVoice, isSpeaking, toggleSpeech } = useLocalSpeech(
+    [request, `${name}.`, localAddress].filter(Boolean).join(' '),
+    localLanguage,
+  );
   const fontSize = computeNameFontSize(name);
-  const readableName = [displayName.primary, displayName.secondary].find(candidate => candidate && candidate !== name);
-  const meaning = [request && localLanguage !== language && t('showLocal.request'), readableName, addressName?.secondary && addressName.primary].filter(Boolean);
+  const readableName = [displayName.primary, displayName.secondary].find(
+    candidate => candidate && candidate !== name,
+  );
+  const meaning = [
+    request && localLanguage !== language && t('showLocal.request'),
+    readableName,
+    addressName?.secondary && addressName.primary,
+  ].filter(Boolean);
 
   return (
     <>
@@ -54,11 +80,22 @@ export function LocalCard({ place }: { place: PlaceDetail }): ReactElement {
               {request}
             </NameText>
           )}
-          <NameText role="heading" variant="display" color="onInverseSurface" isCentered maxFontSizeMultiplier={1} style={{ fontSize, lineHeight: fontSize * 1.25 }}>
+          <NameText
+            role="heading"
+            variant="display"
+            color="onInverseSurface"
+            isCentered
+            maxFontSizeMultiplier={1}
+            style={{ fontSize, lineHeight: fontSize * 1.25 }}
+          >
             {name}
           </NameText>
           {localAddress && (
-            <NameText color="onInverseSurface" isCentered style={styles.address}>
+            <NameText
+              color="onInverseSurface"
+              isCentered
+              style={styles.address}
+            >
               {localAddress}
             </NameText>
           )}
@@ -72,14 +109,29 @@ export function LocalCard({ place }: { place: PlaceDetail }): ReactElement {
       <View style={styles.footer}>
         {localLanguage && hasVoice === false && (
           <AppText variant="caption" color="onSurfaceVariant" isCentered>
-            {t('showLocal.noVoice', { language: getLanguageLabel(localLanguage, language) })}
+            {t('showLocal.noVoice', {
+              language: getLanguageLabel(localLanguage, language),
+            })}
           </AppText>
         )}
         <View style={styles.actions}>
           {hasVoice && (
-            <Button icon={isSpeaking ? 'stop' : 'volume-high'} label={t(isSpeaking ? 'showLocal.stop' : 'showLocal.speak')} onPress={toggleSpeech} style={styles.action} />
+            <Button
+              icon={isSpeaking ? 'stop' : 'volume-high'}
+              label={t(isSpeaking ? 'showLocal.stop' : 'showLocal.speak')}
+              onPress={toggleSpeech}
+              style={styles.action}
+            />
           )}
-          <Button variant="secondary" icon="copy-outline" label={t('common:copy')} onPress={() => copyText([name, localAddress].filter(Boolean).join('\n'))} style={styles.action} />
+          <Button
+            variant="secondary"
+            icon="copy-outline"
+            label={t('common:copy')}
+            onPress={() =>
+              copyText([name, localAddress].filter(Boolean).join('\n'))
+            }
+            style={styles.action}
+          />
         </View>
       </View>
     </>
@@ -87,9 +139,21 @@ export function LocalCard({ place }: { place: PlaceDetail }): ReactElement {
 }
 
 const useStyles = defineStyles(({ colors }) => ({
-  card: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xl, padding: spacing.xl, borderRadius: radius.sheet, backgroundColor: colors.inverseSurface },
+  card: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xl,
+    padding: spacing.xl,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.inverseSurface,
+  },
   address: { fontSize: 24, lineHeight: 32 },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   action: { flexGrow: 1 },
 }));

@@ -10,5 +10,12 @@ export function NameLanguageRow(): ReactElement {
   const { t } = useTranslation('place');
   const navigation = useAppNavigation();
   const label = getLanguageLabel(useNameLanguage(), useLanguage());
-  return <ListRow icon="text-outline" title={t('nameLanguage.title')} subtitle={label} onPress={() => navigation.navigate('NameLanguage')} />;
+  return (
+    <ListRow
+      icon="text-outline"
+      title={t('nameLanguage.title')}
+      subtitle={label}
+      onPress={() => navigation.navigate('NameLanguage')}
+    />
+  );
 }

@@ -14,7 +14,10 @@ export function PlaceActions({ place }: { place: PlaceDetail }): ReactElement {
   const displayName = useDisplayName(place);
   return (
     <View style={styles.actions}>
-      <RouteButton destination={{ lat: place.lat, lng: place.lng, displayName }} style={styles.action} />
+      <RouteButton
+        destination={{ lat: place.lat, lng: place.lng, displayName }}
+        style={styles.action}
+      />
       <Button
         variant="secondary"
         icon="language-outline"

@@ -5,7 +5,11 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, Touchable } from '../../../components/common';
 import { getCategoryMarker, ThemedMap } from '../../../components/map';
-import { NameText, SaveButton, useDisplayName } from '../../../components/place';
+import {
+  NameText,
+  SaveButton,
+  useDisplayName,
+} from '../../../components/place';
 import { useAppNavigation } from '../../../navigation/types';
 import { defineStyles, radius, spacing } from '../../../styles';
 import { useShowOnMap } from '../../map/useShowOnMap';
@@ -18,7 +22,13 @@ const BAR_HEIGHT = 56;
 const COLLAPSE_OFFSET = MAP_HEIGHT - BAR_HEIGHT;
 
 /** A map of the place under a scrolling sheet, with a bar that turns solid as the map leaves. */
-export function PlaceLayout({ place, children }: { place: PlaceDetail; children: ReactNode }): ReactElement {
+export function PlaceLayout({
+  place,
+  children,
+}: {
+  place: PlaceDetail;
+  children: ReactNode;
+}): ReactElement {
   const { t } = useTranslation(['place', 'common']);
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -29,15 +39,25 @@ export function PlaceLayout({ place, children }: { place: PlaceDetail; children:
   const [isCollapsed, setIsCollapsed] = useState(false);
 
   const { id, lat, lng, category } = place;
-  const pins = useMemo(() => [{ id, location: { lat, lng }, ...getCategoryMarker(category) }], [id, lat, lng, category]);
+  const pins = useMemo(
+    () => [{ id, location: { lat, lng }, ...getCategoryMarker(category) }],
+    [id, lat, lng, category],
+  );
   const buttonVariant = isCollapsed ? 'plain' : 'floating';
 
   return (
     <View style={styles.screen}>
-      <ScrollView scrollEventThrottle={32} onScroll={event => setIsCollapsed(event.nativeEvent.contentOffset.y > COLLAPSE_OFFSET)}>
+      <ScrollView
+        scrollEventThrottle={32}
+        onScroll={event =>
+          setIsCollapsed(event.nativeEvent.contentOffset.y > COLLAPSE_OFFSET)
+        }
+      >
         <Touchable
           label={t('showOnMap')}
-          onPress={() => showOnMap({ kind: 'place', placeId: id, location: { lat, lng } })}
+          onPress={() =>
+            showOnMap({ kind: 'place', placeId: id, location: { lat, lng } })
+          }
           style={{ height: insets.top + MAP_HEIGHT + radius.sheet }}
         >
           <ThemedMap
@@ -48,10 +68,25 @@ export function PlaceLayout({ place, children }: { place: PlaceDetail; children:
             selectedPinId={id}
           />
         </Touchable>
-        <View style={[styles.sheet, { paddingBottom: insets.bottom + spacing.xl }]}>{children}</View>
+        <View
+          style={[styles.sheet, { paddingBottom: insets.bottom + spacing.xl }]}
+        >
+          {children}
+        </View>
       </ScrollView>
-      <View style={[styles.bar, isCollapsed && styles.solidBar, { height: insets.top + BAR_HEIGHT, paddingTop: insets.top }]}>
-        <IconButton icon="chevron-back" variant={buttonVariant} label={t('common:back')} onPress={navigation.goBack} />
+      <View
+        style={[
+          styles.bar,
+          isCollapsed && styles.solidBar,
+          { height: insets.top + BAR_HEIGHT, paddingTop: insets.top },
+        ]}
+      >
+        <IconButton
+          icon="chevron-back"
+          variant={buttonVariant}
+          label={t('common:back')}
+          onPress={navigation.goBack}
+        />
         <View style={styles.title}>
           {isCollapsed && (
             <NameText variant="heading" numberOfLines={1}>
@@ -59,8 +94,16 @@ export function PlaceLayout({ place, children }: { place: PlaceDetail; children:
             </NameText>
           )}
         </View>
-        <SaveButton variant={buttonVariant} target={{ ...place, placeId: id }} />
-        <IconButton icon="share-outline" variant={buttonVariant} label={t('common:share')} onPress={sharePlace} />
+        <SaveButton
+          variant={buttonVariant}
+          target={{ ...place, placeId: id }}
+        />
+        <IconButton
+          icon="share-outline"
+          variant={buttonVariant}
+          label={t('common:share')}
+          onPress={sharePlace}
+        />
       </View>
     </View>
   );
@@ -77,7 +120,20 @@ const useStyles = defineStyles(({ colors }) => ({
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.surface,
   },
-  bar: { position: 'absolute', top: 0, left: 0, right: 0, flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.md },
-  solidBar: { backgroundColor: colors.surface, borderBottomWidth: StyleSheet.hairlineWidth, borderBottomColor: colors.outline },
+  bar: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+  },
+  solidBar: {
+    backgroundColor: colors.surface,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.outline,
+  },
   title: { flex: 1 },
 }));

@@ -18,4 +18,6 @@ export function PlaceSkeleton(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ heading: { gap: spacing.md, padding: spacing.lg } });
+const styles = StyleSheet.create({
+  heading: { gap: spacing.md, padding: spacing.lg },
+});

@@ -13,7 +13,10 @@ interface LocalSpeech {
   toggleSpeech(): void;
 }
 
-export function useLocalSpeech(text: string, language: string | null): LocalSpeech {
+export function useLocalSpeech(
+  text: string,
+  language: string | null,
+): LocalSpeech {
   const { speechSynthesizer } = usePlatform();
   const [isSpeaking, setIsSpeaking] = useState(false);
   const { data: hasVoice } = useQuery({
@@ -36,10 +39,19 @@ export function useLocalSpeech(text: string, language: string | null): LocalSpee
   async function speakText(voiceLanguage: string): Promise<void> {
     isSpeakingRef.current = true;
     setIsSpeaking(true);
-    await speechSynthesizer.speak(text, { language: voiceLanguage, rate: SPEECH_RATE }).catch(showErrorToast);
+    await speechSynthesizer
+      .speak(text, { language: voiceLanguage, rate: SPEECH_RATE })
+      .catch(showErrorToast);
     isSpeakingRef.current = false;
     setIsSpeaking(false);
   }
 
-  return { hasVoice, isSpeaking, toggleSpeech: () => void (isSpeaking || !language ? speechSynthesizer.stop() : speakText(language)) };
+  return {
+    hasVoice,
+    isSpeaking,
+    toggleSpeech: () =>
+      void (isSpeaking || !language
+        ? speechSynthesizer.stop()
+        : speakText(language)),
+  };
 }
