@@ -43,10 +43,24 @@ const cafeTags = {
   'addr:street': 'ზღვის ქუჩა',
   'addr:housenumber': '3',
 };
-const streetNodes = [{ id: 2, ...offsetPoint(ORIGIN, 0, 50) }, { id: 3, ...offsetPoint(ORIGIN, 500, 50) }];
+const streetNodes = [
+  { id: 2, ...offsetPoint(ORIGIN, 0, 50) },
+  { id: 3, ...offsetPoint(ORIGIN, 500, 50) },
+];
 await importElements(context, {
-  nodes: [{ id: 1, ...ORIGIN, tags: cafeTags }, { id: 4, lat: 42.5, lng: 35.002, tags: { amenity: 'fuel' } }, ...streetNodes, ...nodes],
-  ways: [{ id: 1, nodeIds: [2, 3], tags: { highway: 'residential', name: 'პორტის ქუჩა' } }],
+  nodes: [
+    { id: 1, ...ORIGIN, tags: cafeTags },
+    { id: 4, lat: 42.5, lng: 35.002, tags: { amenity: 'fuel' } },
+    ...streetNodes,
+    ...nodes,
+  ],
+  ways: [
+    {
+      id: 1,
+      nodeIds: [2, 3],
+      tags: { highway: 'residential', name: 'პორტის ქუჩა' },
+    },
+  ],
 });
 const database = await createChunkTestDatabase(context);
 
@@ -63,7 +77,10 @@ it('returns the same detail offline as online', async () => {
 
 it('gives the nearest street to a place without an address', async () => {
   const place = await findLocalPlace(database, createPlaceId('node/4'));
-  expect(place?.address).toMatchObject({ street: { nameLocal: 'პორტის ქუჩა' }, isApproximate: true });
+  expect(place?.address).toMatchObject({
+    street: { nameLocal: 'პორტის ქუჩა' },
+    isApproximate: true,
+  });
 });
 
 it('returns null for a place that is not downloaded', async () => {

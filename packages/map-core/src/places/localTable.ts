@@ -60,7 +60,8 @@ export interface LocalPlaceRow {
 
 function isEmpty(value: unknown): boolean {
   return (
-    value === null || value === false ||
+    value === null ||
+    value === false ||
     (typeof value === 'object' && Object.keys(value).length === 0)
   );
 }
@@ -165,7 +166,8 @@ export function decodePlaceDetail(row: LocalPlaceRow): PlaceDetail {
     }),
     address: decodeJson<PlaceAddress>(row.address, {
       houseNumber: null,
-      street: null, isApproximate: false,
+      street: null,
+      isApproximate: false,
       postcode: null,
       locality: null,
     }),

@@ -20,7 +20,7 @@ export interface PlaceAddress {
   houseNumber: string | null;
   street: NamedFeature | null;
   /** True when no address is mapped and `street` is merely the nearest one. */
-  isApproximate: boolean;
+  isApproximate?: boolean;
   postcode: string | null;
   locality: NamedFeature | null;
 }

@@ -13,14 +13,16 @@ import { PageLayout } from '../../web/PageLayout';
 const LABELS = {
   en: {
     open: 'Open in Okolo',
-    address: 'Address', near: 'Near',
+    address: 'Address',
+    near: 'Near',
     contacts: 'Contacts',
     retired: 'This place is no longer on the map.',
     credit: '© OpenStreetMap contributors',
   },
   ru: {
     open: 'Открыть в Okolo',
-    address: 'Адрес', near: 'Рядом',
+    address: 'Адрес',
+    near: 'Рядом',
     contacts: 'Контакты',
     retired: 'Этого места больше нет на карте.',
     credit: '© участники OpenStreetMap',

@@ -132,12 +132,16 @@ async function selectDetails(
       limit 1
     ) as nearest_street on true
     where ${condition}
-    order by category, coalesce(street, nearest_street.name_local) collate "C", id`.execute(database);
+    order by category, coalesce(street, nearest_street.name_local) collate "C", id`.execute(
+    database,
+  );
   return rows.map(
     ({
       houseNumber,
       street,
-      streetNames, isApproximate, postcode,
+      streetNames,
+      isApproximate,
+      postcode,
       localityName,
       localityNames,
       ...place
@@ -146,7 +150,8 @@ async function selectDetails(
       address: {
         houseNumber,
         street:
-          street === null ? null : { nameLocal: street, names: streetNames }, isApproximate,
+          street === null ? null : { nameLocal: street, names: streetNames },
+        isApproximate,
         postcode,
         locality:
           localityName === null

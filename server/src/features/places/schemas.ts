@@ -55,7 +55,8 @@ export const placeDetailSchema = placeSummarySchema
     alternativeNames: z.array(z.string()),
     address: z.object({
       houseNumber: z.string().nullable(),
-      street: namedFeatureSchema.nullable(), isApproximate: z.boolean(),
+      street: namedFeatureSchema.nullable(),
+      isApproximate: z.boolean().default(false),
       postcode: z.string().nullable(),
       locality: namedFeatureSchema.nullable(),
     }),

@@ -8,13 +8,12 @@ import { ContentRow, DisplayNameText } from '../../../components/place';
 import { useSystemActions } from '../../../hooks/useSystemActions';
 import { usePlaceAddress } from '../hooks/usePlaceAddress';
 
-
 /** Copies the local form of the address, which is what a taxi app or a courier needs. */
 export function AddressRow({ place }: { place: PlaceDetail }): ReactElement {
   const { t } = useTranslation('place');
   const { copyText } = useSystemActions();
   const displayName = usePlaceAddress(place);
- const localAddress = formatLocalAddress(place.address, place.countryCode);
+  const localAddress = formatLocalAddress(place.address, place.countryCode);
   const coordinates = formatCoordinates(place);
   const name = displayName ?? {
     primary: t('coordinates'),

@@ -1,5 +1,9 @@
 import { findTranslation } from '@okolo/map-core/names';
-import { formatLocalAddress, getCategoryLabel, type PlaceDetail } from '@okolo/map-core/places';
+import {
+  formatLocalAddress,
+  getCategoryLabel,
+  type PlaceDetail,
+} from '@okolo/map-core/places';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -42,8 +46,8 @@ export function LocalCard({ place }: { place: PlaceDetail }): ReactElement {
   const { copyText } = useSystemActions();
   const displayName = useDisplayName(place);
   const addressName = usePlaceAddress(place);
- const { address } = place;
- const localAddress = formatLocalAddress(address, place.countryCode);
+  const { address } = place;
+  const localAddress = formatLocalAddress(address, place.countryCode);
 
   const localLanguage = findLocalLanguage(place.countryCode, [
     address.locality,
