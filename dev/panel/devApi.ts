@@ -28,7 +28,12 @@ export async function createTestSession(
   return (await callDevRoute('POST', 'sessions', { username })).json();
 }
 
-export async function setServerClockOffset(offsetMs: number): Promise<void> {
+export async function moveServerClock(offsetMs: number): Promise<void> {
   await callDevRoute('PUT', 'clock', { offsetMs });
+}
+
+/** Also runs the recurring jobs, as the passed time would have. */
+export async function setServerClockOffset(offsetMs: number): Promise<void> {
+  await moveServerClock(offsetMs);
   await callDevRoute('POST', 'recurring-jobs');
 }

@@ -16,7 +16,7 @@ export function createStandIns(
     ...createCoreStandIns(device, apiUrl),
     ...offlineStandIns,
     ...createBrowserMapAdapters(path => fileStore.readBytes(path)),
-    ...createTripStandIns(device),
+    ...createTripStandIns(),
     ...createMediaStandIns(device, fileStore),
   };
 }

@@ -4,8 +4,8 @@ import type { UnitSystem } from '../config/settings';
 import { i18n, type InterfaceLanguage } from '../i18n';
 import type { common } from '../i18n/en';
 
-const METRES_PER_FOOT = 0.3048;
-const METRES_PER_MILE = 1609.344;
+export const METRES_PER_FOOT = 0.3048;
+export const METRES_PER_MILE = 1609.344;
 
 type Unit = keyof typeof common.units;
 /** A timestamp, or a `YYYY-MM-DD` date, which no time zone shifts. */

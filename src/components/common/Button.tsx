@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import {
   ActivityIndicator,
   StyleSheet,
@@ -32,6 +32,8 @@ export interface ButtonProps {
   onPress(): void;
   variant?: keyof typeof VARIANTS;
   icon?: IconName;
+  /** Replaces `icon`, for an icon that is not an Ionicon. */
+  leading?: ReactNode;
   /** A pill of 44 points, for rows and cards. */
   isCompact?: boolean;
   isPending?: boolean;
@@ -44,6 +46,7 @@ export function Button({
   onPress,
   variant = 'primary',
   icon,
+  leading,
   isCompact,
   isPending,
   isDisabled,
@@ -68,7 +71,7 @@ export function Button({
       {isPending ? (
         <ActivityIndicator size="small" color={colors[content]} aria-hidden />
       ) : (
-        icon && <Icon name={icon} size={18} color={content} />
+        (leading ?? (icon && <Icon name={icon} size={18} color={content} />))
       )}
       <AppText
         variant="bodyStrong"

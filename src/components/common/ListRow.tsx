@@ -7,6 +7,7 @@ import { Touchable } from './Touchable';
 
 export interface ListRowProps {
   title: string;
+  titleLineCount?: number;
   subtitle?: string | null;
   icon?: IconName;
   accent?: AccentName;
@@ -23,6 +24,7 @@ export interface ListRowProps {
 /** A row without horizontal padding: its parent supplies the screen margin. */
 export function ListRow({
   title,
+  titleLineCount = 2,
   subtitle,
   icon,
   accent,
@@ -44,7 +46,7 @@ export function ListRow({
         <AppText
           variant="bodyStrong"
           color={isDestructive ? 'error' : 'onSurface'}
-          numberOfLines={2}
+          numberOfLines={titleLineCount}
         >
           {title}
         </AppText>

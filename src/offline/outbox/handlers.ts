@@ -1,5 +1,9 @@
 import { savedPlaceHandler } from '../../api/savedPlaceChanges';
+import { tripOutboxHandler } from '../../api/trips';
 import type { OutboxHandler } from './types';
 
 /** Every kind of item that the outbox can send. */
-export const outboxHandlers: OutboxHandler<unknown>[] = [savedPlaceHandler];
+export const outboxHandlers: OutboxHandler<unknown>[] = [
+  savedPlaceHandler,
+  tripOutboxHandler,
+];

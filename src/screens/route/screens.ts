@@ -1,5 +1,29 @@
+import type { TravelMode } from '@okolo/map-core/routing';
+import type { RouteEndpoint } from '../../guidance/activeTrip';
 import type { ScreenRegistry } from '../../navigation/screenRegistry';
+import { NavigationScreen } from './NavigationScreen';
+import { RoutePlannerScreen } from './RoutePlannerScreen';
+import { TripHistoryScreen } from './TripHistoryScreen';
 
-export type RouteParamList = {};
+export interface RoutePlannerParams {
+  destination?: RouteEndpoint;
+  /** Defaults to the user's location. */
+  origin?: RouteEndpoint;
+  /** Defaults to the mode that the user chose last. */
+  mode?: TravelMode;
+}
 
-export const routeScreens: ScreenRegistry<RouteParamList> = {};
+export type RouteParamList = {
+  RoutePlanner: RoutePlannerParams | undefined;
+  Navigation: undefined;
+  TripHistory: undefined;
+};
+
+export const routeScreens: ScreenRegistry<RouteParamList> = {
+  RoutePlanner: { component: RoutePlannerScreen },
+  Navigation: {
+    component: NavigationScreen,
+    options: { gestureEnabled: false, animation: 'fade' },
+  },
+  TripHistory: { component: TripHistoryScreen, path: 'trips' },
+};
