@@ -1,5 +1,7 @@
 import type { LatLng } from '@okolo/map-core/geo';
 
+import type { ComponentType } from 'react';
+
 export type Unsubscribe = () => void;
 
 export interface AppConfig {
@@ -98,7 +100,18 @@ export interface DeviceInfo {
   uses24HourClock: boolean;
 }
 
+export interface DatePickerProps {
+  mode: 'date' | 'datetime';
+  /** Read and set in the phone's time zone. */
+  value: Date;
+  minimum?: Date;
+  language: string;
+  colorScheme: 'light' | 'dark';
+  onChange(value: Date): void;
+}
+
 export interface CoreAdapters {
+  DatePicker: ComponentType<DatePickerProps>;
   config: AppConfig;
   secureStore: SecureStore;
   keyValueStore: KeyValueStore;

@@ -4,6 +4,7 @@ import {
   recordDeviceEvent,
   type SimulatedDevice,
 } from '../../simulatedDevice';
+import { BrowserDatePicker } from './BrowserDatePicker';
 import { createBrowserStore } from './browserStore';
 import { createSimulatedLocationProvider } from './simulatedLocationProvider';
 import { createSimulatedNetworkMonitor } from './simulatedNetwork';
@@ -27,6 +28,7 @@ export function createCoreStandIns(
   apiUrl: string,
 ): CoreAdapters {
   return {
+    DatePicker: BrowserDatePicker,
     config: { apiUrl },
     secureStore: createBrowserStore('secure/'),
     keyValueStore: createBrowserStore('storage/'),

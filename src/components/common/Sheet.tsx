@@ -29,6 +29,8 @@ export interface SheetProps {
   onDismissed?(): void;
   /** A fixed, tall sheet whose child is a list that scrolls itself. */
   isTall?: boolean;
+  /** For content with its own vertical gestures, such as a picker wheel. */
+  isScrollDisabled?: boolean;
   footer?: ReactNode;
   children: ReactNode;
 }
@@ -40,6 +42,7 @@ export function Sheet({
   onClose,
   onDismissed,
   isTall,
+  isScrollDisabled,
   footer,
   children,
 }: SheetProps): ReactElement {
@@ -105,6 +108,7 @@ export function Sheet({
             <View style={styles.tall}>{children}</View>
           ) : (
             <ScrollView
+ scrollEnabled={!isScrollDisabled}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.content}
             >

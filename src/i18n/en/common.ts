@@ -1,6 +1,7 @@
 export const common = {
   back: 'Back',
   cancel: 'Cancel',
+  choose: 'Choose',
   clear: 'Clear',
   close: 'Close',
   continue: 'Continue',

@@ -1,6 +1,7 @@
 export const common = {
   back: 'Назад',
   cancel: 'Отмена',
+  choose: 'Выбрать',
   clear: 'Очистить',
   close: 'Закрыть',
   continue: 'Продолжить',

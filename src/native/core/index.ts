@@ -13,6 +13,7 @@ import type {
 } from '../../platform';
 import { readDeviceInfo } from './deviceInfo';
 import { createNativeLocationProvider } from './locationProvider';
+import { NativeDatePicker } from './NativeDatePicker';
 import { keychainSecureStore } from './secureStore';
 import { createNativeSpeechSynthesizer } from './speechSynthesizer';
 
@@ -63,6 +64,7 @@ export function createNativeCoreAdapters(): CoreAdapters {
   // NetInfo's own reachability test polls a Google address. The app tracks its own server instead.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   return {
+    DatePicker: NativeDatePicker,
     config: readConfig(),
     secureStore: keychainSecureStore,
     keyValueStore: createAsyncStorage('okolo'),

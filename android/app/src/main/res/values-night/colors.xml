@@ -1,0 +1,3 @@
+<resources>
+    <color name="surface">#181B20</color>
+</resources>
