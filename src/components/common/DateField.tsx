@@ -10,17 +10,29 @@ import { Button } from './Button';
 import { PickerField, type PickerFieldProps } from './PickerField';
 import { Sheet } from './Sheet';
 
-const FORMATS = { date: moment.HTML5_FMT.DATE, datetime: moment.HTML5_FMT.DATETIME_LOCAL };
+const FORMATS = {
+  date: moment.HTML5_FMT.DATE,
+  datetime: moment.HTML5_FMT.DATETIME_LOCAL,
+};
 
 /** Values are wall-clock text without a time zone: `2027-03-23`, or `2027-03-23T14:00` in `datetime` mode. */
-interface DateFieldProps extends Pick<PickerFieldProps, 'label' | 'error' | 'style'> {
+interface DateFieldProps extends Pick<
+  PickerFieldProps,
+  'label' | 'error' | 'style'
+> {
   mode: keyof typeof FORMATS;
   value: string | null;
   minimum?: string;
   onChange(value: string): void;
 }
 
-export function DateField({ mode, value, minimum, onChange, ...fieldProps }: DateFieldProps): ReactElement {
+export function DateField({
+  mode,
+  value,
+  minimum,
+  onChange,
+  ...fieldProps
+}: DateFieldProps): ReactElement {
   const { t } = useTranslation();
   const { DatePicker, clock } = usePlatform();
   const { formatDate, formatTime } = useFormatters();
@@ -39,13 +51,35 @@ export function DateField({ mode, value, minimum, onChange, ...fieldProps }: Dat
     onChange(moment(draft).format(FORMATS[mode]));
   }
 
-  const text = value && (mode === 'date' ? formatDate(value) : `${formatDate(value)}, ${formatTime(value)}`);
+  const text =
+    value &&
+    (mode === 'date'
+      ? formatDate(value)
+      : `${formatDate(value)}, ${formatTime(value)}`);
   return (
     <>
-      <PickerField {...fieldProps} icon="calendar-outline" text={text} onPress={openPicker} />
-      <Sheet isVisible={isOpen} isScrollDisabled title={fieldProps.label} onClose={() => setIsOpen(false)} footer={<Button label={t('done')} onPress={confirmDraft} />}>
+      <PickerField
+        {...fieldProps}
+        icon="calendar-outline"
+        text={text}
+        onPress={openPicker}
+      />
+      <Sheet
+        isVisible={isOpen}
+        isScrollDisabled
+        title={fieldProps.label}
+        onClose={() => setIsOpen(false)}
+        footer={<Button label={t('done')} onPress={confirmDraft} />}
+      >
         <View style={styles.picker}>
-          <DatePicker mode={mode} value={draft} minimum={minimum ? moment(minimum).toDate() : undefined} language={language} colorScheme={scheme} onChange={setDraft} />
+          <DatePicker
+            mode={mode}
+            value={draft}
+            minimum={minimum ? moment(minimum).toDate() : undefined}
+            language={language}
+            colorScheme={scheme}
+            onChange={setDraft}
+          />
         </View>
       </Sheet>
     </>

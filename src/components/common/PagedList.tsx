@@ -140,6 +140,8 @@ export function PagedList<Item>({
           progressBackgroundColor={colors.surface}
         />
       }
+      // Keeps the reading position when rows are added above it, except at the top of the list.
+      maintainVisibleContentPosition={{ autoscrollToTopThreshold: 40 }}
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}
       keyboardShouldPersistTaps="handled"

@@ -17,7 +17,14 @@ export interface PickerFieldProps {
 }
 
 /** A form field whose value is picked instead of typed: a date, a location, a currency. */
-export function PickerField({ label, text, icon, error, onPress, style }: PickerFieldProps): ReactElement {
+export function PickerField({
+  label,
+  text,
+  icon,
+  error,
+  onPress,
+  style,
+}: PickerFieldProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const shownText = text ?? t('choose');
@@ -26,9 +33,17 @@ export function PickerField({ label, text, icon, error, onPress, style }: Picker
       <AppText variant="captionStrong" color="onSurfaceVariant" aria-hidden>
         {label}
       </AppText>
-      <Touchable label={`${label}: ${shownText}`} onPress={() => onPress()} style={[styles.box, Boolean(error) && styles.invalid]}>
+      <Touchable
+        label={`${label}: ${shownText}`}
+        onPress={() => onPress()}
+        style={[styles.box, Boolean(error) && styles.invalid]}
+      >
         {icon && <Icon name={icon} size={18} color="onSurfaceVariant" />}
-        <AppText color={text ? 'onSurface' : 'onSurfaceVariant'} numberOfLines={2} style={styles.text}>
+        <AppText
+          color={text ? 'onSurface' : 'onSurfaceVariant'}
+          numberOfLines={2}
+          style={styles.text}
+        >
           {shownText}
         </AppText>
         <Icon name="chevron-down" size={16} color="onSurfaceVariant" />
@@ -44,7 +59,17 @@ export function PickerField({ label, text, icon, error, onPress, style }: Picker
 
 const useStyles = defineStyles(({ colors }) => ({
   field: { gap: 6 },
-  box: { minHeight: 51, flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: 14, borderRadius: radius.control, borderWidth: 1.5, borderColor: colors.surfaceVariant, backgroundColor: colors.surfaceVariant },
+  box: {
+    minHeight: 51,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: 14,
+    borderRadius: radius.control,
+    borderWidth: 1.5,
+    borderColor: colors.surfaceVariant,
+    backgroundColor: colors.surfaceVariant,
+  },
   invalid: { borderColor: colors.error },
   text: { flex: 1, fontSize: 16 },
 }));

@@ -108,7 +108,7 @@ export function Sheet({
             <View style={styles.tall}>{children}</View>
           ) : (
             <ScrollView
- scrollEnabled={!isScrollDisabled}
+              scrollEnabled={!isScrollDisabled}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.content}
             >
