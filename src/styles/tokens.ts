@@ -14,6 +14,7 @@ export const lightColors = {
   inverseSurface: '#16203A',
   onInverseSurface: '#FFFFFF',
   onInverseSurfaceVariant: '#C3CBE0',
+  inverseOutline: 'rgba(255, 255, 255, 0.2)',
   inversePrimary: '#FF8F6B',
   onInversePrimary: '#1B1A18',
   routeLine: '#2563EB',

@@ -1,6 +1,7 @@
 export const offline = {
   title: 'Offline maps',
   unnamedArea: 'Selected area',
+  commandFailed: "Couldn't save the change. Check that the phone has free space.",
   storage: {
     title: 'On this phone',
     share: 'Share of free storage',
@@ -28,7 +29,6 @@ export const offline = {
     resume: 'Resume {{name}}',
     retry: 'Retry {{name}}',
     cancel: 'Cancel {{name}}',
-    update: 'Update',
     updateWithSize: 'Update · {{size}}',
     updateAll: 'Update all',
     showOnMap: 'Show on map',
@@ -38,7 +38,6 @@ export const offline = {
     summary: '{{size}} · {{date}}',
     today: 'today',
     upToDate: 'Up to date',
-    updating: 'Updating',
   },
   progress: {
     amount: '{{done}} of {{total}}',
@@ -80,10 +79,9 @@ export const offline = {
     title: 'Choose an area',
     routeTitle: 'Along the route',
     search: 'City, region or country',
-    noResults: 'No city, region or country has this name',
-    hint: 'Move and zoom the map to frame the area',
-    routeHint: 'Includes 2 km on each side of the route',
-    measuring: 'Measuring…',
+    noResults: 'Nothing has this name',
+    searchPrompt: 'Where are you going?',
+    hints: { frame: 'Move and zoom the map to frame the area', locality: 'Move the map to choose another area', route: 'At least 2 km on each side of the route' },
     downloadSize: 'Download',
     installedSize: 'On the phone',
     freeSpace: 'Free space',
@@ -93,8 +91,7 @@ export const offline = {
     offline: "You're offline, so the size isn't known yet.",
     alreadyDownloaded: 'Everything here is already on this phone.',
     saveArea: 'Save as an area',
-    needsSpace:
-      'This area needs {{size}} of free space. Free some up or choose a smaller area.',
+    needsSpace: 'This area needs {{size}} of space, and {{free}} is free.',
   },
   errors: {
     area_too_large: 'This area is too large. Choose a smaller one.',

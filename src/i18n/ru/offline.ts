@@ -1,6 +1,7 @@
 export const offline = {
   title: 'Офлайн-карты',
   unnamedArea: 'Выбранная область',
+  commandFailed: 'Не удалось сохранить. Проверьте, есть ли место на телефоне.',
   storage: {
     title: 'На этом телефоне',
     share: 'Доля свободной памяти',
@@ -28,7 +29,6 @@ export const offline = {
     resume: 'Продолжить: {{name}}',
     retry: 'Повторить: {{name}}',
     cancel: 'Отменить: {{name}}',
-    update: 'Обновить',
     updateWithSize: 'Обновить · {{size}}',
     updateAll: 'Обновить все',
     showOnMap: 'Показать на карте',
@@ -38,7 +38,6 @@ export const offline = {
     summary: '{{size}} · {{date}}',
     today: 'сегодня',
     upToDate: 'Обновлений нет',
-    updating: 'Обновляется',
   },
   progress: {
     amount: '{{done}} из {{total}}',
@@ -78,10 +77,9 @@ export const offline = {
     title: 'Выбор области',
     routeTitle: 'Вдоль маршрута',
     search: 'Город, регион или страна',
-    noResults: 'Нет города, региона или страны с таким названием',
-    hint: 'Двигайте карту, чтобы область попала в рамку',
-    routeHint: 'По 2 км с каждой стороны маршрута',
-    measuring: 'Считаем размер…',
+    noResults: 'Ничего не нашлось',
+    searchPrompt: 'Куда вы собираетесь?',
+    hints: { frame: 'Двигайте карту, чтобы выбрать область', locality: 'Сдвиньте карту, чтобы выбрать другое', route: 'Не меньше 2 км по обе стороны' },
     downloadSize: 'Загрузка',
     installedSize: 'Займёт',
     freeSpace: 'Свободно',
@@ -91,8 +89,7 @@ export const offline = {
     offline: 'Нет сети, поэтому размер пока неизвестен.',
     alreadyDownloaded: 'Всё это уже есть на телефоне.',
     saveArea: 'Сохранить как область',
-    needsSpace:
-      'Нужно {{size}} свободного места. Освободите его или выберите область поменьше.',
+    needsSpace: 'Для этой области нужно {{size}}, а свободно {{free}}.',
   },
   errors: {
     area_too_large: 'Эта область слишком большая. Выберите область поменьше.',

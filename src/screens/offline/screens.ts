@@ -1,13 +1,13 @@
-import type { LatLng } from '@okolo/map-core/geo';
+import type { Bbox, LatLng } from '@okolo/map-core/geo';
 import type { ScreenRegistry } from '../../navigation/screenRegistry';
 import { OfflineAreaPickerScreen } from './OfflineAreaPickerScreen';
 import { OfflineMapsScreen } from './OfflineMapsScreen';
 
 export type OfflineParamList = {
   OfflineMaps: undefined;
-  /** A frame over the map around `center`, or a corridor along `route`. */
+  /** A frame over the map around `center` or `bbox`, or a corridor along `route`. */
   OfflineAreaPicker:
-    { center?: LatLng; route?: { points: LatLng[]; name: string } } | undefined;
+    { center?: LatLng; bbox?: Bbox; route?: { points: LatLng[]; name: string } } | undefined;
 };
 
 export const offlineScreens: ScreenRegistry<OfflineParamList> = {
