@@ -1,7 +1,8 @@
 export const offline = {
   title: 'Offline maps',
   unnamedArea: 'Selected area',
-  commandFailed: "Couldn't save the change. Check that the phone has free space.",
+  commandFailed:
+    "Couldn't save the change. Check that the phone has free space.",
   storage: {
     title: 'On this phone',
     share: 'Share of free storage',
@@ -81,7 +82,11 @@ export const offline = {
     search: 'City, region or country',
     noResults: 'Nothing has this name',
     searchPrompt: 'Where are you going?',
-    hints: { frame: 'Move and zoom the map to frame the area', locality: 'Move the map to choose another area', route: 'At least 2 km on each side of the route' },
+    hints: {
+      frame: 'Move and zoom the map to frame the area',
+      locality: 'Move the map to choose another area',
+      route: 'At least 2 km on each side of the route',
+    },
     downloadSize: 'Download',
     installedSize: 'On the phone',
     freeSpace: 'Free space',

@@ -1,4 +1,9 @@
-import { createBboxAround, getBboxCenter, type Bbox, type LatLng } from '@okolo/map-core/geo';
+import {
+  createBboxAround,
+  getBboxCenter,
+  type Bbox,
+  type LatLng,
+} from '@okolo/map-core/geo';
 import type { SearchResult } from '@okolo/map-core/search';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,13 +29,21 @@ const INITIAL_RADIUS_M = 6000;
 const WORLD_BBOX: Bbox = [-120, -50, 150, 70];
 const SEARCH_BUTTON_HEIGHT = 48;
 /** The frame is the map's padded area. The panel's rounded corners overlap the map's bottom edge. */
-const FRAME_INSETS = { top: SEARCH_BUTTON_HEIGHT + 36, right: 32, bottom: radius.sheet + 24, left: 32 };
+const FRAME_INSETS = {
+  top: SEARCH_BUTTON_HEIGHT + 36,
+  right: 32,
+  bottom: radius.sheet + 24,
+  left: 32,
+};
 
 function getInitialBbox(center: LatLng | null | undefined): Bbox {
   return center ? createBboxAround(center, INITIAL_RADIUS_M) : WORLD_BBOX;
 }
 
-export function OfflineAreaPickerScreen({ navigation, route: { params = {} } }: ScreenProps<'OfflineAreaPicker'>): ReactElement {
+export function OfflineAreaPickerScreen({
+  navigation,
+  route: { params = {} },
+}: ScreenProps<'OfflineAreaPicker'>): ReactElement {
   const { t } = useTranslation('offline');
   const styles = useStyles();
   const mapRef = useRef<ThemedMapHandle>(null);
@@ -45,16 +58,30 @@ export function OfflineAreaPickerScreen({ navigation, route: { params = {} } }: 
   const [initialBbox] = useState(() =>
     bboxes
       ? mergeBboxes(bboxes)
-      : (params.bbox ?? getInitialBbox(params.center ?? useMapStore.getState().viewport?.center ?? userLocation)),
+      : (params.bbox ??
+        getInitialBbox(
+          params.center ??
+            useMapStore.getState().viewport?.center ??
+            userLocation,
+        )),
   );
 
   const installedChunks = useOfflineState(state => state.library?.chunks);
-  const selectedChunks = estimate.status === 'measured' && estimate.downloadBytes > 0 ? estimate.chunks : undefined;
+  const selectedChunks =
+    estimate.status === 'measured' && estimate.downloadBytes > 0
+      ? estimate.chunks
+      : undefined;
   const polygons = useMemo(
-    () => [...createCoveragePolygons(installedChunks ?? [], 'green'), ...createCoveragePolygons(selectedChunks ?? [], 'coral')],
+    () => [
+      ...createCoveragePolygons(installedChunks ?? [], 'green'),
+      ...createCoveragePolygons(selectedChunks ?? [], 'coral'),
+    ],
     [installedChunks, selectedChunks],
   );
-  const routes = useMemo(() => params.route && [{ id: 'route', points: params.route.points }], [params.route]);
+  const routes = useMemo(
+    () => params.route && [{ id: 'route', points: params.route.points }],
+    [params.route],
+  );
 
   function selectLocality(locality: SearchResult): void {
     setIsSearching(false);
@@ -64,8 +91,12 @@ export function OfflineAreaPickerScreen({ navigation, route: { params = {} } }: 
 
   async function downloadSelection(): Promise<void> {
     setIsSaving(true);
-    const totalBytes = estimate.status === 'measured' ? estimate.downloadBytes : null;
-    if (bboxes && (await addArea({ id: createId(), name, customName, bboxes }, totalBytes))) {
+    const totalBytes =
+      estimate.status === 'measured' ? estimate.downloadBytes : null;
+    if (
+      bboxes &&
+      (await addArea({ id: createId(), name, customName, bboxes }, totalBytes))
+    ) {
       // This returns to the list when it is below the picker, and otherwise replaces the picker with it.
       navigation.popTo('OfflineMaps');
     }
@@ -86,7 +117,11 @@ export function OfflineAreaPickerScreen({ navigation, route: { params = {} } }: 
         />
         {kind === 'frame' && <View style={styles.frame} />}
         {kind !== 'route' && (
-          <Touchable label={t('picker.search')} style={styles.search} onPress={() => setIsSearching(true)}>
+          <Touchable
+            label={t('picker.search')}
+            style={styles.search}
+            onPress={() => setIsSearching(true)}
+          >
             <Icon name="search" color="onSurfaceVariant" />
             <AppText color="onSurfaceVariant" numberOfLines={1}>
               {t('picker.search')}
@@ -102,7 +137,11 @@ export function OfflineAreaPickerScreen({ navigation, route: { params = {} } }: 
         onDownload={downloadSelection}
       />
       {isSearching && (
-        <LocalitySearchSheet center={getBboxCenter(bboxes?.[0] ?? initialBbox)} onSelect={selectLocality} onClose={() => setIsSearching(false)} />
+        <LocalitySearchSheet
+          center={getBboxCenter(bboxes?.[0] ?? initialBbox)}
+          onSelect={selectLocality}
+          onClose={() => setIsSearching(false)}
+        />
       )}
     </Screen>
   );

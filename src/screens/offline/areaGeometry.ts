@@ -1,15 +1,33 @@
-import { Coverage, parseChunkId, traceCellOutlines } from '@okolo/map-core/chunks';
-import { computeBbox, getTileBbox, type Bbox, type Tile } from '@okolo/map-core/geo';
+import {
+  Coverage,
+  parseChunkId,
+  traceCellOutlines,
+} from '@okolo/map-core/chunks';
+import {
+  computeBbox,
+  getTileBbox,
+  type Bbox,
+  type Tile,
+} from '@okolo/map-core/geo';
 import type { MapPolygon } from '../../components/map';
 import { listChunksInCoverage } from '../../offline/storage/installPlan';
 import type { InstalledChunk, OfflineArea } from '../../offline/storage/types';
 
 function listCells(chunks: { id: string }[]): Tile[] {
-  return chunks.map(({ id }) => parseChunkId(id)).flatMap(({ layer, tile }) => (layer === 'base' ? [tile] : []));
+  return chunks
+    .map(({ id }) => parseChunkId(id))
+    .flatMap(({ layer, tile }) => (layer === 'base' ? [tile] : []));
 }
 
-export function createCoveragePolygons(chunks: { id: string }[], color: MapPolygon['color']): MapPolygon[] {
-  return traceCellOutlines(listCells(chunks)).map((ring, index) => ({ id: `${color}-${index}`, rings: [ring], color }));
+export function createCoveragePolygons(
+  chunks: { id: string }[],
+  color: MapPolygon['color'],
+): MapPolygon[] {
+  return traceCellOutlines(listCells(chunks)).map((ring, index) => ({
+    id: `${color}-${index}`,
+    rings: [ring],
+    color,
+  }));
 }
 
 export function mergeBboxes(bboxes: Bbox[]): Bbox {
@@ -26,7 +44,10 @@ export function getCoverageBbox(chunks: { id: string }[]): Bbox {
   return mergeBboxes(listCells(chunks).map(getTileBbox));
 }
 
-export function listAreaChunks(chunks: InstalledChunk[], area: OfflineArea): InstalledChunk[] {
+export function listAreaChunks(
+  chunks: InstalledChunk[],
+  area: OfflineArea,
+): InstalledChunk[] {
   return listChunksInCoverage(chunks, new Coverage(area.bboxes));
 }
 
@@ -35,5 +56,10 @@ export function findBusiestTile(chunks: InstalledChunk[]): Tile | null {
   const keys = [...chunks]
     .sort((first, second) => second.unpackedSizeBytes - first.unpackedSizeBytes)
     .map(({ id }) => parseChunkId(id));
-  return (keys.find(({ layer }) => layer === 'places') ?? keys.find(({ layer }) => layer === 'base'))?.tile ?? null;
+  return (
+    (
+      keys.find(({ layer }) => layer === 'places') ??
+      keys.find(({ layer }) => layer === 'base')
+    )?.tile ?? null
+  );
 }

@@ -7,7 +7,12 @@ export type OfflineParamList = {
   OfflineMaps: undefined;
   /** A frame over the map around `center` or `bbox`, or a corridor along `route`. */
   OfflineAreaPicker:
-    { center?: LatLng; bbox?: Bbox; route?: { points: LatLng[]; name: string } } | undefined;
+    | {
+        center?: LatLng;
+        bbox?: Bbox;
+        route?: { points: LatLng[]; name: string };
+      }
+    | undefined;
 };
 
 export const offlineScreens: ScreenRegistry<OfflineParamList> = {

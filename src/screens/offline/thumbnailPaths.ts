@@ -8,9 +8,15 @@ const MAIN_ROAD_CLASSES = ['motorway', 'trunk', 'primary', 'secondary'];
 const STREET_CLASSES = ['tertiary', 'minor', 'pedestrian'];
 
 /** SVG path data in a square of THUMBNAIL_EXTENT. */
-export type ThumbnailPaths = Record<'green' | 'water' | 'waterway' | 'streets' | 'mainRoads', string>;
+export type ThumbnailPaths = Record<
+  'green' | 'water' | 'waterway' | 'streets' | 'mainRoads',
+  string
+>;
 
-function createPath(layer: VectorTileLayer | undefined, classes?: string[]): string {
+function createPath(
+  layer: VectorTileLayer | undefined,
+  classes?: string[],
+): string {
   let path = '';
   for (let index = 0; layer && index < layer.length; index++) {
     const feature = layer.feature(index);

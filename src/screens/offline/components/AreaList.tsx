@@ -13,7 +13,11 @@ import { DownloadCard } from './DownloadCard';
 import { StorageCard } from './StorageCard';
 import { WifiOnlyRow } from './WifiOnlyRow';
 
-export function AreaList({ library }: { library: MapLibraryState }): ReactElement {
+export function AreaList({
+  library,
+}: {
+  library: MapLibraryState;
+}): ReactElement {
   const { t } = useTranslation('offline');
   const { colors } = useTheme();
   const { startDownload } = useAreaCommands();
@@ -24,11 +28,16 @@ export function AreaList({ library }: { library: MapLibraryState }): ReactElemen
     .filter(area => area.installedAtMs !== null)
     .map(area => ({ area, update: getUpdate(area.id) }));
   const outdatedAreas = installedAreas.flatMap(({ area, update }) =>
-    update.status === 'available' ? [{ id: area.id, sizeBytes: update.sizeBytes }] : [],
+    update.status === 'available'
+      ? [{ id: area.id, sizeBytes: update.sizeBytes }]
+      : [],
   );
   const updateAllAction = {
     label: t('actions.updateAll'),
-    onPress: () => outdatedAreas.forEach(({ id, sizeBytes }) => startDownload(id, sizeBytes)),
+    onPress: () =>
+      outdatedAreas.forEach(({ id, sizeBytes }) =>
+        startDownload(id, sizeBytes),
+      ),
   };
 
   async function refresh(): Promise<void> {
@@ -38,20 +47,45 @@ export function AreaList({ library }: { library: MapLibraryState }): ReactElemen
   }
 
   return (
-    <ScreenScroll refreshControl={<RefreshControl refreshing={isRefreshing} tintColor={colors.primary} onRefresh={refresh} />}>
+    <ScreenScroll
+      refreshControl={
+        <RefreshControl
+          refreshing={isRefreshing}
+          tintColor={colors.primary}
+          onRefresh={refresh}
+        />
+      }
+    >
       <StorageCard usedBytes={library.usedBytes} />
       {library.areas.some(area => area.download) && (
         <View style={styles.section}>
           <SectionHeader title={t('sections.downloading')} />
-          {library.areas.map(area => area.download && <DownloadCard key={area.id} area={area} download={area.download} />)}
+          {library.areas.map(
+            area =>
+              area.download && (
+                <DownloadCard
+                  key={area.id}
+                  area={area}
+                  download={area.download}
+                />
+              ),
+          )}
         </View>
       )}
       {installedAreas.length > 0 && (
         <>
           <View>
-            <SectionHeader title={t('sections.areas')} action={outdatedAreas.length > 1 ? updateAllAction : undefined} />
+            <SectionHeader
+              title={t('sections.areas')}
+              action={outdatedAreas.length > 1 ? updateAllAction : undefined}
+            />
             {installedAreas.map(({ area, update }) => (
-              <AreaRow key={area.id} area={area} library={library} update={update} />
+              <AreaRow
+                key={area.id}
+                area={area}
+                library={library}
+                update={update}
+              />
             ))}
           </View>
           <View style={styles.section}>

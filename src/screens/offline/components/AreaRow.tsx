@@ -3,15 +3,28 @@ import moment from 'moment';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { AppText, Button, Icon, OptionSheet, type SheetOption } from '../../../components/common';
+import {
+  AppText,
+  Button,
+  Icon,
+  OptionSheet,
+  type SheetOption,
+} from '../../../components/common';
 import { ContentRow } from '../../../components/place';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { getAreaSizeBytes } from '../../../offline/storage/installPlan';
-import type { MapLibraryState, OfflineArea } from '../../../offline/storage/types';
+import type {
+  MapLibraryState,
+  OfflineArea,
+} from '../../../offline/storage/types';
 import { usePlatform } from '../../../platform';
 import { spacing } from '../../../styles';
 import { useShowOnMap } from '../../map/useShowOnMap';
-import { findBusiestTile, getCoverageBbox, listAreaChunks } from '../areaGeometry';
+import {
+  findBusiestTile,
+  getCoverageBbox,
+  listAreaChunks,
+} from '../areaGeometry';
 import { useAreaCommands } from '../hooks/useAreaCommands';
 import { useAreaName } from '../hooks/useAreaName';
 import type { AreaUpdate } from '../hooks/useAreaUpdates';
@@ -37,20 +50,30 @@ export function AreaRow({ area, library, update }: AreaRowProps): ReactElement {
   const showOnMap = useShowOnMap();
   const name = useAreaName(area);
   const [openSheet, setOpenSheet] = useState<'actions' | 'rename' | null>(null);
-  const chunks = useMemo(() => listAreaChunks(library.chunks, area), [library.chunks, area]);
+  const chunks = useMemo(
+    () => listAreaChunks(library.chunks, area),
+    [library.chunks, area],
+  );
 
   const installedAtMs = area.installedAtMs ?? clock.now();
   const summary = t('area.summary', {
     size: formatFileSize(getAreaSizeBytes(library, area)),
-    date: moment(installedAtMs).isSame(clock.now(), 'day') ? t('area.today') : formatDate(installedAtMs),
+    date: moment(installedAtMs).isSame(clock.now(), 'day')
+      ? t('area.today')
+      : formatDate(installedAtMs),
   });
   const options: SheetOption[] = [
     {
       label: t('actions.showOnMap'),
       icon: 'map-outline',
-      onSelect: () => showOnMap({ kind: 'area', bbox: getCoverageBbox(chunks) }),
+      onSelect: () =>
+        showOnMap({ kind: 'area', bbox: getCoverageBbox(chunks) }),
     },
-    { label: t('actions.rename'), icon: 'pencil-outline', onSelect: () => setOpenSheet('rename') },
+    {
+      label: t('actions.rename'),
+      icon: 'pencil-outline',
+      onSelect: () => setOpenSheet('rename'),
+    },
     {
       label: t('common:delete'),
       icon: 'trash-outline',
@@ -94,8 +117,15 @@ export function AreaRow({ area, library, update }: AreaRowProps): ReactElement {
           {summary}
         </AppText>
       </ContentRow>
-      <OptionSheet isVisible={openSheet === 'actions'} title={name.primary} options={options} onClose={() => setOpenSheet(null)} />
-      {openSheet === 'rename' && <RenameAreaSheet area={area} onClose={() => setOpenSheet(null)} />}
+      <OptionSheet
+        isVisible={openSheet === 'actions'}
+        title={name.primary}
+        options={options}
+        onClose={() => setOpenSheet(null)}
+      />
+      {openSheet === 'rename' && (
+        <RenameAreaSheet area={area} onClose={() => setOpenSheet(null)} />
+      )}
     </>
   );
 }

@@ -9,17 +9,27 @@ import { Icon } from '../../../components/common';
 import { getMapPaths } from '../../../offline/storage/mapFiles';
 import { usePlatform } from '../../../platform';
 import { defineStyles, radius, useTheme } from '../../../styles';
-import { createThumbnailPaths, THUMBNAIL_EXTENT, type ThumbnailPaths } from '../thumbnailPaths';
+import {
+  createThumbnailPaths,
+  THUMBNAIL_EXTENT,
+  type ThumbnailPaths,
+} from '../thumbnailPaths';
 
 const THUMBNAIL_SIZE = 60;
 
-function useThumbnailPaths(tile: Tile | null): ThumbnailPaths | null | undefined {
+function useThumbnailPaths(
+  tile: Tile | null,
+): ThumbnailPaths | null | undefined {
   const { fileStore } = usePlatform();
   return useQuery({
     queryKey: ['offlineThumbnail', tile],
     meta: { isEphemeral: true },
     async queryFn() {
-      const bytes = tile && (await fileStore.readBytes(`${getMapPaths(fileStore).filesDirectory}/${getTileFileName(tile)}`));
+      const bytes =
+        tile &&
+        (await fileStore.readBytes(
+          `${getMapPaths(fileStore).filesDirectory}/${getTileFileName(tile)}`,
+        ));
       return bytes && createThumbnailPaths(bytes);
     },
   }).data;
@@ -33,15 +43,35 @@ export function AreaThumbnail({ tile }: { tile: Tile | null }): ReactElement {
   return (
     <View aria-hidden style={styles.thumbnail}>
       {paths ? (
-        <Svg width={THUMBNAIL_SIZE} height={THUMBNAIL_SIZE} viewBox={`0 0 ${THUMBNAIL_EXTENT} ${THUMBNAIL_EXTENT}`}>
+        <Svg
+          width={THUMBNAIL_SIZE}
+          height={THUMBNAIL_SIZE}
+          viewBox={`0 0 ${THUMBNAIL_EXTENT} ${THUMBNAIL_EXTENT}`}
+        >
           <Path d={paths.green} fill={palette.landcover.forest} />
           <Path d={paths.water} fill={palette.water} />
           <G fill="none" strokeLinecap="round" strokeLinejoin="round">
             <Path d={paths.waterway} stroke={palette.water} strokeWidth={5} />
-            <Path d={paths.streets} stroke={palette.roadCasing.street} strokeWidth={4} />
-            <Path d={paths.streets} stroke={palette.road.street} strokeWidth={2} />
-            <Path d={paths.mainRoads} stroke={palette.roadCasing.motorway} strokeWidth={6} />
-            <Path d={paths.mainRoads} stroke={palette.road.motorway} strokeWidth={3} />
+            <Path
+              d={paths.streets}
+              stroke={palette.roadCasing.street}
+              strokeWidth={4}
+            />
+            <Path
+              d={paths.streets}
+              stroke={palette.road.street}
+              strokeWidth={2}
+            />
+            <Path
+              d={paths.mainRoads}
+              stroke={palette.roadCasing.motorway}
+              strokeWidth={6}
+            />
+            <Path
+              d={paths.mainRoads}
+              stroke={palette.road.motorway}
+              strokeWidth={3}
+            />
           </G>
         </Svg>
       ) : (

@@ -12,7 +12,11 @@ export function AreaTitle({ name }: { name: DisplayName }): ReactElement {
         {name.primary}
       </NameText>
       {name.secondary !== null && (
-        <NameText color="onSurfaceVariant" numberOfLines={1} style={styles.name}>
+        <NameText
+          color="onSurfaceVariant"
+          numberOfLines={1}
+          style={styles.name}
+        >
           {name.secondary}
         </NameText>
       )}
@@ -21,6 +25,11 @@ export function AreaTitle({ name }: { name: DisplayName }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.xs + 2 },
+  title: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.xs + 2,
+  },
   name: { maxWidth: '100%' },
 });

@@ -9,15 +9,31 @@ import { defineStyles, radius } from '../../../styles';
 import { createCoveragePolygons, getCoverageBbox } from '../areaGeometry';
 
 /** Opens the picker, whose map shows the same coverage and can be moved. */
-export function CoverageMap({ chunks }: { chunks: InstalledChunk[] }): ReactElement {
+export function CoverageMap({
+  chunks,
+}: {
+  chunks: InstalledChunk[];
+}): ReactElement {
   const { t } = useTranslation('offline');
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const polygons = useMemo(() => createCoveragePolygons(chunks, 'green'), [chunks]);
+  const polygons = useMemo(
+    () => createCoveragePolygons(chunks, 'green'),
+    [chunks],
+  );
   const bbox = useMemo(() => getCoverageBbox(chunks), [chunks]);
   return (
-    <Touchable label={t('sections.coverage')} style={styles.frame} onPress={() => navigation.navigate('OfflineAreaPicker', { bbox })}>
-      <ThemedMap key={bbox.join()} initialCamera={{ bbox }} polygons={polygons} isInteractive={false} />
+    <Touchable
+      label={t('sections.coverage')}
+      style={styles.frame}
+      onPress={() => navigation.navigate('OfflineAreaPicker', { bbox })}
+    >
+      <ThemedMap
+        key={bbox.join()}
+        initialCamera={{ bbox }}
+        polygons={polygons}
+        isInteractive={false}
+      />
     </Touchable>
   );
 }

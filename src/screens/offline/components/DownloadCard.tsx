@@ -1,7 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, Card, IconButton, ProgressBar } from '../../../components/common';
+import {
+  AppText,
+  Card,
+  IconButton,
+  ProgressBar,
+} from '../../../components/common';
 import { useOfflineState } from '../../../offline/offlineRuntime';
 import type { AreaDownload, OfflineArea } from '../../../offline/storage/types';
 import { defineStyles, spacing } from '../../../styles';
@@ -21,12 +26,17 @@ interface DownloadCardProps {
   download: AreaDownload;
 }
 
-export function DownloadCard({ area, download }: DownloadCardProps): ReactElement {
+export function DownloadCard({
+  area,
+  download,
+}: DownloadCardProps): ReactElement {
   const { t } = useTranslation('offline');
   const styles = useStyles();
   const name = useAreaName(area);
   const { startDownload, pauseDownload, cancelDownload } = useAreaCommands();
-  const active = useOfflineState(({ activeDownload }) => (activeDownload?.areaId === area.id ? activeDownload : null));
+  const active = useOfflineState(({ activeDownload }) =>
+    activeDownload?.areaId === area.id ? activeDownload : null,
+  );
   const statusText = useDownloadStatusText(download, active);
   const { downloadedBytes, totalBytes } = active ?? download;
   const { status } = download;
@@ -49,7 +59,11 @@ export function DownloadCard({ area, download }: DownloadCardProps): ReactElemen
           icon={TOGGLES[status].icon}
           label={t(TOGGLES[status].labelKey, { name: name.primary })}
           style={styles.toggle}
-          onPress={() => (status === 'queued' ? pauseDownload(area.id) : startDownload(area.id))}
+          onPress={() =>
+            status === 'queued'
+              ? pauseDownload(area.id)
+              : startDownload(area.id)
+          }
         />
         <IconButton
           icon="close"

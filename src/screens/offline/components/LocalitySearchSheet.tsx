@@ -1,13 +1,17 @@
 import type { LatLng } from '@okolo/map-core/geo';
-import { formatDisplayName } from '@okolo/map-core/names';
 import type { SearchResult } from '@okolo/map-core/search';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useSearch } from '../../../api/search';
-import { EmptyState, QueryView, SearchField, Sheet } from '../../../components/common';
+import {
+  EmptyState,
+  QueryView,
+  SearchField,
+  Sheet,
+} from '../../../components/common';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
-import { SearchResultRow } from '../../search/components/SearchResultRow';
+import { ResultRow } from '../../search/components/ResultRow';
 
 const TYPING_DELAY_MS = 150;
 
@@ -17,7 +21,11 @@ interface LocalitySearchSheetProps {
   onClose(): void;
 }
 
-export function LocalitySearchSheet({ center, onSelect, onClose }: LocalitySearchSheetProps): ReactElement {
+export function LocalitySearchSheet({
+  center,
+  onSelect,
+  onClose,
+}: LocalitySearchSheetProps): ReactElement {
   const { t } = useTranslation('offline');
   const [text, setText] = useState('');
   const query = useDebouncedValue(text, TYPING_DELAY_MS).trim();
@@ -25,18 +33,36 @@ export function LocalitySearchSheet({ center, onSelect, onClose }: LocalitySearc
 
   return (
     <Sheet isVisible isTall title={t('picker.title')} onClose={onClose}>
-      <SearchField autoFocus value={text} placeholder={t('picker.search')} onChangeText={setText} />
+      <SearchField
+        autoFocus
+        value={text}
+        placeholder={t('picker.search')}
+        onChangeText={setText}
+      />
       <ScrollView keyboardShouldPersistTaps="handled">
         {query === '' ? (
-          <EmptyState icon="earth-outline" accent="teal" title={t('picker.searchPrompt')} />
+          <EmptyState
+            icon="earth-outline"
+            accent="teal"
+            title={t('picker.searchPrompt')}
+          />
         ) : (
           <QueryView query={search}>
             {({ value: localities }) =>
               localities.length === 0 ? (
-                <EmptyState icon="search-outline" accent="slate" title={t('picker.noResults')} />
+                <EmptyState
+                  icon="search-outline"
+                  accent="slate"
+                  title={t('picker.noResults')}
+                />
               ) : (
                 localities.map(locality => (
-                  <SearchResultRow key={locality.sourceRef} result={locality} query={query} onPress={() => onSelect(locality)} />
+                  <ResultRow
+                    key={locality.sourceRef}
+                    result={locality}
+                    query={query}
+                    onPress={() => onSelect(locality)}
+                  />
                 ))
               )
             }

@@ -7,7 +7,13 @@ import { useAreaName } from '../hooks/useAreaName';
 
 const MAXIMUM_NAME_LENGTH = 60;
 
-export function RenameAreaSheet({ area, onClose }: { area: OfflineArea; onClose(): void }): ReactElement {
+export function RenameAreaSheet({
+  area,
+  onClose,
+}: {
+  area: OfflineArea;
+  onClose(): void;
+}): ReactElement {
   const { t } = useTranslation(['offline', 'common']);
   const { renameArea } = useAreaCommands();
   const mapName = useAreaName({ name: area.name, customName: null }).primary;
@@ -15,13 +21,20 @@ export function RenameAreaSheet({ area, onClose }: { area: OfflineArea; onClose(
 
   async function saveName(): Promise<void> {
     const name = text.trim();
-    if (await renameArea(area.id, name === '' || name === mapName ? null : name)) {
+    if (
+      await renameArea(area.id, name === '' || name === mapName ? null : name)
+    ) {
       onClose();
     }
   }
 
   return (
-    <Sheet isVisible title={t('rename.title')} onClose={onClose} footer={<Button label={t('common:save')} onPress={saveName} />}>
+    <Sheet
+      isVisible
+      title={t('rename.title')}
+      onClose={onClose}
+      footer={<Button label={t('common:save')} onPress={saveName} />}
+    >
       <TextField
         label={t('rename.label')}
         hint={t('rename.hint')}

@@ -3,7 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getErrorMessage } from '../../../api/apiError';
-import { AppText, Banner, Button, Skeleton, type ButtonProps } from '../../../components/common';
+import {
+  AppText,
+  Banner,
+  Button,
+  Skeleton,
+  type ButtonProps,
+} from '../../../components/common';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { defineStyles, radius, spacing } from '../../../styles';
 import type { AreaEstimate, MeasuredArea } from '../hooks/useAreaEstimate';
@@ -38,7 +44,11 @@ function SizeFigures({ estimate }: { estimate: MeasuredArea }): ReactElement {
   );
 }
 
-function EstimateDetails({ estimate }: { estimate: AreaEstimate }): ReactElement {
+function EstimateDetails({
+  estimate,
+}: {
+  estimate: AreaEstimate;
+}): ReactElement {
   const { t } = useTranslation('offline');
   const styles = useStyles();
   const { formatFileSize } = useFormatters();
@@ -47,21 +57,56 @@ function EstimateDetails({ estimate }: { estimate: AreaEstimate }): ReactElement
     case 'measuring':
       return <Skeleton height={DETAILS_HEIGHT} borderRadius={radius.control} />;
     case 'offline':
-      return <Banner tone="warning" icon="cloud-offline-outline" message={t('picker.offline')} style={styles.banner} />;
+      return (
+        <Banner
+          tone="warning"
+          icon="cloud-offline-outline"
+          message={t('picker.offline')}
+          style={styles.banner}
+        />
+      );
     case 'refused':
-      return <Banner tone="warning" icon="alert-circle-outline" message={getFailureMessage(estimate.reason)} style={styles.banner} />;
+      return (
+        <Banner
+          tone="warning"
+          icon="alert-circle-outline"
+          message={getFailureMessage(estimate.reason)}
+          style={styles.banner}
+        />
+      );
     case 'failed':
-      return <Banner tone="error" icon="alert-circle-outline" message={getErrorMessage(estimate.error)} style={styles.banner} />;
+      return (
+        <Banner
+          tone="error"
+          icon="alert-circle-outline"
+          message={getErrorMessage(estimate.error)}
+          style={styles.banner}
+        />
+      );
   }
   if (estimate.downloadBytes === 0) {
-    return <Banner tone="success" icon="checkmark-circle-outline" message={t('picker.alreadyDownloaded')} style={styles.banner} />;
+    return (
+      <Banner
+        tone="success"
+        icon="checkmark-circle-outline"
+        message={t('picker.alreadyDownloaded')}
+        style={styles.banner}
+      />
+    );
   }
   if (estimate.requiredBytes > estimate.freeBytes) {
     const message = t('picker.needsSpace', {
       size: formatFileSize(estimate.requiredBytes),
       free: formatFileSize(estimate.freeBytes),
     });
-    return <Banner tone="error" icon="alert-circle-outline" message={message} style={styles.banner} />;
+    return (
+      <Banner
+        tone="error"
+        icon="alert-circle-outline"
+        message={message}
+        style={styles.banner}
+      />
+    );
   }
   return <SizeFigures estimate={estimate} />;
 }
@@ -74,7 +119,13 @@ interface SelectionPanelProps {
   onDownload(): void;
 }
 
-export function SelectionPanel({ name, hint, estimate, isPending, onDownload }: SelectionPanelProps): ReactElement {
+export function SelectionPanel({
+  name,
+  hint,
+  estimate,
+  isPending,
+  onDownload,
+}: SelectionPanelProps): ReactElement {
   const { t } = useTranslation(['offline', 'common']);
   const styles = useStyles();
   const { formatFileSize } = useFormatters();
@@ -84,12 +135,18 @@ export function SelectionPanel({ name, hint, estimate, isPending, onDownload }: 
       case 'offline':
         return { label: t('picker.downloadLater') };
       case 'failed':
-        return { label: t('common:retry'), icon: 'refresh', onPress: estimate.retry };
+        return {
+          label: t('common:retry'),
+          icon: 'refresh',
+          onPress: estimate.retry,
+        };
       case 'measured':
         return estimate.downloadBytes === 0
           ? { label: t('picker.saveArea'), icon: 'checkmark' }
           : {
-              label: t('picker.download', { size: formatFileSize(estimate.downloadBytes) }),
+              label: t('picker.download', {
+                size: formatFileSize(estimate.downloadBytes),
+              }),
               isDisabled: estimate.requiredBytes > estimate.freeBytes,
             };
       default:
@@ -106,7 +163,13 @@ export function SelectionPanel({ name, hint, estimate, isPending, onDownload }: 
         </AppText>
       </View>
       <EstimateDetails estimate={estimate} />
-      <Button icon="download-outline" label={t('picker.downloadWithoutSize')} isPending={isPending} onPress={onDownload} {...getAction()} />
+      <Button
+        icon="download-outline"
+        label={t('picker.downloadWithoutSize')}
+        isPending={isPending}
+        onPress={onDownload}
+        {...getAction()}
+      />
     </View>
   );
 }

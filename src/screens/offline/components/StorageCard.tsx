@@ -9,11 +9,20 @@ import { useFreeSpaceBytes } from '../hooks/useFreeSpace';
 /** A few megabytes are an invisible share of a phone's storage. */
 const MINIMUM_VISIBLE_SHARE = 0.02;
 
-export function StorageCard({ usedBytes }: { usedBytes: number }): ReactElement {
+export function StorageCard({
+  usedBytes,
+}: {
+  usedBytes: number;
+}): ReactElement {
   const { t } = useTranslation('offline');
   const { formatFileSize } = useFormatters();
   const freeBytes = useFreeSpaceBytes();
-  const share = usedBytes && Math.max(MINIMUM_VISIBLE_SHARE, usedBytes / (usedBytes + (freeBytes ?? Infinity)));
+  const share =
+    usedBytes &&
+    Math.max(
+      MINIMUM_VISIBLE_SHARE,
+      usedBytes / (usedBytes + (freeBytes ?? Infinity)),
+    );
   return (
     <Card variant="hero">
       <View>
@@ -25,13 +34,22 @@ export function StorageCard({ usedBytes }: { usedBytes: number }): ReactElement 
             {formatFileSize(usedBytes)}
           </AppText>
           {freeBytes !== undefined && (
-            <AppText variant="caption" color="onInverseSurfaceVariant" isNumeric>
+            <AppText
+              variant="caption"
+              color="onInverseSurfaceVariant"
+              isNumeric
+            >
               {t('storage.free', { size: formatFileSize(freeBytes) })}
             </AppText>
           )}
         </View>
       </View>
-      <ProgressBar progress={share} label={t('storage.share')} color="inversePrimary" trackColor="inverseOutline" />
+      <ProgressBar
+        progress={share}
+        label={t('storage.share')}
+        color="inversePrimary"
+        trackColor="inverseOutline"
+      />
       <AppText variant="caption" color="onInverseSurfaceVariant">
         {t('storage.benefit')}
       </AppText>

@@ -1,7 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { confirmAction, showToast } from '../../../components/common';
 import type { NewArea } from '../../../offline/downloads/DownloadQueue';
-import { useOfflineRuntime, type OfflineStorage } from '../../../offline/offlineRuntime';
+import {
+  useOfflineRuntime,
+  type OfflineStorage,
+} from '../../../offline/offlineRuntime';
 
 /** Each command shows its own failure, and resolves to whether it took effect. */
 interface AreaCommands {
@@ -17,7 +20,9 @@ export function useAreaCommands(): AreaCommands {
   const { t } = useTranslation(['offline', 'common']);
   const { openStorage } = useOfflineRuntime();
 
-  async function runCommand(command: (storage: OfflineStorage) => Promise<void>): Promise<boolean> {
+  async function runCommand(
+    command: (storage: OfflineStorage) => Promise<void>,
+  ): Promise<boolean> {
     try {
       await command(await openStorage());
       return true;
@@ -28,10 +33,15 @@ export function useAreaCommands(): AreaCommands {
   }
 
   return {
-    addArea: (area, totalBytes) => runCommand(({ queue }) => queue.add(area, totalBytes)),
-    startDownload: (areaId, totalBytes) => runCommand(({ queue }) => queue.enqueue(areaId, totalBytes)),
+    addArea: (area, totalBytes) =>
+      runCommand(({ queue }) => queue.add(area, totalBytes)),
+    startDownload: (areaId, totalBytes) =>
+      runCommand(({ queue }) => queue.enqueue(areaId, totalBytes)),
     pauseDownload: areaId => runCommand(({ queue }) => queue.pause(areaId)),
-    renameArea: (areaId, customName) => runCommand(({ library }) => library.updateArea(areaId, () => ({ customName }))),
+    renameArea: (areaId, customName) =>
+      runCommand(({ library }) =>
+        library.updateArea(areaId, () => ({ customName })),
+      ),
     async cancelDownload(areaId, hasProgress) {
       const isConfirmed =
         !hasProgress ||

@@ -1,10 +1,18 @@
-import { MAXIMUM_AREA_BBOX_COUNT, type ChunkDescriptor } from '@okolo/map-core/chunks';
+import {
+  MAXIMUM_AREA_BBOX_COUNT,
+  type ChunkDescriptor,
+} from '@okolo/map-core/chunks';
 import type { Bbox } from '@okolo/map-core/geo';
 import { useQuery } from '@tanstack/react-query';
 import { isConnectionError } from '../../../api/apiError';
 import { createAreaManifestQuery } from '../../../api/offline';
 import { useOfflineState } from '../../../offline/offlineRuntime';
-import { getRequiredSpaceBytes, planInstall, sumSizeBytes, sumUnpackedBytes } from '../../../offline/storage/installPlan';
+import {
+  getRequiredSpaceBytes,
+  planInstall,
+  sumSizeBytes,
+  sumUnpackedBytes,
+} from '../../../offline/storage/installPlan';
 import type { DownloadFailureCode } from '../../../offline/storage/types';
 import { useIsOffline } from '../../../offline/useIsOffline';
 import { useFreeSpaceBytes } from './useFreeSpace';
@@ -30,7 +38,8 @@ export function useAreaEstimate(bboxes: Bbox[] | null): AreaEstimate {
   const isOffline = useIsOffline();
   const installedChunks = useOfflineState(state => state.library?.chunks);
   const freeBytes = useFreeSpaceBytes();
-  const hasTooManyBoxes = bboxes !== null && bboxes.length > MAXIMUM_AREA_BBOX_COUNT;
+  const hasTooManyBoxes =
+    bboxes !== null && bboxes.length > MAXIMUM_AREA_BBOX_COUNT;
   const { data, error, refetch } = useQuery({
     ...createAreaManifestQuery(bboxes ?? []),
     enabled: bboxes !== null && !hasTooManyBoxes && !isOffline,
@@ -54,5 +63,7 @@ export function useAreaEstimate(bboxes: Bbox[] | null): AreaEstimate {
   if (bboxes && (isOffline || isConnectionError(error))) {
     return { status: 'offline' };
   }
-  return error ? { status: 'failed', error, retry: refetch } : { status: 'measuring' };
+  return error
+    ? { status: 'failed', error, retry: refetch }
+    : { status: 'measuring' };
 }

@@ -1,5 +1,9 @@
 import { createCorridorBboxes } from '@okolo/map-core/chunks';
-import { createBboxAround, getBboxCenter, type Bbox } from '@okolo/map-core/geo';
+import {
+  createBboxAround,
+  getBboxCenter,
+  type Bbox,
+} from '@okolo/map-core/geo';
 import type { SearchResult } from '@okolo/map-core/search';
 import { useMemo, useState } from 'react';
 import type { NewArea } from '../../../offline/downloads/DownloadQueue';
@@ -22,21 +26,39 @@ export function getLocalityBbox(locality: SearchResult): Bbox {
   return locality.bbox ?? createBboxAround(locality, DEFAULT_LOCALITY_RADIUS_M);
 }
 
-export function useAreaSelection(route: NonNullable<OfflineParamList['OfflineAreaPicker']>['route']): AreaSelection {
+export function useAreaSelection(
+  route: NonNullable<OfflineParamList['OfflineAreaPicker']>['route'],
+): AreaSelection {
   const [frame, setFrame] = useState<Bbox | null>(null);
   const [locality, setLocality] = useState<SearchResult | null>(null);
-  const nearestLocality = useNearestLocality(frame && !locality && !route ? getBboxCenter(frame) : null);
-  const corridor = useMemo(() => route && createCorridorBboxes(route.points), [route]);
+  const nearestLocality = useNearestLocality(
+    frame && !locality && !route ? getBboxCenter(frame) : null,
+  );
+  const corridor = useMemo(
+    () => route && createCorridorBboxes(route.points),
+    [route],
+  );
 
   if (route && corridor) {
-    return { kind: 'route', bboxes: corridor, name: null, customName: route.name, setFrame, setLocality };
+    return {
+      kind: 'route',
+      bboxes: corridor,
+      name: null,
+      customName: route.name,
+      setFrame,
+      setLocality,
+    };
   }
   const feature = locality ?? nearestLocality;
   const bbox = locality ? getLocalityBbox(locality) : frame;
   return {
     kind: locality ? 'locality' : 'frame',
     bboxes: bbox && [bbox],
-    name: feature && { nameLocal: feature.nameLocal, names: feature.names, countryCode: feature.countryCode },
+    name: feature && {
+      nameLocal: feature.nameLocal,
+      names: feature.names,
+      countryCode: feature.countryCode,
+    },
     customName: null,
     setFrame,
     setLocality,

@@ -10,7 +10,10 @@ import { useGetFailureMessage } from './useFailureMessage';
 const SECONDS_STEP = 5;
 
 /** For example "1.9 MB of 3.1 MB · about 10 s left". */
-export function useDownloadStatusText(download: AreaDownload, active: ActiveDownload | null): string {
+export function useDownloadStatusText(
+  download: AreaDownload,
+  active: ActiveDownload | null,
+): string {
   const { t } = useTranslation(['offline', 'common']);
   const { formatFileSize, formatDuration } = useFormatters();
   const getFailureMessage = useGetFailureMessage();
@@ -18,19 +21,27 @@ export function useDownloadStatusText(download: AreaDownload, active: ActiveDown
   const isQueueBusy = useOfflineState(state => state.activeDownload !== null);
 
   function formatTimeLeft(remainingS: number): string {
-    const roundedS = Math.max(1, Math.ceil(remainingS / SECONDS_STEP)) * SECONDS_STEP;
-    const duration = roundedS < 60 ? t('common:units.seconds', { value: roundedS }) : formatDuration(remainingS);
+    const roundedS =
+      Math.max(1, Math.ceil(remainingS / SECONDS_STEP)) * SECONDS_STEP;
+    const duration =
+      roundedS < 60
+        ? t('common:units.seconds', { value: roundedS })
+        : formatDuration(remainingS);
     return t('progress.timeLeft', { duration });
   }
 
   function getStateText(): string | null {
     if (active) {
-      return active.remainingS === null ? null : formatTimeLeft(active.remainingS);
+      return active.remainingS === null
+        ? null
+        : formatTimeLeft(active.remainingS);
     }
     if (download.status === 'paused') {
       return t('progress.paused');
     }
-    return t(`progress.${missingPrerequisite ?? (isQueueBusy ? 'queued' : 'starting')}`);
+    return t(
+      `progress.${missingPrerequisite ?? (isQueueBusy ? 'queued' : 'starting')}`,
+    );
   }
 
   if (download.failureCode) {
@@ -43,7 +54,10 @@ export function useDownloadStatusText(download: AreaDownload, active: ActiveDown
   const amountText =
     totalBytes &&
     (downloadedBytes > 0
-      ? t('progress.amount', { done: formatFileSize(downloadedBytes), total: formatFileSize(totalBytes) })
+      ? t('progress.amount', {
+          done: formatFileSize(downloadedBytes),
+          total: formatFileSize(totalBytes),
+        })
       : formatFileSize(totalBytes));
   return [amountText, getStateText()].filter(Boolean).join(' · ');
 }

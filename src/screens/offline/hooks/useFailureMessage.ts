@@ -6,5 +6,6 @@ import type { DownloadFailureCode } from '../../../offline/storage/types';
 export function useGetFailureMessage(): (code: DownloadFailureCode) => string {
   const { t } = useTranslation('offline');
   const { formatFileSize } = useFormatters();
-  return code => t(`failures.${code}`, { limit: formatFileSize(MAXIMUM_AREA_SIZE_BYTES) });
+  return code =>
+    t(`failures.${code}`, { limit: formatFileSize(MAXIMUM_AREA_SIZE_BYTES) });
 }

@@ -7,7 +7,12 @@ export function useNearestLocality(point: LatLng | null): NamedFeature | null {
   const address = useReverseGeocode(point).data?.value;
   // An address names its settlement in one language only.
   const query = address?.kind === 'locality' ? '' : (address?.locality ?? '');
-  const search = useSearch({ query, center: point ?? { lat: 0, lng: 0 }, kind: 'locality', limit: 1 });
+  const search = useSearch({
+    query,
+    center: point ?? { lat: 0, lng: 0 },
+    kind: 'locality',
+    limit: 1,
+  });
   if (address?.kind === 'locality') {
     return address;
   }
