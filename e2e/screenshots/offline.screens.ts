@@ -16,7 +16,9 @@ test('offline maps', async ({ app, page, language }) => {
   await map.waitUntilIdle();
   await app.captureScreen('offline-picker-frame');
   await offline.tapButton('picker.search');
-  await page.getByPlaceholder(app.translate('offline:picker.search')).fill('Pari');
+  await page
+    .getByPlaceholder(app.translate('offline:picker.search'))
+    .fill('Pari');
   await app.captureScreen('offline-picker-search');
   await page.getByRole('dialog').getByRole('button').nth(2).click();
   await offline.getText('failures.no_data').waitFor();

@@ -18,7 +18,9 @@ export class OfflineDriver {
 
   get downloadButton() {
     const name = this.app.translate('offline:picker.download', { size: '' });
-    return this.app.page.getByRole('button', { name: name.trim() }).filter({ visible: true });
+    return this.app.page
+      .getByRole('button', { name: name.trim() })
+      .filter({ visible: true });
   }
 
   async openList() {
@@ -30,8 +32,14 @@ export class OfflineDriver {
   async chooseLocality(query: string) {
     await this.tapButton('actions.add');
     await this.tapButton('picker.search');
-    await this.app.page.getByPlaceholder(this.app.translate('offline:picker.search')).fill(query);
-    await this.app.page.getByRole('dialog').getByRole('button', { name: query }).first().click();
+    await this.app.page
+      .getByPlaceholder(this.app.translate('offline:picker.search'))
+      .fill(query);
+    await this.app.page
+      .getByRole('dialog')
+      .getByRole('button', { name: query })
+      .first()
+      .click();
   }
 
   async waitUntilInstalled() {
@@ -64,6 +72,8 @@ export class OfflineDriver {
 
 function createDeferred() {
   let resolve = () => {};
-  const promise = new Promise<void>(resolvePromise => (resolve = resolvePromise));
+  const promise = new Promise<void>(
+    resolvePromise => (resolve = resolvePromise),
+  );
   return { promise, resolve };
 }

@@ -4,14 +4,21 @@ import { beforeAll, expect, test } from 'vitest';
 import { getGlyphBundle } from '../../src/features/mapAssets/service';
 import { importOsm } from '../../src/osm/importOsm';
 import { openOfflineDevice } from '../support/offlineDevice';
-import { createRouteWorkload, listRouteDifferences, listSearchDifferences } from '../support/offlineParity';
+import {
+  createRouteWorkload,
+  listRouteDifferences,
+  listSearchDifferences,
+} from '../support/offlineParity';
 import { createSearchWorkload } from '../support/searchWorkload';
 import { startTestServer } from '../support/testServer';
 
 const { context, url } = await startTestServer();
 const device = await openOfflineDevice(context.config.DATA_DIRECTORY);
 const { database } = device.library.store.getState().maps;
-const source = path.join(process.env.REAL_DATA_DIRECTORY!, 'osm/andorra.osm.pbf');
+const source = path.join(
+  process.env.REAL_DATA_DIRECTORY!,
+  'osm/andorra.osm.pbf',
+);
 
 // Two adjoining areas, so that routes and searches cross their border.
 const WEST_ANDORRA: Bbox = [1.3, 42.3, 1.55, 42.8];
@@ -20,7 +27,9 @@ let downloadedBytes = 0;
 
 beforeAll(async () => {
   await importOsm(context, { source });
-  downloadedBytes = (await device.downloadBbox(url, WEST_ANDORRA)) + (await device.downloadBbox(url, EAST_ANDORRA));
+  downloadedBytes =
+    (await device.downloadBbox(url, WEST_ANDORRA)) +
+    (await device.downloadBbox(url, EAST_ANDORRA));
 });
 
 test('andorra downloads in at most 2.4 MB, glyphs included', async () => {
@@ -31,7 +40,11 @@ test('andorra downloads in at most 2.4 MB, glyphs included', async () => {
 });
 
 test('200 routes per mode have the same cost offline as online', async () => {
-  const { differences, routedCount } = await listRouteDifferences(url, database, await createRouteWorkload(context.database, 200));
+  const { differences, routedCount } = await listRouteDifferences(
+    url,
+    database,
+    await createRouteWorkload(context.database, 200),
+  );
 
   expect(differences).toEqual([]);
   expect(routedCount).toBeGreaterThan(700);
@@ -43,11 +56,16 @@ test('at least 98% of searches have the same first result offline as online', as
   const differences = await listSearchDifferences(url, database, requests);
 
   expect(requests).toHaveLength(210);
-  expect(differences.length, JSON.stringify(differences)).toBeLessThanOrEqual(4);
+  expect(differences.length, JSON.stringify(differences)).toBeLessThanOrEqual(
+    4,
+  );
 });
 
 test('importing the same file again leaves nothing to update', async () => {
   await importOsm(context, { source });
 
-  expect([await device.downloadBbox(url, WEST_ANDORRA), await device.downloadBbox(url, EAST_ANDORRA)]).toEqual([0, 0]);
+  expect([
+    await device.downloadBbox(url, WEST_ANDORRA),
+    await device.downloadBbox(url, EAST_ANDORRA),
+  ]).toEqual([0, 0]);
 });

@@ -1,18 +1,35 @@
 import type { SqliteDatabase } from '@okolo/map-core/chunks';
-import { createLocalRouter, TRAVEL_MODES, type Route, type RouteRequest } from '@okolo/map-core/routing';
-import { createSqliteSource, search, type SearchRequest, type SearchResult } from '@okolo/map-core/search';
+import {
+  createLocalRouter,
+  TRAVEL_MODES,
+  type Route,
+  type RouteRequest,
+} from '@okolo/map-core/routing';
+import {
+  createSqliteSource,
+  search,
+  type SearchRequest,
+  type SearchResult,
+} from '@okolo/map-core/search';
 import { sql } from 'kysely';
 import type { Database } from '../../src/database/connection';
 
 /** Seeded requests between points on streets, `countPerMode` for each mode. */
-export async function createRouteWorkload(database: Database, countPerMode: number): Promise<RouteRequest[]> {
+export async function createRouteWorkload(
+  database: Database,
+  countPerMode: number,
+): Promise<RouteRequest[]> {
   const { rows: points } = await sql<{ lat: number; lng: number }>`
-    select st_y(location) as lat, st_x(location) as lng from streets order by md5(source_ref) limit ${countPerMode * 2}
+    select st_y(point) as lat, st_x(point) as lng from streets, st_pointonsurface(geometry) as point
+    order by md5(source_ref) limit ${countPerMode * 2}
   `.execute(database);
   return TRAVEL_MODES.flatMap(mode =>
     Array.from({ length: countPerMode }, (_, index) => ({
       mode,
-      waypoints: [points[(index * 2) % points.length], points[(index * 2 + 1) % points.length]],
+      waypoints: [
+        points[(index * 2) % points.length],
+        points[(index * 2 + 1) % points.length],
+      ],
     })),
   );
 }
@@ -22,7 +39,11 @@ function describeCost(route: Route | undefined) {
 }
 
 /** The requests whose best route has another length or duration on `database` than on the server. */
-export async function listRouteDifferences(serverUrl: string, database: SqliteDatabase, requests: RouteRequest[]) {
+export async function listRouteDifferences(
+  serverUrl: string,
+  database: SqliteDatabase,
+  requests: RouteRequest[],
+) {
   const router = createLocalRouter(database);
   const differences = [];
   let routedCount = 0;
@@ -34,7 +55,9 @@ export async function listRouteDifferences(serverUrl: string, database: SqliteDa
     });
     const { routes } = (await response.json()) as { routes?: Route[] };
     const online = describeCost(routes?.[0]);
-    const offline = describeCost((await router.computeRoutes(request)).routes[0]);
+    const offline = describeCost(
+      (await router.computeRoutes(request)).routes[0],
+    );
     routedCount += routes ? 1 : 0;
     if (online !== offline) {
       differences.push({ request, online, offline });
@@ -44,15 +67,27 @@ export async function listRouteDifferences(serverUrl: string, database: SqliteDa
 }
 
 /** The requests whose first result is another on `database` than on the server. */
-export async function listSearchDifferences(serverUrl: string, database: SqliteDatabase, requests: SearchRequest[]) {
+export async function listSearchDifferences(
+  serverUrl: string,
+  database: SqliteDatabase,
+  requests: SearchRequest[],
+) {
   const source = createSqliteSource(database);
-  const describeFirst = ([first]: SearchResult[]) => first && `${first.sourceRef} ${first.displayName.primary}`;
+  const describeFirst = ([first]: SearchResult[]) =>
+    first && `${first.sourceRef} ${first.displayName.primary}`;
   const differences = [];
   for (const request of requests) {
     const { query, center, language } = request;
-    const parameters = new URLSearchParams({ query, language, lat: `${center.lat}`, lng: `${center.lng}` });
+    const parameters = new URLSearchParams({
+      query,
+      language,
+      lat: `${center.lat}`,
+      lng: `${center.lng}`,
+    });
     const response = await fetch(`${serverUrl}/search?${parameters}`);
-    const online = describeFirst(((await response.json()) as { items: SearchResult[] }).items);
+    const online = describeFirst(
+      ((await response.json()) as { items: SearchResult[] }).items,
+    );
     const offline = describeFirst(await search(source, request));
     if (online !== offline) {
       differences.push({ query, online, offline });
