@@ -1,0 +1,63 @@
+import type BottomSheet from '@gorhom/bottom-sheet';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { spacing } from '../../../styles';
+import type { MapLayer } from '../layers/types';
+import { useMapStore } from '../mapStore';
+import { MapSheet, SHEET_HANDLE_HEIGHT } from './MapSheet';
+
+const ESTIMATED_HEADER_HEIGHT = 100;
+const HALF_HEIGHT_RATIO = 0.52;
+
+interface BrowseSheetProps {
+  browser: NonNullable<MapLayer['browser']>;
+  screenHeight: number;
+}
+
+/** The selected layer's list: collapsed to its header, half open, or full. It steps aside for a preview card and returns. */
+export function BrowseSheet({ browser: { Header, List }, screenHeight }: BrowseSheetProps): ReactElement {
+  const sheetRef = useRef<BottomSheet>(null);
+  const insets = useSafeAreaInsets();
+  const [headerHeight, setHeaderHeight] = useState(ESTIMATED_HEADER_HEIGHT);
+  const index = useMapStore(state => state.browseSheetIndex);
+  const hasSelection = useMapStore(state => state.selection !== null);
+
+  const snapPoints = useMemo(
+    () => [SHEET_HANDLE_HEIGHT + headerHeight, screenHeight * HALF_HEIGHT_RATIO, screenHeight - insets.top - spacing.sm],
+    [headerHeight, screenHeight, insets.top],
+  );
+
+  // A full sheet hides the map, so the map keeps the framing of the half-open one.
+  const browseSheetHeight = snapPoints[Math.min(index, 1)];
+  useEffect(() => {
+    useMapStore.setState({ browseSheetHeight });
+    return () => useMapStore.setState({ browseSheetHeight: 0 });
+  }, [browseSheetHeight]);
+
+  useEffect(() => {
+    sheetRef.current?.snapToIndex(hasSelection ? 0 : useMapStore.getState().browseSheetIndex);
+  }, [hasSelection]);
+
+  return (
+    <MapSheet
+      ref={sheetRef}
+      snapPoints={snapPoints}
+      enableDynamicSizing={false}
+      animateOnMount={false}
+      onChange={browseSheetIndex => !hasSelection && browseSheetIndex >= 0 && useMapStore.setState({ browseSheetIndex })}
+    >
+      <View aria-hidden={hasSelection} style={styles.content}>
+        <View style={styles.header} onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}>
+          <Header />
+        </View>
+        {index > 0 || !hasSelection ? <List /> : <List />}
+      </View>
+    </MapSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+  header: { paddingBottom: spacing.xs },
+});

@@ -1,0 +1,98 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+import { useCountries } from '../../../api/countries';
+import { AppText, Banner, Chip, OfflineBadge } from '../../../components/common';
+import { useCoarseLocation, useLocationAccess } from '../../../hooks/useUserLocation';
+import { useAppNavigation } from '../../../navigation/types';
+import { useIsOffline } from '../../../offline/useIsOffline';
+import { defineStyles, floatingShadow, spacing } from '../../../styles';
+import { findMissingData, getFlagEmoji } from '../countryRules';
+import { useCountry, useGetCountryName } from '../hooks/useCountry';
+import { setCameraGoal, useMapStore } from '../mapStore';
+
+function LocationBanner(): ReactElement {
+  const { t } = useTranslation('map');
+  const styles = useStyles();
+  const { turnOnLocation } = useLocationAccess();
+  return (
+    <Banner
+      icon="navigate"
+      tone="primary"
+      title={t('locationOff.title')}
+      message={t('locationOff.message')}
+      onPress={async () => (await turnOnLocation()) && setCameraGoal('home')}
+      style={styles.banner}
+    />
+  );
+}
+
+function MissingDataBanner(): ReactElement | null {
+  const { t } = useTranslation('map');
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const getCountryName = useGetCountryName();
+  const { data: countries } = useCountries();
+  const country = useCountry();
+  const missingData = useMapStore(
+    useShallow(({ viewport }) => (countries && viewport ? findMissingData(countries, country, viewport) : null)),
+  );
+  return (
+    missingData && (
+      <Banner
+        icon="map-outline"
+        title={missingData.kind === 'country' ? t('noData.country', { country: getCountryName(missingData.country) }) : t('noData.area')}
+        message={t('noData.message')}
+        onPress={() => navigation.navigate('CountryPicker')}
+        style={styles.banner}
+      />
+    )
+  );
+}
+
+function CountryChip(): ReactElement {
+  const { t } = useTranslation('map');
+  const navigation = useAppNavigation();
+  const getCountryName = useGetCountryName();
+  const country = useCountry();
+  return (
+    <Chip
+      label={country ? getCountryName(country) : t('countries.title')}
+      leading={country && <AppText aria-hidden>{getFlagEmoji(country.code)}</AppText>}
+      icon="earth-outline"
+      trailingIcon="chevron-down"
+      isFloating
+      onPress={() => navigation.navigate('CountryPicker')}
+    />
+  );
+}
+
+/** What the map has to say about location, data and connection. Banners make way for a preview card. */
+export function MapNotices(): ReactElement {
+  const { t } = useTranslation('map');
+  const styles = useStyles();
+  const isLocationOff = useLocationAccess().status === 'off';
+  const isDeviceOffline = useIsOffline();
+  const isOffline = useMapStore(state => state.content.isOffline) || isDeviceOffline;
+  const retry = useMapStore(state => state.content.retry);
+  const hasRoom = useMapStore(state => state.selection === null && state.browseSheetIndex === 0);
+  return (
+    <View style={styles.notices}>
+      {hasRoom && isLocationOff && <LocationBanner />}
+      {hasRoom && <MissingDataBanner />}
+      <View style={styles.row}>
+        {hasRoom && isLocationOff && <CountryChip />}
+        {isOffline && <OfflineBadge style={styles.badge} />}
+        {retry && !isOffline && <Chip label={t('pinsFailed')} icon="refresh" isFloating onPress={retry} />}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = defineStyles(() => ({
+  notices: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.xs, pointerEvents: 'box-none' },
+  banner: floatingShadow,
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm, pointerEvents: 'box-none' },
+  badge: { alignSelf: 'center', ...floatingShadow },
+}));

@@ -1,0 +1,49 @@
+import { BottomSheetView } from '@gorhom/bottom-sheet';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, type ReactElement } from 'react';
+import { BackHandler, Platform } from 'react-native';
+import { SkeletonList } from '../../../components/common';
+import { useSelectedLayer } from '../layers';
+import { clearSelection, useMapStore, type Selection } from '../mapStore';
+import { MapSheet, SHEET_HANDLE_HEIGHT } from './MapSheet';
+import { PinPager } from './PinPager';
+import { PointPreviewCard } from './PointPreviewCard';
+
+function SelectionCard({ selection }: { selection: Selection }): ReactElement {
+  const { PreviewCard } = useSelectedLayer();
+  switch (selection.kind) {
+    case 'pin':
+      return (
+        <>
+          <PinPager pin={selection.pin} siblings={selection.siblings} />
+          <PreviewCard key={selection.pin.id} pin={selection.pin} />
+        </>
+      );
+    case 'point':
+      return <PointPreviewCard point={selection} />;
+    case 'place':
+      return <SkeletonList rowCount={2} />;
+  }
+}
+
+function closeOnBackPress(): (() => void) | undefined {
+  if (Platform.OS !== 'android') {
+    return undefined;
+  }
+  const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+    clearSelection();
+    return true;
+  });
+  return () => subscription.remove();
+}
+
+export function PreviewSheet({ selection }: { selection: Selection }): ReactElement {
+  useFocusEffect(useCallback(closeOnBackPress, []));
+  return (
+    <MapSheet enablePanDownToClose onClose={clearSelection}>
+      <BottomSheetView onLayout={event => useMapStore.setState({ previewSheetHeight: SHEET_HANDLE_HEIGHT + event.nativeEvent.layout.height })}>
+        <SelectionCard selection={selection} />
+      </BottomSheetView>
+    </MapSheet>
+  );
+}

@@ -1,0 +1,18 @@
+import { containsPoint, type LatLng } from '@okolo/map-core/geo';
+import { useCoarseLocation } from '../../../hooks/useUserLocation';
+import { useMapStore } from '../mapStore';
+
+/** True while the user's own position is on the map or the map is returning to it. */
+export function useIsAroundUser(): boolean {
+  const location = useCoarseLocation();
+  return useMapStore(
+    ({ viewport, cameraGoal }) => location !== null && (cameraGoal === 'home' || (viewport !== null && containsPoint(viewport.bbox, location))),
+  );
+}
+
+/** What the nearby list measures from: the user, or else the middle of the map. */
+export function useNearbyCenter(): LatLng | null {
+  const location = useCoarseLocation();
+  const isAroundUser = useIsAroundUser();
+  return useMapStore(({ viewport }) => (isAroundUser ? location : viewport?.center ?? null));
+}

@@ -1,0 +1,26 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chip } from '../../../../components/common';
+import { useFormatters } from '../../../../hooks/useFormatters';
+import { SheetTitle } from '../../components/SheetTitle';
+import { useIsAroundUser } from '../../hooks/useNearbyCenter';
+import { useMapPreferenceStore } from '../../mapStore';
+import { CategoryFilterRow } from './CategoryFilterRow';
+import { RadiusSheet } from './RadiusSheet';
+
+export function NearbyHeader(): ReactElement {
+  const { t } = useTranslation('map');
+  const { formatDistance } = useFormatters();
+  const isAroundUser = useIsAroundUser();
+  const radiusM = useMapPreferenceStore(preferences => preferences.radiusM);
+  const [isRadiusOpen, setIsRadiusOpen] = useState(false);
+  return (
+    <>
+      <SheetTitle title={t(isAroundUser ? 'nearby.aroundUser' : 'nearby.aroundCenter')}>
+        <Chip label={t('radius.value', { radius: formatDistance(radiusM) })} trailingIcon="chevron-down" onPress={() => setIsRadiusOpen(true)} />
+      </SheetTitle>
+      <CategoryFilterRow />
+      {isRadiusOpen && <RadiusSheet onClose={() => setIsRadiusOpen(false)} />}
+    </>
+  );
+}
