@@ -29,7 +29,7 @@ const END_NOTE_MINIMUM_ITEM_COUNT = 10;
 
 interface PagedListProps<Item> extends Pick<
   FlashListProps<Item>,
-  'getItemType' | 'extraData' | 'ItemSeparatorComponent' | 'numColumns'
+  'getItemType' | 'extraData' | 'ItemSeparatorComponent' | 'numColumns' | 'renderScrollComponent' | 'refreshControl'
 > {
   query: PagedQuery<Item>;
   getKey(item: Item): string;

@@ -3,6 +3,7 @@ export const map = {
   searchPlaceholder: 'Search places and addresses',
   openProfile: 'Your profile',
   myLocation: 'My location',
+  findingLocation: 'Finding your location…',
   faceNorth: 'Face north',
   pinsFailed: "Couldn't load the pins. Retry",
   layers: { places: 'Places', saved: 'Saved' },
@@ -20,7 +21,6 @@ export const map = {
     aroundUser: 'Near you',
     aroundCenter: 'In this area',
     emptyTitle: 'Nothing within {{radius}}',
-    emptyMessage: 'Look further, or move the map.',
     widen: 'Look within {{radius}}',
     showEverything: 'Show all places',
   },
@@ -30,8 +30,6 @@ export const map = {
   },
   filters: {
     title: 'Categories',
-    more: 'More',
-    wholeGroup: 'All',
   },
   saved: {
     title: 'Your saved places',
@@ -41,6 +39,7 @@ export const map = {
   },
   preview: {
     details: 'Details',
+    copyCoordinates: 'Copy the coordinates',
     droppedPin: 'Dropped pin',
     position: '{{position}} of {{total}} here',
     previous: 'Previous pin',
@@ -48,7 +47,6 @@ export const map = {
   },
   countries: {
     title: 'Choose a country',
-    change: 'Country: {{country}}',
     searchPlaceholder: 'Search countries',
     withData: 'With a detailed map',
     withoutData: 'Overview only',

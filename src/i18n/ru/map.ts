@@ -3,6 +3,7 @@ export const map = {
   searchPlaceholder: 'Места и адреса',
   openProfile: 'Ваш профиль',
   myLocation: 'Моё местоположение',
+  findingLocation: 'Определяем, где вы…',
   faceNorth: 'Повернуть на север',
   pinsFailed: 'Метки не загрузились. Повторить',
   layers: { places: 'Места', saved: 'Избранное' },
@@ -20,7 +21,6 @@ export const map = {
     aroundUser: 'Рядом',
     aroundCenter: 'В этом районе',
     emptyTitle: 'В радиусе {{radius}} ничего нет',
-    emptyMessage: 'Поищите дальше или сдвиньте карту.',
     widen: 'Искать в радиусе {{radius}}',
     showEverything: 'Показать все места',
   },
@@ -30,8 +30,6 @@ export const map = {
   },
   filters: {
     title: 'Категории',
-    more: 'Ещё',
-    wholeGroup: 'Все',
   },
   saved: {
     title: 'Ваши места',
@@ -41,6 +39,7 @@ export const map = {
   },
   preview: {
     details: 'Подробнее',
+    copyCoordinates: 'Скопировать координаты',
     droppedPin: 'Точка на карте',
     position: '{{position}} из {{total}} здесь',
     previous: 'Предыдущая метка',
@@ -48,7 +47,6 @@ export const map = {
   },
   countries: {
     title: 'Выберите страну',
-    change: 'Страна: {{country}}',
     searchPlaceholder: 'Поиск страны',
     withData: 'С подробной картой',
     withoutData: 'Только обзорная карта',

@@ -10,7 +10,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { spacing } from '../../styles';
 import { getCountryTarget, getFlagEmoji, listCountryRows } from './countryRules';
 import { useCountry, useGetCountryName } from './hooks/useCountry';
-import { useMapPreferenceStore, useMapStore } from './mapStore';
+import { clearSelection, setCameraGoal, useMapPreferenceStore } from './mapStore';
 
 interface CountryListProps {
   countries: Country[];
@@ -62,7 +62,8 @@ export function CountryPickerScreen({ navigation }: ScreenProps<'CountryPicker'>
 
   function chooseCountry(country: Country): void {
     useMapPreferenceStore.setState({ countryCode: country.code });
-    useMapStore.setState({ cameraGoal: getCountryTarget(country), selection: null });
+    clearSelection();
+setCameraGoal(getCountryTarget(country));
     navigation.goBack();
   }
 

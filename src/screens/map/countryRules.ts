@@ -1,12 +1,13 @@
 import { containsPoint, splitAtAntimeridian, type Bbox } from '@okolo/map-core/geo';
 import type { Country } from '../../api/countries';
-import type { CameraTarget } from '../../components/map';
+import type { CameraTarget, MapViewport } from '../../components/map';
 
 const REGION_ZOOM = 13.5;
 const COUNTRY_MAXIMUM_ZOOM = 9;
 /** Below this zoom the world overview is all that any country shows. */
 const DETAIL_ZOOM = 8;
 
+export type CountryRow = Country | 'withData' | 'withoutData';
 export type MissingData = { kind: 'country'; country: Country } | { kind: 'area' };
 
 /** The user's last choice. Before any choice: the phone's country, unless only other countries have data. */
@@ -35,14 +36,30 @@ function hasIntersection(first: Bbox, second: Bbox): boolean {
 /** Why the view has no streets or places, or null when it has them or is not expected to. */
 export function findMissingData(
   countries: Country[],
-  shownCountry: Country | undefined,
-  viewport: { bbox: Bbox; zoom: number },
+  chosenCountry: Country | undefined,
+  { bbox, center, zoom }: Pick<MapViewport, 'bbox' | 'center' | 'zoom'>,
 ): MissingData | null {
-  if (shownCountry && !shownCountry.hasData) {
-    return { kind: 'country', country: shownCountry };
+  const isOverview = zoom < DETAIL_ZOOM;
+  if (!isOverview && countries.some(({ regions }) => regions.some(region => hasIntersection(region.bbox, bbox)))) {
+    return null;
   }
-  const hasData = countries.some(({ regions }) => regions.some(region => hasIntersection(region.bbox, viewport.bbox)));
-  return hasData || viewport.zoom < DETAIL_ZOOM ? null : { kind: 'area' };
+  if (chosenCountry && !chosenCountry.hasData && containsPoint(chosenCountry.bbox, center)) {
+    return { kind: 'country', country: chosenCountry };
+  }
+  return isOverview ? null : { kind: 'area' };
+}
+
+/** The rows of the country picker: a section heading, then its countries by name. `searchText` matches any of their names. */
+export function listCountryRows(countries: Country[], searchText: string, getName: (country: Country) => string): CountryRow[] {
+  const matches = countries
+    .filter(({ nameLocal, names }) => [nameLocal, ...Object.values(names)].some(name => normalizeText(name).includes(normalizeText(searchText))))
+    .map(country => ({ country, name: normalizeText(getName(country)) }))
+    .sort((first, second) => (first.name < second.name ? -1 : 1))
+    .map(({ country }) => country);
+  return (['withData', 'withoutData'] as const).flatMap(section => {
+    const members = matches.filter(({ hasData }) => hasData === (section === 'withData'));
+    return members.length > 0 ? [section, ...members] : [];
+  });
 }
 
 const REGIONAL_INDICATOR_OFFSET = 0x1f1e6 - 'A'.charCodeAt(0);

@@ -2,6 +2,7 @@ import type BottomSheet from '@gorhom/bottom-sheet';
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SkeletonList } from '../../../components/common';
 import { spacing } from '../../../styles';
 import type { MapLayer } from '../layers/types';
 import { useMapStore } from '../mapStore';
@@ -15,13 +16,20 @@ interface BrowseSheetProps {
   screenHeight: number;
 }
 
+function recordIndex(browseSheetIndex: number): void {
+ if (browseSheetIndex >= 0 && !useMapStore.getState().selection) {
+ useMapStore.setState({ browseSheetIndex });
+}
+}
+
 /** The selected layer's list: collapsed to its header, half open, or full. It steps aside for a preview card and returns. */
 export function BrowseSheet({ browser: { Header, List }, screenHeight }: BrowseSheetProps): ReactElement {
   const sheetRef = useRef<BottomSheet>(null);
   const insets = useSafeAreaInsets();
   const [headerHeight, setHeaderHeight] = useState(ESTIMATED_HEADER_HEIGHT);
   const index = useMapStore(state => state.browseSheetIndex);
-  const hasSelection = useMapStore(state => state.selection !== null);
+  const [initialIndex] = useState(index);
+const hasSelection = useMapStore(state => state.selection !== null);
 
   const snapPoints = useMemo(
     () => [SHEET_HANDLE_HEIGHT + headerHeight, screenHeight * HALF_HEIGHT_RATIO, screenHeight - insets.top - spacing.sm],
@@ -42,16 +50,19 @@ export function BrowseSheet({ browser: { Header, List }, screenHeight }: BrowseS
   return (
     <MapSheet
       ref={sheetRef}
-      snapPoints={snapPoints}
+      index={initialIndex}
+snapPoints={snapPoints}
       enableDynamicSizing={false}
       animateOnMount={false}
-      onChange={browseSheetIndex => !hasSelection && browseSheetIndex >= 0 && useMapStore.setState({ browseSheetIndex })}
+      onAnimate={(_, nextIndex) => recordIndex(nextIndex)}
+onChange={recordIndex}
     >
       <View aria-hidden={hasSelection} style={styles.content}>
         <View style={styles.header} onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}>
           <Header />
         </View>
-        {index > 0 || !hasSelection ? <List /> : <List />}
+        {/* A collapsed list would load and render again after every pan. */}
+{index > 0 ? <List /> : <View aria-hidden><SkeletonList /></View>}
       </View>
     </MapSheet>
   );

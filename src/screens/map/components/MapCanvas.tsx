@@ -2,12 +2,13 @@ import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { ThemedMap, type CameraTarget, type MapPin, type ThemedMapHandle } from '../../../components/map';
 import { useUserLocation } from '../../../hooks/useUserLocation';
 import { useCameraTarget } from '../hooks/useCameraTarget';
-import { clearSelection, getBottomInset, selectPin, setCameraGoal, setSelection, useMapStore, type Selection } from '../mapStore';
+import { clearSelection, getBottomInset, selectPin, setCameraGoal, setSelection, setViewport, useMapStore, type Selection } from '../mapStore';
 
+const POINT_PIN_ID = 'selected-point';
 const WORLD_TARGET: CameraTarget = { center: { lat: 35, lng: 25 }, zoom: 1.5 };
 
 function getSelectedPin(selection: Selection): MapPin {
-  return selection.kind === 'pin' ? selection.pin : { id: 'point', location: selection.location, icon: 'ionicons/location', color: 'coral' };
+  return selection.kind === 'pin' ? selection.pin : { id: POINT_PIN_ID, location: selection.location, icon: 'ionicons/location', color: 'coral' };
 }
 
 export function MapCanvas(): ReactElement {
@@ -43,13 +44,13 @@ export function MapCanvas(): ReactElement {
       polygons={content.polygons}
       rasterOverlay={content.rasterOverlay}
       userMarker={userMarker}
-      onViewportChange={viewport => useMapStore.setState({ viewport })}
+      onViewportChange={setViewport}
       onGesture={() => setCameraGoal('free')}
       onPress={clearSelection}
       onLongPress={location => setSelection({ kind: 'point', location })}
       onPinPress={(pin, inseparablePins) => {
         // The marker of a selected point belongs to no layer, so it has no pin card.
-        const layerPins = inseparablePins.filter(({ id }) => id !== 'point');
+        const layerPins = inseparablePins.filter(({ id }) => id !== POINT_PIN_ID);
         if (layerPins.length > 0 && pin.id !== selectedPin?.id) {
           selectPin(layerPins[0], layerPins);
         }

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { useCountries } from '../../../api/countries';
 import { AppText, Banner, Chip, OfflineBadge } from '../../../components/common';
-import { useCoarseLocation, useLocationAccess } from '../../../hooks/useUserLocation';
+import {  useLocationAccess } from '../../../hooks/useUserLocation';
 import { useAppNavigation } from '../../../navigation/types';
 import { useIsOffline } from '../../../offline/useIsOffline';
 import { defineStyles, floatingShadow, spacing } from '../../../styles';

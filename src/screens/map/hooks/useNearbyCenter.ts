@@ -6,7 +6,7 @@ import { useMapStore } from '../mapStore';
 export function useIsAroundUser(): boolean {
   const location = useCoarseLocation();
   return useMapStore(
-    ({ viewport, cameraGoal }) => location !== null && (cameraGoal === 'home' || (viewport !== null && containsPoint(viewport.bbox, location))),
+    ({ listViewport, cameraGoal }) => location !== null && (cameraGoal === 'home' || (listViewport !== null && containsPoint(listViewport.bbox, location))),
   );
 }
 
@@ -14,5 +14,5 @@ export function useIsAroundUser(): boolean {
 export function useNearbyCenter(): LatLng | null {
   const location = useCoarseLocation();
   const isAroundUser = useIsAroundUser();
-  return useMapStore(({ viewport }) => (isAroundUser ? location : viewport?.center ?? null));
+  return useMapStore(({ listViewport }) => (isAroundUser ? location : listViewport?.center ?? null));
 }
