@@ -35,7 +35,9 @@ test('map, nearby list and preview cards', async ({ app, page }) => {
   await page.getByRole('checkbox', { name: /^(Zoo|Зоопарк)$/ }).click();
   await capture('map-nearby-empty');
 
-  await page.getByRole('checkbox', { name: app.translate('map:layers.saved') }).click();
+  await page
+    .getByRole('checkbox', { name: app.translate('map:layers.saved') })
+    .click();
   await capture('map-saved');
 });
 
@@ -47,7 +49,9 @@ test('map without location or connection', async ({ app, page }) => {
 
   await page.getByRole('button', { name: /^(Georgia|Грузия)$/ }).click();
   await app.captureScreen('map-countries');
-  await app.getField(app.translate('map:countries.searchPlaceholder')).fill('portug');
+  await app
+    .getField(app.translate('map:countries.searchPlaceholder'))
+    .fill('portug');
   await page.getByRole('button', { name: /^(Portugal|Португалия)/ }).click();
   await map.waitUntilIdle();
   await app.captureScreen('map-no-data');

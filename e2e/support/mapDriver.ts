@@ -47,7 +47,10 @@ export class MapDriver {
 
   /** Positions are in points from the map's top left corner. */
   longPress(x: number, y: number) {
-    return this.canvas.click({ position: { x, y }, delay: LONG_PRESS_DURATION_MS });
+    return this.canvas.click({
+      position: { x, y },
+      delay: LONG_PRESS_DURATION_MS,
+    });
   }
 
   async drag(from: { x: number; y: number }, to: { x: number; y: number }) {

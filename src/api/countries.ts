@@ -19,7 +19,10 @@ export function useCountries(): UseQueryResult<Country[]> {
     staleTime: STALE_TIME_MS,
     placeholderData: previous => previous,
     async queryFn({ signal }) {
-      const { items } = await api.get('/countries', { query: { language }, signal });
+      const { items } = await api.get('/countries', {
+        query: { language },
+        signal,
+      });
       // OpenAPI types a bbox as an array of any length.
       return items as Country[];
     },

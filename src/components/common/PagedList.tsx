@@ -29,7 +29,12 @@ const END_NOTE_MINIMUM_ITEM_COUNT = 10;
 
 interface PagedListProps<Item> extends Pick<
   FlashListProps<Item>,
-  'getItemType' | 'extraData' | 'ItemSeparatorComponent' | 'numColumns' | 'renderScrollComponent' | 'refreshControl'
+  | 'getItemType'
+  | 'extraData'
+  | 'ItemSeparatorComponent'
+  | 'numColumns'
+  | 'renderScrollComponent'
+  | 'refreshControl'
 > {
   query: PagedQuery<Item>;
   getKey(item: Item): string;

@@ -3,14 +3,29 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useCountries, type Country } from '../../api/countries';
-import { AppText, EmptyState, ListRow, QueryView, SearchField, SectionHeader } from '../../components/common';
+import {
+  AppText,
+  EmptyState,
+  ListRow,
+  QueryView,
+  SearchField,
+  SectionHeader,
+} from '../../components/common';
 import { Screen } from '../../components/layout/Screen';
 import { useGetDisplayName } from '../../components/place';
 import type { ScreenProps } from '../../navigation/types';
 import { spacing } from '../../styles';
-import { getCountryTarget, getFlagEmoji, listCountryRows } from './countryRules';
+import {
+  getCountryTarget,
+  getFlagEmoji,
+  listCountryRows,
+} from './countryRules';
 import { useCountry, useGetCountryName } from './hooks/useCountry';
-import { clearSelection, setCameraGoal, useMapPreferenceStore } from './mapStore';
+import {
+  clearSelection,
+  setCameraGoal,
+  useMapPreferenceStore,
+} from './mapStore';
 
 interface CountryListProps {
   countries: Country[];
@@ -18,12 +33,19 @@ interface CountryListProps {
   onSelect(country: Country): void;
 }
 
-function CountryList({ countries, searchText, onSelect }: CountryListProps): ReactElement {
+function CountryList({
+  countries,
+  searchText,
+  onSelect,
+}: CountryListProps): ReactElement {
   const { t } = useTranslation('map');
   const getDisplayName = useGetDisplayName();
   const getCountryName = useGetCountryName();
   const currentCode = useCountry()?.code;
-  const rows = useMemo(() => listCountryRows(countries, searchText, getCountryName), [countries, searchText, getCountryName]);
+  const rows = useMemo(
+    () => listCountryRows(countries, searchText, getCountryName),
+    [countries, searchText, getCountryName],
+  );
   return (
     <FlashList
       data={rows}
@@ -31,7 +53,10 @@ function CountryList({ countries, searchText, onSelect }: CountryListProps): Rea
       getItemType={row => typeof row}
       renderItem={({ item }) =>
         typeof item === 'string' ? (
-          <SectionHeader title={t(`countries.${item}`)} style={styles.section} />
+          <SectionHeader
+            title={t(`countries.${item}`)}
+            style={styles.section}
+          />
         ) : (
           <ListRow
             title={getCountryName(item)}
@@ -46,7 +71,13 @@ function CountryList({ countries, searchText, onSelect }: CountryListProps): Rea
           />
         )
       }
-      ListEmptyComponent={<EmptyState icon="earth-outline" title={t('countries.emptyTitle')} message={t('countries.emptyMessage')} />}
+      ListEmptyComponent={
+        <EmptyState
+          icon="earth-outline"
+          title={t('countries.emptyTitle')}
+          message={t('countries.emptyMessage')}
+        />
+      }
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
@@ -55,7 +86,9 @@ function CountryList({ countries, searchText, onSelect }: CountryListProps): Rea
   );
 }
 
-export function CountryPickerScreen({ navigation }: ScreenProps<'CountryPicker'>): ReactElement {
+export function CountryPickerScreen({
+  navigation,
+}: ScreenProps<'CountryPicker'>): ReactElement {
   const { t } = useTranslation('map');
   const query = useCountries();
   const [searchText, setSearchText] = useState('');
@@ -63,14 +96,27 @@ export function CountryPickerScreen({ navigation }: ScreenProps<'CountryPicker'>
   function chooseCountry(country: Country): void {
     useMapPreferenceStore.setState({ countryCode: country.code });
     clearSelection();
-setCameraGoal(getCountryTarget(country));
+    setCameraGoal(getCountryTarget(country));
     navigation.goBack();
   }
 
   return (
     <Screen title={t('countries.title')}>
-      <SearchField value={searchText} onChangeText={setSearchText} placeholder={t('countries.searchPlaceholder')} style={styles.search} />
-      <QueryView query={query}>{countries => <CountryList countries={countries} searchText={searchText} onSelect={chooseCountry} />}</QueryView>
+      <SearchField
+        value={searchText}
+        onChangeText={setSearchText}
+        placeholder={t('countries.searchPlaceholder')}
+        style={styles.search}
+      />
+      <QueryView query={query}>
+        {countries => (
+          <CountryList
+            countries={countries}
+            searchText={searchText}
+            onSelect={chooseCountry}
+          />
+        )}
+      </QueryView>
     </Screen>
   );
 }

@@ -17,15 +17,25 @@ export function MapScreen(): ReactElement {
   useSelectedPlaceLoader();
 
   // The tab unmounts only at sign-out, and the next user must not see this one's selection.
-  useEffect(() => () => useMapStore.setState(useMapStore.getInitialState()), []);
+  useEffect(
+    () => () => useMapStore.setState(useMapStore.getInitialState()),
+    [],
+  );
 
   return (
-    <View style={styles.screen} onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setHeight(layout.height)}>
+    <View
+      style={styles.screen}
+      onLayout={({ nativeEvent: { layout } }) =>
+        layout.height > 0 && setHeight(layout.height)
+      }
+    >
       <LayerContentLoader />
       <MapCanvas />
       <MapControls />
       <MapHeader />
-      {browser && height > 0 && <BrowseSheet key={layerId} browser={browser} screenHeight={height} />}
+      {browser && height > 0 && (
+        <BrowseSheet key={layerId} browser={browser} screenHeight={height} />
+      )}
       {selection && <PreviewSheet selection={selection} />}
     </View>
   );

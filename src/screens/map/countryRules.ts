@@ -1,4 +1,9 @@
-import { containsPoint, splitAtAntimeridian, type Bbox } from '@okolo/map-core/geo';
+import {
+  containsPoint,
+  splitAtAntimeridian,
+  type Bbox,
+} from '@okolo/map-core/geo';
+import { normalizeText } from '@okolo/map-core/search';
 import type { Country } from '../../api/countries';
 import type { CameraTarget, MapViewport } from '../../components/map';
 
@@ -8,14 +13,21 @@ const COUNTRY_MAXIMUM_ZOOM = 9;
 const DETAIL_ZOOM = 8;
 
 export type CountryRow = Country | 'withData' | 'withoutData';
-export type MissingData = { kind: 'country'; country: Country } | { kind: 'area' };
+export type MissingData =
+  { kind: 'country'; country: Country } | { kind: 'area' };
 
 /** The user's last choice. Before any choice: the phone's country, unless only other countries have data. */
-export function resolveCountry(countries: Country[], chosenCode: string | null, deviceCode: string): Country | undefined {
+export function resolveCountry(
+  countries: Country[],
+  chosenCode: string | null,
+  deviceCode: string,
+): Country | undefined {
   const deviceCountry = countries.find(({ code }) => code === deviceCode);
   return (
     countries.find(({ code }) => code === chosenCode) ??
-    (deviceCountry?.hasData ? deviceCountry : countries.find(({ hasData }) => hasData)) ??
+    (deviceCountry?.hasData
+      ? deviceCountry
+      : countries.find(({ hasData }) => hasData)) ??
     deviceCountry
   );
 }
@@ -29,7 +41,13 @@ export function getCountryTarget({ regions, bbox }: Country): CameraTarget {
 
 function hasIntersection(first: Bbox, second: Bbox): boolean {
   return splitAtAntimeridian(first).some(([west, south, east, north]) =>
-    splitAtAntimeridian(second).some(other => west <= other[2] && east >= other[0] && south <= other[3] && north >= other[1]),
+    splitAtAntimeridian(second).some(
+      other =>
+        west <= other[2] &&
+        east >= other[0] &&
+        south <= other[3] &&
+        north >= other[1],
+    ),
   );
 }
 
@@ -40,24 +58,43 @@ export function findMissingData(
   { bbox, center, zoom }: Pick<MapViewport, 'bbox' | 'center' | 'zoom'>,
 ): MissingData | null {
   const isOverview = zoom < DETAIL_ZOOM;
-  if (!isOverview && countries.some(({ regions }) => regions.some(region => hasIntersection(region.bbox, bbox)))) {
+  if (
+    !isOverview &&
+    countries.some(({ regions }) =>
+      regions.some(region => hasIntersection(region.bbox, bbox)),
+    )
+  ) {
     return null;
   }
-  if (chosenCountry && !chosenCountry.hasData && containsPoint(chosenCountry.bbox, center)) {
+  if (
+    chosenCountry &&
+    !chosenCountry.hasData &&
+    containsPoint(chosenCountry.bbox, center)
+  ) {
     return { kind: 'country', country: chosenCountry };
   }
   return isOverview ? null : { kind: 'area' };
 }
 
 /** The rows of the country picker: a section heading, then its countries by name. `searchText` matches any of their names. */
-export function listCountryRows(countries: Country[], searchText: string, getName: (country: Country) => string): CountryRow[] {
+export function listCountryRows(
+  countries: Country[],
+  searchText: string,
+  getName: (country: Country) => string,
+): CountryRow[] {
   const matches = countries
-    .filter(({ nameLocal, names }) => [nameLocal, ...Object.values(names)].some(name => normalizeText(name).includes(normalizeText(searchText))))
+    .filter(({ nameLocal, names }) =>
+      [nameLocal, ...Object.values(names)].some(name =>
+        normalizeText(name).includes(normalizeText(searchText)),
+      ),
+    )
     .map(country => ({ country, name: normalizeText(getName(country)) }))
     .sort((first, second) => (first.name < second.name ? -1 : 1))
     .map(({ country }) => country);
   return (['withData', 'withoutData'] as const).flatMap(section => {
-    const members = matches.filter(({ hasData }) => hasData === (section === 'withData'));
+    const members = matches.filter(
+      ({ hasData }) => hasData === (section === 'withData'),
+    );
     return members.length > 0 ? [section, ...members] : [];
   });
 }
@@ -65,5 +102,9 @@ export function listCountryRows(countries: Country[], searchText: string, getNam
 const REGIONAL_INDICATOR_OFFSET = 0x1f1e6 - 'A'.charCodeAt(0);
 
 export function getFlagEmoji(countryCode: string): string {
-  return String.fromCodePoint(...[...countryCode].map(letter => letter.charCodeAt(0) + REGIONAL_INDICATOR_OFFSET));
+  return String.fromCodePoint(
+    ...[...countryCode].map(
+      letter => letter.charCodeAt(0) + REGIONAL_INDICATOR_OFFSET,
+    ),
+  );
 }

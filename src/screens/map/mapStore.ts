@@ -37,11 +37,11 @@ interface MapState {
   placeFilter: PlaceFilter | undefined;
   selection: Selection | null;
   viewport: MapViewport | null;
-/** The viewport that the list describes. It stays while the camera visits pins, so that the list keeps its rows. */
-listViewport: MapViewport | null;
-isListViewportFrozen: boolean;
-/** 0 is collapsed. */
-browseSheetIndex: number;
+  /** The viewport that the list describes. It stays while the camera visits pins, so that the list keeps its rows. */
+  listViewport: MapViewport | null;
+  isListViewportFrozen: boolean;
+  /** 0 is collapsed. */
+  browseSheetIndex: number;
   /** `home` follows the user, or shows the chosen country without a location. `free` leaves the camera to the user. */
   cameraGoal: 'home' | 'free' | CameraTarget;
   /** Heights of the views that cover the map, in points. */
@@ -56,9 +56,9 @@ export const useMapStore = create<MapState>(() => ({
   placeFilter: undefined,
   selection: null,
   viewport: null,
-listViewport: null,
-isListViewportFrozen: false,
-browseSheetIndex: 0,
+  listViewport: null,
+  isListViewportFrozen: false,
+  browseSheetIndex: 0,
   cameraGoal: 'home',
   headerHeight: 0,
   browseSheetHeight: 0,
@@ -83,7 +83,10 @@ export function getBottomInset({
 }
 
 export function setViewport(viewport: MapViewport): void {
-useMapStore.setState(({ isListViewportFrozen, listViewport }) => ({ viewport, listViewport: isListViewportFrozen ? listViewport : viewport }));
+  useMapStore.setState(({ isListViewportFrozen, listViewport }) => ({
+    viewport,
+    listViewport: isListViewportFrozen ? listViewport : viewport,
+  }));
 }
 
 export function setCameraGoal(cameraGoal: MapState['cameraGoal']): void {
@@ -91,14 +94,22 @@ export function setCameraGoal(cameraGoal: MapState['cameraGoal']): void {
 }
 
 export function selectLayer(layerId: MapLayerId): void {
-  useMapStore.setState(({ viewport }) => ({ layerId, selection: null, listViewport: viewport }));
+  useMapStore.setState(({ viewport }) => ({
+    layerId,
+    selection: null,
+    listViewport: viewport,
+  }));
 }
 
 /** Opens the preview card and centres the map on its subject. */
 export function setSelection(selection: Selection, zoom?: number): void {
   const center =
     selection.kind === 'pin' ? selection.pin.location : selection.location;
-  useMapStore.setState({ selection, cameraGoal: { center, zoom }, isListViewportFrozen: selection.kind === 'pin' });
+  useMapStore.setState({
+    selection,
+    cameraGoal: { center, zoom },
+    isListViewportFrozen: selection.kind === 'pin',
+  });
 }
 
 export function selectPin(pin: MapPin, siblings = [pin]): void {

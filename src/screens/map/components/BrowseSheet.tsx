@@ -17,22 +17,29 @@ interface BrowseSheetProps {
 }
 
 function recordIndex(browseSheetIndex: number): void {
- if (browseSheetIndex >= 0 && !useMapStore.getState().selection) {
- useMapStore.setState({ browseSheetIndex });
-}
+  if (browseSheetIndex >= 0 && !useMapStore.getState().selection) {
+    useMapStore.setState({ browseSheetIndex });
+  }
 }
 
 /** The selected layer's list: collapsed to its header, half open, or full. It steps aside for a preview card and returns. */
-export function BrowseSheet({ browser: { Header, List }, screenHeight }: BrowseSheetProps): ReactElement {
+export function BrowseSheet({
+  browser: { Header, List },
+  screenHeight,
+}: BrowseSheetProps): ReactElement {
   const sheetRef = useRef<BottomSheet>(null);
   const insets = useSafeAreaInsets();
   const [headerHeight, setHeaderHeight] = useState(ESTIMATED_HEADER_HEIGHT);
   const index = useMapStore(state => state.browseSheetIndex);
   const [initialIndex] = useState(index);
-const hasSelection = useMapStore(state => state.selection !== null);
+  const hasSelection = useMapStore(state => state.selection !== null);
 
   const snapPoints = useMemo(
-    () => [SHEET_HANDLE_HEIGHT + headerHeight, screenHeight * HALF_HEIGHT_RATIO, screenHeight - insets.top - spacing.sm],
+    () => [
+      SHEET_HANDLE_HEIGHT + headerHeight,
+      screenHeight * HALF_HEIGHT_RATIO,
+      screenHeight - insets.top - spacing.sm,
+    ],
     [headerHeight, screenHeight, insets.top],
   );
 
@@ -44,25 +51,36 @@ const hasSelection = useMapStore(state => state.selection !== null);
   }, [browseSheetHeight]);
 
   useEffect(() => {
-    sheetRef.current?.snapToIndex(hasSelection ? 0 : useMapStore.getState().browseSheetIndex);
+    sheetRef.current?.snapToIndex(
+      hasSelection ? 0 : useMapStore.getState().browseSheetIndex,
+    );
   }, [hasSelection]);
 
   return (
     <MapSheet
       ref={sheetRef}
       index={initialIndex}
-snapPoints={snapPoints}
+      snapPoints={snapPoints}
       enableDynamicSizing={false}
       animateOnMount={false}
       onAnimate={(_, nextIndex) => recordIndex(nextIndex)}
-onChange={recordIndex}
+      onChange={recordIndex}
     >
       <View aria-hidden={hasSelection} style={styles.content}>
-        <View style={styles.header} onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}>
+        <View
+          style={styles.header}
+          onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}
+        >
           <Header />
         </View>
         {/* A collapsed list would load and render again after every pan. */}
-{index > 0 ? <List /> : <View aria-hidden><SkeletonList /></View>}
+        {index > 0 ? (
+          <List />
+        ) : (
+          <View aria-hidden>
+            <SkeletonList />
+          </View>
+        )}
       </View>
     </MapSheet>
   );

@@ -4,10 +4,19 @@ import { useSelectedLayer } from '../layers';
 import type { MapLayer } from '../layers/types';
 import { useMapStore } from '../mapStore';
 
-function ContentPublisher({ layer, viewport }: { layer: MapLayer; viewport: MapViewport }): null {
-  const { pins, polygons, rasterOverlay, isOffline, retry } = layer.useContent(viewport);
+function ContentPublisher({
+  layer,
+  viewport,
+}: {
+  layer: MapLayer;
+  viewport: MapViewport;
+}): null {
+  const { pins, polygons, rasterOverlay, isOffline, retry } =
+    layer.useContent(viewport);
   useLayoutEffect(() => {
-    useMapStore.setState({ content: { pins, polygons, rasterOverlay, isOffline, retry } });
+    useMapStore.setState({
+      content: { pins, polygons, rasterOverlay, isOffline, retry },
+    });
   }, [pins, polygons, rasterOverlay, isOffline, retry]);
   return null;
 }
@@ -16,5 +25,9 @@ function ContentPublisher({ layer, viewport }: { layer: MapLayer; viewport: MapV
 export function LayerContentLoader(): ReactElement | null {
   const layer = useSelectedLayer();
   const viewport = useMapStore(state => state.viewport);
-  return viewport && <ContentPublisher key={layer.id} layer={layer} viewport={viewport} />;
+  return (
+    viewport && (
+      <ContentPublisher key={layer.id} layer={layer} viewport={viewport} />
+    )
+  );
 }

@@ -1,14 +1,35 @@
 import { useEffect, useMemo, useRef, type ReactElement } from 'react';
-import { ThemedMap, type CameraTarget, type MapPin, type ThemedMapHandle } from '../../../components/map';
+import {
+  ThemedMap,
+  type CameraTarget,
+  type MapPin,
+  type ThemedMapHandle,
+} from '../../../components/map';
 import { useUserLocation } from '../../../hooks/useUserLocation';
 import { useCameraTarget } from '../hooks/useCameraTarget';
-import { clearSelection, getBottomInset, selectPin, setCameraGoal, setSelection, setViewport, useMapStore, type Selection } from '../mapStore';
+import {
+  clearSelection,
+  getBottomInset,
+  selectPin,
+  setCameraGoal,
+  setSelection,
+  setViewport,
+  useMapStore,
+  type Selection,
+} from '../mapStore';
 
 const POINT_PIN_ID = 'selected-point';
 const WORLD_TARGET: CameraTarget = { center: { lat: 35, lng: 25 }, zoom: 1.5 };
 
 function getSelectedPin(selection: Selection): MapPin {
-  return selection.kind === 'pin' ? selection.pin : { id: POINT_PIN_ID, location: selection.location, icon: 'ionicons/location', color: 'coral' };
+  return selection.kind === 'pin'
+    ? selection.pin
+    : {
+        id: POINT_PIN_ID,
+        location: selection.location,
+        icon: 'ionicons/location',
+        color: 'coral',
+      };
 }
 
 export function MapCanvas(): ReactElement {
@@ -27,12 +48,22 @@ export function MapCanvas(): ReactElement {
   }, [target]);
 
   // The selection stays on the map when the viewport's pins no longer include it.
-  const selectedPin = useMemo(() => selection && getSelectedPin(selection), [selection]);
+  const selectedPin = useMemo(
+    () => selection && getSelectedPin(selection),
+    [selection],
+  );
   const pins = useMemo(
-    () => (selectedPin && !content.pins.some(({ id }) => id === selectedPin.id) ? [...content.pins, selectedPin] : content.pins),
+    () =>
+      selectedPin && !content.pins.some(({ id }) => id === selectedPin.id)
+        ? [...content.pins, selectedPin]
+        : content.pins,
     [content.pins, selectedPin],
   );
-  const userMarker = useMemo(() => fix && { kind: 'puck' as const, location: fix, accuracyM: fix.accuracyM }, [fix]);
+  const userMarker = useMemo(
+    () =>
+      fix && { kind: 'puck' as const, location: fix, accuracyM: fix.accuracyM },
+    [fix],
+  );
 
   return (
     <ThemedMap
@@ -50,7 +81,9 @@ export function MapCanvas(): ReactElement {
       onLongPress={location => setSelection({ kind: 'point', location })}
       onPinPress={(pin, inseparablePins) => {
         // The marker of a selected point belongs to no layer, so it has no pin card.
-        const layerPins = inseparablePins.filter(({ id }) => id !== POINT_PIN_ID);
+        const layerPins = inseparablePins.filter(
+          ({ id }) => id !== POINT_PIN_ID,
+        );
         if (layerPins.length > 0 && pin.id !== selectedPin?.id) {
           selectPin(layerPins[0], layerPins);
         }

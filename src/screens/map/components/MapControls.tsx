@@ -2,7 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton, showToast } from '../../../components/common';
-import { useCoarseLocation, useLocationAccess } from '../../../hooks/useUserLocation';
+import {
+  useCoarseLocation,
+  useLocationAccess,
+} from '../../../hooks/useUserLocation';
 import { spacing } from '../../../styles';
 import { getBottomInset, setCameraGoal, useMapStore } from '../mapStore';
 
@@ -21,7 +24,11 @@ export function MapControls(): ReactElement {
   const hasLocation = useCoarseLocation() !== null;
   const bottomInset = useMapStore(getBottomInset);
   const isAtHome = useMapStore(state => state.cameraGoal === 'home');
-  const isTurned = useMapStore(({ viewport }) => viewport !== null && (Math.abs(viewport.bearing) > 1 || viewport.pitch > 1));
+  const isTurned = useMapStore(
+    ({ viewport }) =>
+      viewport !== null &&
+      (Math.abs(viewport.bearing) > 1 || viewport.pitch > 1),
+  );
 
   async function showMyLocation(): Promise<void> {
     if (status === 'on' && !hasLocation) {
@@ -33,8 +40,20 @@ export function MapControls(): ReactElement {
   }
 
   return (
-    <View style={[styles.controls, { bottom: bottomInset + ATTRIBUTION_HEIGHT + spacing.sm }]}>
-      {isTurned && <IconButton icon="compass-outline" variant="floating" label={t('faceNorth')} onPress={faceNorth} />}
+    <View
+      style={[
+        styles.controls,
+        { bottom: bottomInset + ATTRIBUTION_HEIGHT + spacing.sm },
+      ]}
+    >
+      {isTurned && (
+        <IconButton
+          icon="compass-outline"
+          variant="floating"
+          label={t('faceNorth')}
+          onPress={faceNorth}
+        />
+      )}
       <IconButton
         icon={isAtHome && hasLocation ? 'navigate' : 'navigate-outline'}
         color="routeLine"

@@ -3,7 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAccount } from '../../../auth/sessionStore';
-import { AppText, Avatar, Chip, ChipRow, Icon, Touchable } from '../../../components/common';
+import {
+  AppText,
+  Avatar,
+  Chip,
+  ChipRow,
+  Icon,
+  Touchable,
+} from '../../../components/common';
 import { useAppNavigation } from '../../../navigation/types';
 import { defineStyles, floatingShadow, radius, spacing } from '../../../styles';
 import { MAP_LAYERS } from '../layers';
@@ -21,15 +28,28 @@ function SearchBar(): ReactElement {
     <View style={styles.searchBar}>
       <Touchable
         label={t('searchPlaceholder')}
-        onPress={() => navigation.navigate('Search', { center: useMapStore.getState().viewport?.center })}
+        onPress={() =>
+          navigation.navigate('Search', {
+            center: useMapStore.getState().viewport?.center,
+          })
+        }
         style={styles.searchButton}
       >
         <Icon name="search-outline" size={22} />
-        <AppText variant="bodyLarge" color="onSurfaceVariant" numberOfLines={1} style={styles.placeholder}>
+        <AppText
+          variant="bodyLarge"
+          color="onSurfaceVariant"
+          numberOfLines={1}
+          style={styles.placeholder}
+        >
           {t('searchPlaceholder')}
         </AppText>
       </Touchable>
-      <Touchable label={t('openProfile')} onPress={() => navigation.navigate('Tabs', { screen: 'Profile' })} style={styles.avatarButton}>
+      <Touchable
+        label={t('openProfile')}
+        onPress={() => navigation.navigate('Tabs', { screen: 'Profile' })}
+        style={styles.avatarButton}
+      >
         <Avatar name={displayName} size={36} />
       </Touchable>
     </View>
@@ -43,7 +63,14 @@ function LayerChips(): ReactElement {
   return (
     <ChipRow style={styles.layers}>
       {MAP_LAYERS.map(({ id, icon, selectedIcon }) => (
-        <Chip key={id} label={t(`layers.${id}`)} icon={id === layerId ? selectedIcon : icon} isSelected={id === layerId} isFloating onPress={() => selectLayer(id)} />
+        <Chip
+          key={id}
+          label={t(`layers.${id}`)}
+          icon={id === layerId ? selectedIcon : icon}
+          isSelected={id === layerId}
+          isFloating
+          onPress={() => selectLayer(id)}
+        />
       ))}
     </ChipRow>
   );
@@ -54,7 +81,12 @@ export function MapHeader(): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.header, { paddingTop: insets.top + spacing.sm }]}>
-      <View style={styles.passThrough} onLayout={({ nativeEvent: { layout } }) => useMapStore.setState({ headerHeight: layout.y + layout.height })}>
+      <View
+        style={styles.passThrough}
+        onLayout={({ nativeEvent: { layout } }) =>
+          useMapStore.setState({ headerHeight: layout.y + layout.height })
+        }
+      >
         <SearchBar />
         <LayerChips />
       </View>
@@ -64,7 +96,13 @@ export function MapHeader(): ReactElement {
 }
 
 const useStyles = defineStyles(({ colors }) => ({
-  header: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
+  header: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    pointerEvents: 'box-none',
+  },
   passThrough: { pointerEvents: 'box-none' },
   searchBar: {
     flexDirection: 'row',
@@ -74,9 +112,20 @@ const useStyles = defineStyles(({ colors }) => ({
     backgroundColor: colors.surface,
     ...floatingShadow,
   },
-  searchButton: { flex: 1, minHeight: SEARCH_BAR_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingLeft: spacing.lg },
+  searchButton: {
+    flex: 1,
+    minHeight: SEARCH_BAR_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingLeft: spacing.lg,
+  },
   placeholder: { flex: 1, fontSize: 16 },
-  avatarButton: { width: SEARCH_BAR_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+  avatarButton: {
+    width: SEARCH_BAR_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   // The row is only as wide as its chips, so that the map beside them can be dragged.
   layers: { alignSelf: 'flex-start', maxWidth: '100%' },
 }));

@@ -3,8 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { useCountries } from '../../../api/countries';
-import { AppText, Banner, Chip, OfflineBadge } from '../../../components/common';
-import {  useLocationAccess } from '../../../hooks/useUserLocation';
+import {
+  AppText,
+  Banner,
+  Chip,
+  OfflineBadge,
+} from '../../../components/common';
+import { useLocationAccess } from '../../../hooks/useUserLocation';
 import { useAppNavigation } from '../../../navigation/types';
 import { useIsOffline } from '../../../offline/useIsOffline';
 import { defineStyles, floatingShadow, spacing } from '../../../styles';
@@ -36,13 +41,23 @@ function MissingDataBanner(): ReactElement | null {
   const { data: countries } = useCountries();
   const country = useCountry();
   const missingData = useMapStore(
-    useShallow(({ viewport }) => (countries && viewport ? findMissingData(countries, country, viewport) : null)),
+    useShallow(({ viewport }) =>
+      countries && viewport
+        ? findMissingData(countries, country, viewport)
+        : null,
+    ),
   );
   return (
     missingData && (
       <Banner
         icon="map-outline"
-        title={missingData.kind === 'country' ? t('noData.country', { country: getCountryName(missingData.country) }) : t('noData.area')}
+        title={
+          missingData.kind === 'country'
+            ? t('noData.country', {
+                country: getCountryName(missingData.country),
+              })
+            : t('noData.area')
+        }
         message={t('noData.message')}
         onPress={() => navigation.navigate('CountryPicker')}
         style={styles.banner}
@@ -59,7 +74,9 @@ function CountryChip(): ReactElement {
   return (
     <Chip
       label={country ? getCountryName(country) : t('countries.title')}
-      leading={country && <AppText aria-hidden>{getFlagEmoji(country.code)}</AppText>}
+      leading={
+        country && <AppText aria-hidden>{getFlagEmoji(country.code)}</AppText>
+      }
       icon="earth-outline"
       trailingIcon="chevron-down"
       isFloating
@@ -74,9 +91,12 @@ export function MapNotices(): ReactElement {
   const styles = useStyles();
   const isLocationOff = useLocationAccess().status === 'off';
   const isDeviceOffline = useIsOffline();
-  const isOffline = useMapStore(state => state.content.isOffline) || isDeviceOffline;
+  const isOffline =
+    useMapStore(state => state.content.isOffline) || isDeviceOffline;
   const retry = useMapStore(state => state.content.retry);
-  const hasRoom = useMapStore(state => state.selection === null && state.browseSheetIndex === 0);
+  const hasRoom = useMapStore(
+    state => state.selection === null && state.browseSheetIndex === 0,
+  );
   return (
     <View style={styles.notices}>
       {hasRoom && isLocationOff && <LocationBanner />}
@@ -84,15 +104,33 @@ export function MapNotices(): ReactElement {
       <View style={styles.row}>
         {hasRoom && isLocationOff && <CountryChip />}
         {isOffline && <OfflineBadge style={styles.badge} />}
-        {retry && !isOffline && <Chip label={t('pinsFailed')} icon="refresh" isFloating onPress={retry} />}
+        {retry && !isOffline && (
+          <Chip
+            label={t('pinsFailed')}
+            icon="refresh"
+            isFloating
+            onPress={retry}
+          />
+        )}
       </View>
     </View>
   );
 }
 
 const useStyles = defineStyles(() => ({
-  notices: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.xs, pointerEvents: 'box-none' },
+  notices: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+    pointerEvents: 'box-none',
+  },
   banner: floatingShadow,
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm, pointerEvents: 'box-none' },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
   badge: { alignSelf: 'center', ...floatingShadow },
 }));

@@ -19,9 +19,20 @@ function SheetBackground(): ReactElement {
 }
 
 /** A bottom sheet in the theme's look. */
-export function MapSheet(props: BottomSheetProps & { ref?: Ref<BottomSheet> }): ReactElement {
+export function MapSheet(
+  props: BottomSheetProps & { ref?: Ref<BottomSheet> },
+): ReactElement {
   // By default the sheet is one accessibility element, which hides its content from screen readers.
-  return <BottomSheet accessible={false} accessibilityRole="none" accessibilityLabel={null} handleComponent={SheetHandle} backgroundComponent={SheetBackground} {...props} />;
+  return (
+    <BottomSheet
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      handleComponent={SheetHandle}
+      backgroundComponent={SheetBackground}
+      {...props}
+    />
+  );
 }
 
 const useStyles = defineStyles(({ colors }) => ({
@@ -34,6 +45,15 @@ const useStyles = defineStyles(({ colors }) => ({
     backgroundColor: colors.surface,
     ...floatingShadow,
   },
-  handle: { height: SHEET_HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
-  indicator: { width: 36, height: 5, borderRadius: radius.full, backgroundColor: colors.outline },
+  handle: {
+    height: SHEET_HANDLE_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  indicator: {
+    width: 36,
+    height: 5,
+    borderRadius: radius.full,
+    backgroundColor: colors.outline,
+  },
 }));

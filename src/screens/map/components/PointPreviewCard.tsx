@@ -10,7 +10,11 @@ import { useDistanceTo } from '../hooks/useDistanceTo';
 import type { SelectedPoint } from '../mapStore';
 import { PreviewCard } from './PreviewCard';
 
-export function PointPreviewCard({ point: { location, title, subtitle } }: { point: SelectedPoint }): ReactElement {
+export function PointPreviewCard({
+  point: { location, title, subtitle },
+}: {
+  point: SelectedPoint;
+}): ReactElement {
   const { t } = useTranslation('map');
   const { formatDistance } = useFormatters();
   const { copyText } = useSystemActions();
@@ -19,7 +23,12 @@ export function PointPreviewCard({ point: { location, title, subtitle } }: { poi
   const address = result?.kind === 'point' ? undefined : result;
 
   const coordinates = formatCoordinates(location);
-  const name = title ? { primary: title, secondary: subtitle ?? null } : address?.displayName ?? { primary: t('preview.droppedPin'), secondary: null };
+  const name = title
+    ? { primary: title, secondary: subtitle ?? null }
+    : (address?.displayName ?? {
+        primary: t('preview.droppedPin'),
+        secondary: null,
+      });
   const saveTarget = {
     ...location,
     placeId: null,
@@ -34,13 +43,24 @@ export function PointPreviewCard({ point: { location, title, subtitle } }: { poi
       location={location}
       actions={
         <>
-          <IconButton icon="copy-outline" variant="square" label={t('preview.copyCoordinates')} onPress={() => copyText(coordinates)} />
+          <IconButton
+            icon="copy-outline"
+            variant="square"
+            label={t('preview.copyCoordinates')}
+            onPress={() => copyText(coordinates)}
+          />
           <SaveButton target={saveTarget} />
         </>
       }
     >
       <AppText variant="caption" color="onSurfaceVariant" isNumeric>
-        {[address?.locality, distanceM !== undefined && formatDistance(distanceM), coordinates].filter(Boolean).join(' · ')}
+        {[
+          address?.locality,
+          distanceM !== undefined && formatDistance(distanceM),
+          coordinates,
+        ]
+          .filter(Boolean)
+          .join(' · ')}
       </AppText>
     </PreviewCard>
   );

@@ -22,7 +22,13 @@ interface PreviewCardProps {
 }
 
 /** The layout that the preview cards of all layers share. */
-export function PreviewCard({ name, location, onOpen, actions, children }: PreviewCardProps): ReactElement {
+export function PreviewCard({
+  name,
+  location,
+  onOpen,
+  actions,
+  children,
+}: PreviewCardProps): ReactElement {
   const { t } = useTranslation(['map', 'common']);
   const summary = (
     <>
@@ -34,17 +40,36 @@ export function PreviewCard({ name, location, onOpen, actions, children }: Previ
     <View style={styles.card}>
       <View style={styles.top}>
         {onOpen ? (
-          <Touchable label={formatDisplayName(name)} onPress={onOpen} style={styles.summary}>
+          <Touchable
+            label={formatDisplayName(name)}
+            onPress={onOpen}
+            style={styles.summary}
+          >
             {summary}
           </Touchable>
         ) : (
           <View style={styles.summary}>{summary}</View>
         )}
-        <IconButton icon="close" variant="filled" label={t('common:close')} onPress={clearSelection} />
+        <IconButton
+          icon="close"
+          variant="filled"
+          label={t('common:close')}
+          onPress={clearSelection}
+        />
       </View>
       <View style={styles.actions}>
-        <RouteButton destination={{ ...location, displayName: name }} style={styles.route} />
-        {onOpen && <IconButton icon="information-circle-outline" variant="square" label={t('preview.details')} onPress={onOpen} />}
+        <RouteButton
+          destination={{ ...location, displayName: name }}
+          style={styles.route}
+        />
+        {onOpen && (
+          <IconButton
+            icon="information-circle-outline"
+            variant="square"
+            label={t('preview.details')}
+            onPress={onOpen}
+          />
+        )}
         {actions}
       </View>
     </View>
@@ -52,7 +77,11 @@ export function PreviewCard({ name, location, onOpen, actions, children }: Previ
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  card: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.lg,
+  },
   top: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   summary: { flex: 1, gap: spacing.xs, paddingTop: spacing.xs },
   actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },

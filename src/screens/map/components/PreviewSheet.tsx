@@ -37,11 +37,22 @@ function closeOnBackPress(): (() => void) | undefined {
   return () => subscription.remove();
 }
 
-export function PreviewSheet({ selection }: { selection: Selection }): ReactElement {
+export function PreviewSheet({
+  selection,
+}: {
+  selection: Selection;
+}): ReactElement {
   useFocusEffect(useCallback(closeOnBackPress, []));
   return (
     <MapSheet enablePanDownToClose onClose={clearSelection}>
-      <BottomSheetView onLayout={event => useMapStore.setState({ previewSheetHeight: SHEET_HANDLE_HEIGHT + event.nativeEvent.layout.height })}>
+      <BottomSheetView
+        onLayout={event =>
+          useMapStore.setState({
+            previewSheetHeight:
+              SHEET_HANDLE_HEIGHT + event.nativeEvent.layout.height,
+          })
+        }
+      >
         <SelectionCard selection={selection} />
       </BottomSheetView>
     </MapSheet>

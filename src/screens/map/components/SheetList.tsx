@@ -3,7 +3,15 @@ import type { ComponentProps, ReactElement } from 'react';
 import { PagedList } from '../../../components/common';
 
 /** A PagedList inside the browse sheet. Pulling it down lowers the sheet, so it has no pull to refresh. */
-export function SheetList<Item>(props: ComponentProps<typeof PagedList<Item>>): ReactElement {
+export function SheetList<Item>(
+  props: ComponentProps<typeof PagedList<Item>>,
+): ReactElement {
   const ScrollComponent = useBottomSheetScrollableCreator();
-  return <PagedList {...props} renderScrollComponent={ScrollComponent} refreshControl={undefined} />;
+  return (
+    <PagedList
+      {...props}
+      renderScrollComponent={ScrollComponent}
+      refreshControl={undefined}
+    />
+  );
 }

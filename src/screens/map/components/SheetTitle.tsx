@@ -7,7 +7,13 @@ import { MINIMUM_TOUCH_SIZE, spacing } from '../../../styles';
 import { useMapStore } from '../mapStore';
 
 /** The browse sheet's title, which also raises and lowers the sheet for those who cannot drag it. */
-export function SheetTitle({ title, children }: { title: string; children?: ReactNode }): ReactElement {
+export function SheetTitle({
+  title,
+  children,
+}: {
+  title: string;
+  children?: ReactNode;
+}): ReactElement {
   const { t } = useTranslation('map');
   const { snapToIndex } = useBottomSheet();
   const isExpanded = useMapStore(state => state.browseSheetIndex > 0);
@@ -22,7 +28,11 @@ export function SheetTitle({ title, children }: { title: string; children?: Reac
         <AppText variant="title" numberOfLines={1} style={styles.title}>
           {title}
         </AppText>
-        <Icon name={isExpanded ? 'chevron-down' : 'chevron-up'} size={18} color="onSurfaceVariant" />
+        <Icon
+          name={isExpanded ? 'chevron-down' : 'chevron-up'}
+          size={18}
+          color="onSurfaceVariant"
+        />
       </Touchable>
       {children}
     </View>
@@ -30,7 +40,18 @@ export function SheetTitle({ title, children }: { title: string; children?: Reac
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.lg },
-  toggle: { flex: 1, minHeight: MINIMUM_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+  },
+  toggle: {
+    flex: 1,
+    minHeight: MINIMUM_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
   title: { flexShrink: 1 },
 });

@@ -14,7 +14,10 @@ export function useCameraTarget(): CameraTarget | null {
   const country = useCountry();
 
   const homeTarget = useMemo(
-    () => (location ? { center: location, zoom: HOME_ZOOM } : country && getCountryTarget(country)),
+    () =>
+      location
+        ? { center: location, zoom: HOME_ZOOM }
+        : country && getCountryTarget(country),
     [location, country],
   );
   if (goal === 'home') {

@@ -8,11 +8,20 @@ import { useMapPreferenceStore } from '../mapStore';
 /** The country that the map shows without a location. Undefined until the countries have loaded. */
 export function useCountry(): Country | undefined {
   const { data: countries = [] } = useCountries();
-  const chosenCode = useMapPreferenceStore(preferences => preferences.countryCode);
-  return resolveCountry(countries, chosenCode, usePlatform().deviceInfo.countryCode);
+  const chosenCode = useMapPreferenceStore(
+    preferences => preferences.countryCode,
+  );
+  return resolveCountry(
+    countries,
+    chosenCode,
+    usePlatform().deviceInfo.countryCode,
+  );
 }
 
 export function useGetCountryName(): (country: Country) => string {
   const getDisplayName = useGetDisplayName();
-  return useCallback(country => getDisplayName(country).primary, [getDisplayName]);
+  return useCallback(
+    country => getDisplayName(country).primary,
+    [getDisplayName],
+  );
 }

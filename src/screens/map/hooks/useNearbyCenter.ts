@@ -6,7 +6,10 @@ import { useMapStore } from '../mapStore';
 export function useIsAroundUser(): boolean {
   const location = useCoarseLocation();
   return useMapStore(
-    ({ listViewport, cameraGoal }) => location !== null && (cameraGoal === 'home' || (listViewport !== null && containsPoint(listViewport.bbox, location))),
+    ({ listViewport, cameraGoal }) =>
+      location !== null &&
+      (cameraGoal === 'home' ||
+        (listViewport !== null && containsPoint(listViewport.bbox, location))),
   );
 }
 
@@ -14,5 +17,7 @@ export function useIsAroundUser(): boolean {
 export function useNearbyCenter(): LatLng | null {
   const location = useCoarseLocation();
   const isAroundUser = useIsAroundUser();
-  return useMapStore(({ listViewport }) => (isAroundUser ? location : listViewport?.center ?? null));
+  return useMapStore(({ listViewport }) =>
+    isAroundUser ? location : (listViewport?.center ?? null),
+  );
 }

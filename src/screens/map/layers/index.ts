@@ -7,5 +7,7 @@ import type { MapLayer } from './types';
 export const MAP_LAYERS: MapLayer[] = [placesLayer, savedLayer];
 
 export function useSelectedLayer(): MapLayer {
-  return useMapStore(({ layerId }) => MAP_LAYERS.find(({ id }) => id === layerId) ?? placesLayer);
+  return useMapStore(
+    ({ layerId }) => MAP_LAYERS.find(({ id }) => id === layerId) ?? placesLayer,
+  );
 }

@@ -11,13 +11,23 @@ import { useMapStore } from '../../mapStore';
 const ICON_SIZE = 24;
 
 /** Applies `filter`, or removes it when it is the current one. */
-export function FilterChip({ filter, onPress }: { filter: PlaceFilter; onPress?(): void }): ReactElement {
+export function FilterChip({
+  filter,
+  onPress,
+}: {
+  filter: PlaceFilter;
+  onPress?(): void;
+}): ReactElement {
   const { getCategoryLabel, getGroupLabel } = useCategoryLabels();
   const isSelected = useMapStore(state => state.placeFilter === filter);
-  const marker = isCategory(filter) ? getCategoryMarker(filter) : CATEGORY_GROUP_MARKERS[filter];
+  const marker = isCategory(filter)
+    ? getCategoryMarker(filter)
+    : CATEGORY_GROUP_MARKERS[filter];
   return (
     <Chip
-      label={isCategory(filter) ? getCategoryLabel(filter) : getGroupLabel(filter)}
+      label={
+        isCategory(filter) ? getCategoryLabel(filter) : getGroupLabel(filter)
+      }
       leading={
         <View style={styles.icon}>
           <MarkerIcon {...marker} size={ICON_SIZE} />

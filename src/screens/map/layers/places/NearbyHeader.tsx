@@ -16,8 +16,14 @@ export function NearbyHeader(): ReactElement {
   const [isRadiusOpen, setIsRadiusOpen] = useState(false);
   return (
     <>
-      <SheetTitle title={t(isAroundUser ? 'nearby.aroundUser' : 'nearby.aroundCenter')}>
-        <Chip label={t('radius.value', { radius: formatDistance(radiusM) })} trailingIcon="chevron-down" onPress={() => setIsRadiusOpen(true)} />
+      <SheetTitle
+        title={t(isAroundUser ? 'nearby.aroundUser' : 'nearby.aroundCenter')}
+      >
+        <Chip
+          label={t('radius.value', { radius: formatDistance(radiusM) })}
+          trailingIcon="chevron-down"
+          onPress={() => setIsRadiusOpen(true)}
+        />
       </SheetTitle>
       <CategoryFilterRow />
       {isRadiusOpen && <RadiusSheet onClose={() => setIsRadiusOpen(false)} />}

@@ -24,13 +24,22 @@ export function NearbyList(): ReactElement {
   function getEmptyAction(): EmptyStateProps['action'] {
     if (radiusM < MAXIMUM_NEARBY_RADIUS_M) {
       return {
-        label: t('nearby.widen', { radius: formatDistance(MAXIMUM_NEARBY_RADIUS_M) }),
-        onPress: () => useMapPreferenceStore.setState({ radiusM: MAXIMUM_NEARBY_RADIUS_M }),
+        label: t('nearby.widen', {
+          radius: formatDistance(MAXIMUM_NEARBY_RADIUS_M),
+        }),
+        onPress: () =>
+          useMapPreferenceStore.setState({ radiusM: MAXIMUM_NEARBY_RADIUS_M }),
       };
     }
     return filter
-      ? { label: t('nearby.showEverything'), onPress: () => useMapStore.setState({ placeFilter: undefined }) }
-      : { label: t('countries.title'), onPress: () => navigation.navigate('CountryPicker') };
+      ? {
+          label: t('nearby.showEverything'),
+          onPress: () => useMapStore.setState({ placeFilter: undefined }),
+        }
+      : {
+          label: t('countries.title'),
+          onPress: () => navigation.navigate('CountryPicker'),
+        };
   }
 
   return (
@@ -38,9 +47,19 @@ export function NearbyList(): ReactElement {
       query={query}
       getKey={place => place.id}
       renderItem={place => (
-        <PlaceRow place={place} distanceM={place.distanceM} onPress={() => selectPin(createPlacePin(place, getDisplayName(place)))} />
+        <PlaceRow
+          place={place}
+          distanceM={place.distanceM}
+          onPress={() =>
+            selectPin(createPlacePin(place, getDisplayName(place)))
+          }
+        />
       )}
-      emptyState={{ icon: 'compass-outline', title: t('nearby.emptyTitle', { radius: formatDistance(radiusM) }), action: getEmptyAction() }}
+      emptyState={{
+        icon: 'compass-outline',
+        title: t('nearby.emptyTitle', { radius: formatDistance(radiusM) }),
+        action: getEmptyAction(),
+      }}
     />
   );
 }

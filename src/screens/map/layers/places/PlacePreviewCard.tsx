@@ -1,11 +1,19 @@
 import type { ReactElement } from 'react';
-import { PlaceMetaLine, SaveButton, useDisplayName } from '../../../../components/place';
+import {
+  PlaceMetaLine,
+  SaveButton,
+  useDisplayName,
+} from '../../../../components/place';
 import { useAppNavigation } from '../../../../navigation/types';
 import { PreviewCard } from '../../components/PreviewCard';
 import { useDistanceTo } from '../../hooks/useDistanceTo';
 import type { PlacePin } from './placePin';
 
-export function PlacePreviewCard({ pin: { place, location } }: { pin: PlacePin }): ReactElement {
+export function PlacePreviewCard({
+  pin: { place, location },
+}: {
+  pin: PlacePin;
+}): ReactElement {
   const navigation = useAppNavigation();
   const name = useDisplayName(place);
   const distanceM = useDistanceTo(location);

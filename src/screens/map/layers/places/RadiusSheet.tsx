@@ -1,4 +1,7 @@
-import { MAXIMUM_NEARBY_RADIUS_M, MINIMUM_NEARBY_RADIUS_M } from '@okolo/map-core/places';
+import {
+  MAXIMUM_NEARBY_RADIUS_M,
+  MINIMUM_NEARBY_RADIUS_M,
+} from '@okolo/map-core/places';
 import Slider from '@react-native-community/slider';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,14 +12,21 @@ import { MINIMUM_TOUCH_SIZE, spacing, useTheme } from '../../../../styles';
 import { useMapPreferenceStore } from '../../mapStore';
 
 const RADIUS_STEP_M = 1000;
-const PRESET_RADII_M = [MINIMUM_NEARBY_RADIUS_M, 5000, 10_000, MAXIMUM_NEARBY_RADIUS_M];
+const PRESET_RADII_M = [
+  MINIMUM_NEARBY_RADIUS_M,
+  5000,
+  10_000,
+  MAXIMUM_NEARBY_RADIUS_M,
+];
 
 export function RadiusSheet({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useTranslation(['map', 'common']);
   const { colors } = useTheme();
   const { formatDistance } = useFormatters();
   // The list reloads once, on closing, instead of at every step of the slider.
-  const [radiusM, setRadiusM] = useState(useMapPreferenceStore.getState().radiusM);
+  const [radiusM, setRadiusM] = useState(
+    useMapPreferenceStore.getState().radiusM,
+  );
 
   function applyRadius(): void {
     useMapPreferenceStore.setState({ radiusM });
@@ -24,7 +34,12 @@ export function RadiusSheet({ onClose }: { onClose(): void }): ReactElement {
   }
 
   return (
-    <Sheet isVisible title={t('radius.title')} onClose={applyRadius} footer={<Button label={t('common:done')} onPress={applyRadius} />}>
+    <Sheet
+      isVisible
+      title={t('radius.title')}
+      onClose={applyRadius}
+      footer={<Button label={t('common:done')} onPress={applyRadius} />}
+    >
       <AppText variant="display" isCentered isNumeric>
         {formatDistance(radiusM)}
       </AppText>
@@ -43,7 +58,12 @@ export function RadiusSheet({ onClose }: { onClose(): void }): ReactElement {
       />
       <View style={styles.presets}>
         {PRESET_RADII_M.map(presetM => (
-          <Chip key={presetM} label={formatDistance(presetM)} isSelected={presetM === radiusM} onPress={() => setRadiusM(presetM)} />
+          <Chip
+            key={presetM}
+            label={formatDistance(presetM)}
+            isSelected={presetM === radiusM}
+            onPress={() => setRadiusM(presetM)}
+          />
         ))}
       </View>
     </Sheet>
@@ -52,5 +72,10 @@ export function RadiusSheet({ onClose }: { onClose(): void }): ReactElement {
 
 const styles = StyleSheet.create({
   slider: { height: MINIMUM_TOUCH_SIZE },
-  presets: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: spacing.sm },
+  presets: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: spacing.sm,
+  },
 });

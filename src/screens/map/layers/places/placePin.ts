@@ -6,7 +6,10 @@ export interface PlacePin extends MapPin {
   place: PlaceSummary;
 }
 
-export function createPlacePin(place: PlaceSummary, { primary, secondary }: DisplayName): PlacePin {
+export function createPlacePin(
+  place: PlaceSummary,
+  { primary, secondary }: DisplayName,
+): PlacePin {
   return {
     id: place.id,
     location: { lat: place.lat, lng: place.lng },

@@ -17,11 +17,20 @@ const UNFILTERED_ZOOM_OFFSET = 0.5;
 function usePlacesContent({ bbox, zoom }: MapViewport): LayerContent<PlacePin> {
   const filter = useMapStore(state => state.placeFilter);
   const getDisplayName = useGetDisplayName();
-  const hasPins = zoom >= (filter ? MINIMUM_ZOOM.filtered : MINIMUM_ZOOM.unfiltered);
-  const { data, isError, refetch } = usePlacePins(hasPins ? { bbox, filter, zoom: filter ? zoom : zoom - UNFILTERED_ZOOM_OFFSET } : null);
+  const hasPins =
+    zoom >= (filter ? MINIMUM_ZOOM.filtered : MINIMUM_ZOOM.unfiltered);
+  const { data, isError, refetch } = usePlacePins(
+    hasPins
+      ? { bbox, filter, zoom: filter ? zoom : zoom - UNFILTERED_ZOOM_OFFSET }
+      : null,
+  );
 
   const places = hasPins ? data?.value : undefined;
-  const pins = useMemo(() => places?.map(place => createPlacePin(place, getDisplayName(place))) ?? [], [places, getDisplayName]);
+  const pins = useMemo(
+    () =>
+      places?.map(place => createPlacePin(place, getDisplayName(place))) ?? [],
+    [places, getDisplayName],
+  );
   return { pins, isOffline: data?.isOffline, retry: isError ? refetch : null };
 }
 

@@ -4,9 +4,20 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSavedPlaces } from '../../../../api/savedPlaces';
-import { AppText, Chip, EmptyState, QueryView } from '../../../../components/common';
+import {
+  AppText,
+  Chip,
+  EmptyState,
+  QueryView,
+} from '../../../../components/common';
 import { MarkerIcon } from '../../../../components/map';
-import { ContentRow, DisplayNameText, SaveButton, useCategoryLabels, useSavedPlaceName } from '../../../../components/place';
+import {
+  ContentRow,
+  DisplayNameText,
+  SaveButton,
+  useCategoryLabels,
+  useSavedPlaceName,
+} from '../../../../components/place';
 import { useFormatters } from '../../../../hooks/useFormatters';
 import { useAppNavigation } from '../../../../navigation/types';
 import { spacing } from '../../../../styles';
@@ -19,11 +30,18 @@ import { useSavedPins, type SavedPin } from './savedPin';
 
 const PIN_ZOOM = 15.5;
 
-function SavedCaption({ pin: { savedPlace, location } }: { pin: SavedPin }): ReactElement | null {
+function SavedCaption({
+  pin: { savedPlace, location },
+}: {
+  pin: SavedPin;
+}): ReactElement | null {
   const { getCategoryLabel } = useCategoryLabels();
   const { formatDistance } = useFormatters();
   const distanceM = useDistanceTo(location);
-  const parts = [savedPlace.category && getCategoryLabel(savedPlace.category), distanceM !== undefined && formatDistance(distanceM)].filter(Boolean);
+  const parts = [
+    savedPlace.category && getCategoryLabel(savedPlace.category),
+    distanceM !== undefined && formatDistance(distanceM),
+  ].filter(Boolean);
   return parts.length === 0 ? null : (
     <AppText variant="caption" color="onSurfaceVariant">
       {parts.join(' · ')}
@@ -39,7 +57,9 @@ function SavedPreviewCard({ pin }: { pin: SavedPin }): ReactElement {
     <PreviewCard
       name={useSavedPlaceName()(savedPlace)}
       location={location}
-      onOpen={placeId ? () => navigation.navigate('Place', { placeId }) : undefined}
+      onOpen={
+        placeId ? () => navigation.navigate('Place', { placeId }) : undefined
+      }
       actions={kind === 'favorite' && <SaveButton target={savedPlace} />}
     >
       <SavedCaption pin={pin} />
@@ -52,7 +72,10 @@ function SavedHeader(): ReactElement {
   const navigation = useAppNavigation();
   return (
     <SheetTitle title={t('saved.title')}>
-      <Chip label={t('common:edit')} onPress={() => navigation.navigate('SavedPlaces')} />
+      <Chip
+        label={t('common:edit')}
+        onPress={() => navigation.navigate('SavedPlaces')}
+      />
     </SheetTitle>
   );
 }
@@ -63,7 +86,9 @@ function SavedRow({ pin }: { pin: SavedPin }): ReactElement {
     <ContentRow
       label={formatDisplayName(name)}
       leading={<MarkerIcon icon={pin.icon} color={pin.color} />}
-      onPress={() => setSelection({ kind: 'pin', pin, siblings: [pin] }, PIN_ZOOM)}
+      onPress={() =>
+        setSelection({ kind: 'pin', pin, siblings: [pin] }, PIN_ZOOM)
+      }
     >
       <DisplayNameText name={name} numberOfLines={1} />
       <SavedCaption pin={pin} />
@@ -86,7 +111,10 @@ function SavedList(): ReactElement {
               icon="bookmark-outline"
               title={t('saved.emptyTitle')}
               message={t('saved.emptyMessage')}
-              action={{ label: t('saved.showPlaces'), onPress: () => selectLayer('places') }}
+              action={{
+                label: t('saved.showPlaces'),
+                onPress: () => selectLayer('places'),
+              }}
             />
           }
         />

@@ -26,7 +26,9 @@ export function useSavedPins(): SavedPin[] {
         return {
           id,
           location: { lat, lng },
-          ...(kind === 'favorite' && category ? getCategoryMarker(category) : MARKERS[kind]),
+          ...(kind === 'favorite' && category
+            ? getCategoryMarker(category)
+            : MARKERS[kind]),
           title: primary,
           subtitle: secondary,
           priority: kind === 'favorite' ? 0 : 1,
