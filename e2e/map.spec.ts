@@ -2,7 +2,10 @@ import { getTownPoint } from '../server/dev/seed/sampleTown';
 import { expect, test } from './support/fixtures';
 import { MapDriver } from './support/mapDriver';
 
-test('a filter leads from a pin to its preview card, the saved layer and the place', async ({ app, page }) => {
+test('a filter leads from a pin to its preview card, the saved layer and the place', async ({
+  app,
+  page,
+}) => {
   const map = new MapDriver(page);
   await app.launchSignedIn();
 
@@ -43,11 +46,17 @@ test('a long press names the point', async ({ app, page }) => {
   await expect(app.getText(/Mziani · .* · 41\.\d+, 41\.\d+/)).toBeVisible();
 });
 
-test('turning location on moves the map to the user, until they pan it', async ({ app, page }) => {
+test('turning location on moves the map to the user, until they pan it', async ({
+  app,
+  page,
+}) => {
   const map = new MapDriver(page);
   const location = getTownPoint(400, -500);
   const getLat = async () => (await map.getCamera()).center.lat;
-  await app.launchSignedIn({ grantedConsents: [], device: { locationPermission: 'requestable', location } });
+  await app.launchSignedIn({
+    grantedConsents: [],
+    device: { locationPermission: 'requestable', location },
+  });
 
   await app.tapButton('Turn on location');
   await expect.poll(getLat).toBeCloseTo(location.lat, 4);

@@ -1,7 +1,10 @@
 import { expect, test } from '../support/fixtures';
 import { MapDriver } from '../support/mapDriver';
 
-test('with location denied, the map shows the banner and the chosen country', async ({ app, page }) => {
+test('with location denied, the map shows the banner and the chosen country', async ({
+  app,
+  page,
+}) => {
   const map = new MapDriver(page);
   await app.launchSignedIn({ device: { locationPermission: 'blocked' } });
   await expect(app.getButton('Turn on location')).toBeVisible();

@@ -14,16 +14,25 @@ function renderCamera(overrides = {}) {
     onViewportChange: jest.fn(),
     ...overrides,
   };
-  const { result, rerender } = renderHook(useMapCamera, { initialProps: options });
+  const { result, rerender } = renderHook(useMapCamera, {
+    initialProps: options,
+  });
   const moveCamera = jest.fn();
   result.current.mapViewRef.current = { moveCamera };
-  return { result, moveCamera, options, update: changes => rerender({ ...options, ...changes }) };
+  return {
+    result,
+    moveCamera,
+    options,
+    update: changes => rerender({ ...options, ...changes }),
+  };
 }
 
 test('reports the first viewport before the map has loaded', () => {
   const { options } = renderCamera();
 
-  expect(options.onViewportChange).toHaveBeenCalledWith(expect.objectContaining({ center: SQUARE, zoom: 15 }));
+  expect(options.onViewportChange).toHaveBeenCalledWith(
+    expect.objectContaining({ center: SQUARE, zoom: 15 }),
+  );
 });
 
 test('starts at a target that was requested before the layout', () => {
@@ -32,7 +41,12 @@ test('starts at a target that was requested before the layout', () => {
   act(() => result.current.moveCamera({ center: BEACH, zoom: 17 }));
   update({ size: { width: 400, height: 800 } });
 
-  expect(result.current.camera).toEqual({ center: BEACH, zoom: 17, bearing: 0, pitch: 0 });
+  expect(result.current.camera).toEqual({
+    center: BEACH,
+    zoom: 17,
+    bearing: 0,
+    pitch: 0,
+  });
 });
 
 test('frames the target again when the padding changes', () => {
@@ -55,7 +69,12 @@ test('leaves the camera alone after a gesture', () => {
 test('keeps the zoom of an interrupted move', () => {
   const { result, moveCamera } = renderCamera();
   act(() => result.current.moveCamera({ center: SQUARE, zoom: 17 }));
-  act(() => result.current.reportCamera({ center: SQUARE, zoom: 15.4, bearing: 0, pitch: 0 }, [41, 41, 42, 42]));
+  act(() =>
+    result.current.reportCamera(
+      { center: SQUARE, zoom: 15.4, bearing: 0, pitch: 0 },
+      [41, 41, 42, 42],
+    ),
+  );
 
   act(() => result.current.moveCamera({ center: BEACH }));
 
@@ -77,5 +96,7 @@ test('follows linearly, once per distinct camera', () => {
   update({ follow });
   update({ follow: { ...follow } });
 
-  expect(moveCamera.mock.calls).toEqual([[follow, { durationMs: 1000, easing: 'linear' }]]);
+  expect(moveCamera.mock.calls).toEqual([
+    [follow, { durationMs: 1000, easing: 'linear' }],
+  ]);
 });

@@ -1,24 +1,55 @@
-import { findMissingData, getCountryTarget, getFlagEmoji, listCountryRows, resolveCountry } from './countryRules';
+import {
+  findMissingData,
+  getCountryTarget,
+  getFlagEmoji,
+  listCountryRows,
+  resolveCountry,
+} from './countryRules';
 
 function createCountry(code, nameLocal, names, bbox, regionBbox) {
-  const regions = regionBbox ? [{ center: { lat: regionBbox[1], lng: regionBbox[0] }, bbox: regionBbox }] : [];
+  const regions = regionBbox
+    ? [{ center: { lat: regionBbox[1], lng: regionBbox[0] }, bbox: regionBbox }]
+    : [];
   return { code, nameLocal, names, bbox, regions, hasData: regions.length > 0 };
 }
 
-const france = createCountry('FR', 'France', { ru: 'Франция' }, [-5, 42, 8, 51]);
+const france = createCountry(
+  'FR',
+  'France',
+  { ru: 'Франция' },
+  [-5, 42, 8, 51],
+);
 const ivoryCoast = createCountry('CI', "Côte d'Ivoire", {}, [-8, 4, -2, 10]);
-const monaco = createCountry('MC', 'Monaco', { ru: 'Монако' }, [7.4, 43.7, 7.5, 43.8], [7.4, 43.7, 7.5, 43.8]);
-const georgia = createCountry('GE', 'საქართველო', { en: 'Georgia' }, [40, 41, 46, 43], [41.7, 41.8, 41.8, 42]);
+const monaco = createCountry(
+  'MC',
+  'Monaco',
+  { ru: 'Монако' },
+  [7.4, 43.7, 7.5, 43.8],
+  [7.4, 43.7, 7.5, 43.8],
+);
+const georgia = createCountry(
+  'GE',
+  'საქართველო',
+  { en: 'Georgia' },
+  [40, 41, 46, 43],
+  [41.7, 41.8, 41.8, 42],
+);
 const countries = [france, ivoryCoast, monaco, georgia];
 
-const createViewport = (lat, lng, zoom, radius) => ({ center: { lat, lng }, zoom, bbox: [lng - radius, lat - radius, lng + radius, lat + radius] });
+const createViewport = (lat, lng, zoom, radius) => ({
+  center: { lat, lng },
+  zoom,
+  bbox: [lng - radius, lat - radius, lng + radius, lat + radius],
+});
 
 test.each([
   ['the chosen country, even without data', 'FR', 'GE', 'FR'],
   ["the phone's country before any choice", null, 'GE', 'GE'],
   ["a country with data when the phone's has none", null, 'FR', 'MC'],
 ])('shows %s', (_, chosenCode, deviceCode, expectedCode) => {
-  expect(resolveCountry(countries, chosenCode, deviceCode).code).toBe(expectedCode);
+  expect(resolveCountry(countries, chosenCode, deviceCode).code).toBe(
+    expectedCode,
+  );
 });
 
 test("shows the phone's country when no country has data", () => {
@@ -32,28 +63,47 @@ test('opens a country at its data, or whole without any', () => {
 
 describe('findMissingData', () => {
   test("names the chosen country although a neighbour's data is in view", () => {
-    expect(findMissingData(countries, france, createViewport(46, 2, 4, 7))).toEqual({ kind: 'country', country: france });
+    expect(
+      findMissingData(countries, france, createViewport(46, 2, 4, 7)),
+    ).toEqual({ kind: 'country', country: france });
   });
 
   test('reports nothing over imported streets', () => {
-    expect(findMissingData(countries, france, createViewport(43.73, 7.42, 15, 0.01))).toBeNull();
+    expect(
+      findMissingData(countries, france, createViewport(43.73, 7.42, 15, 0.01)),
+    ).toBeNull();
   });
 
   test('reports an area outside every import', () => {
-    expect(findMissingData(countries, georgia, createViewport(41.7, 44.8, 12, 0.1))).toEqual({ kind: 'area' });
+    expect(
+      findMissingData(countries, georgia, createViewport(41.7, 44.8, 12, 0.1)),
+    ).toEqual({ kind: 'area' });
   });
 
   test('reports nothing on the world overview', () => {
-    expect(findMissingData(countries, georgia, createViewport(0, 0, 2, 40))).toBeNull();
+    expect(
+      findMissingData(countries, georgia, createViewport(0, 0, 2, 40)),
+    ).toBeNull();
   });
 });
 
 describe('listCountryRows', () => {
   const listRows = searchText =>
-    listCountryRows(countries, searchText, country => country.names.en ?? country.nameLocal).map(row => row.code ?? row);
+    listCountryRows(
+      countries,
+      searchText,
+      country => country.names.en ?? country.nameLocal,
+    ).map(row => row.code ?? row);
 
   test('lists countries with data first, each section by name', () => {
-    expect(listRows('')).toEqual(['withData', 'GE', 'MC', 'withoutData', 'CI', 'FR']);
+    expect(listRows('')).toEqual([
+      'withData',
+      'GE',
+      'MC',
+      'withoutData',
+      'CI',
+      'FR',
+    ]);
   });
 
   test.each([

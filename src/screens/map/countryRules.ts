@@ -85,7 +85,7 @@ export function listCountryRows(
   const matches = countries
     .filter(({ nameLocal, names }) =>
       [nameLocal, ...Object.values(names)].some(name =>
-        normalizeText(name).includes(normalizeText(searchText)),
+        normalizeText(name).includes(normalizeText(searchText.trim())),
       ),
     )
     .map(country => ({ country, name: normalizeText(getName(country)) }))
