@@ -39,7 +39,7 @@ test('the nearby list keeps to the chosen radius', async ({ app, page }) => {
 test('a long press names the point', async ({ app, page }) => {
   const map = new MapDriver(page);
   await app.launchSignedIn();
-  await expect.poll(async () => (await map.getCamera()).zoom).toBe(15.5);
+  await expect.poll(async () => (await map.getCamera()).zoom).toBe(15.8);
 
   await map.longPress(195, 400);
 

@@ -46,7 +46,9 @@ interface PagedListProps<Item> extends Pick<
   skeleton?: ReactElement;
   /** Rows get the screen margin unless this is set. */
   isFullWidth?: boolean;
-  ref?: Ref<FlashListRef<Item>>;
+  /** The empty and error states stand at the top, for a list in a half-open sheet. */
+isCompact?: boolean;
+ref?: Ref<FlashListRef<Item>>;
 }
 
 function ListFooter<Item>({
@@ -89,8 +91,7 @@ export function PagedList<Item>({
   emptyState,
   header,
   skeleton = <SkeletonList />,
-  isFullWidth,
-  ...listProps
+  isFullWidth, isCompact, ...listProps
 }: PagedListProps<Item>): ReactElement {
   const { colors } = useTheme();
   const [isRefreshing, setIsRefreshing] = useState(false);
@@ -129,7 +130,7 @@ export function PagedList<Item>({
         </>
       }
       ListEmptyComponent={
-        <View style={styles.state}>
+        <View style={!isCompact && styles.state}>
           {data ? <EmptyState {...emptyState} /> : unloadedState}
         </View>
       }

@@ -1,23 +1,22 @@
+import { formatDisplayName } from '@okolo/map-core/names';
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useCountries, type Country } from '../../api/countries';
 import {
-  AppText,
-  EmptyState,
-  ListRow,
+  EmptyState, Icon,
   QueryView,
   SearchField,
   SectionHeader,
 } from '../../components/common';
 import { Screen } from '../../components/layout/Screen';
-import { useGetDisplayName } from '../../components/place';
+import { ContentRow, DisplayNameText, useGetDisplayName } from '../../components/place';
 import type { ScreenProps } from '../../navigation/types';
 import { spacing } from '../../styles';
-import {
-  getCountryTarget,
-  getFlagEmoji,
+import { CountryFlag } from './components/CountryFlag';
+import { getCountryTarget,
+  
   listCountryRows,
 } from './countryRules';
 import { useCountry, useGetCountryName } from './hooks/useCountry';
@@ -58,17 +57,9 @@ function CountryList({
             style={styles.section}
           />
         ) : (
-          <ListRow
-            title={getCountryName(item)}
-            subtitle={getDisplayName(item).secondary}
-            leading={
-              <AppText aria-hidden allowFontScaling={false} style={styles.flag}>
-                {getFlagEmoji(item.code)}
-              </AppText>
-            }
-            trailingIcon={item.code === currentCode ? 'checkmark' : null}
-            onPress={() => onSelect(item)}
-          />
+          <ContentRow label={formatDisplayName(getDisplayName(item))} leading={<CountryFlag countryCode={item.code} width={33} />} onPress={() => onSelect(item)}>
+<View style={styles.row}><DisplayNameText name={getDisplayName(item)} numberOfLines={2} style={styles.name} />
+{item.code === currentCode && <Icon name="checkmark" color="primary" />}</View></ContentRow>
         )
       }
       ListEmptyComponent={
@@ -125,5 +116,6 @@ const styles = StyleSheet.create({
   search: { marginHorizontal: spacing.lg, marginTop: spacing.sm },
   list: { paddingHorizontal: spacing.lg },
   section: { marginTop: spacing.md },
-  flag: { fontSize: 26, lineHeight: 32 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+name: { flex: 1 },
 });

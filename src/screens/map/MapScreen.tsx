@@ -6,6 +6,7 @@ import { MapCanvas } from './components/MapCanvas';
 import { MapControls } from './components/MapControls';
 import { MapHeader } from './components/MapHeader';
 import { PreviewSheet } from './components/PreviewSheet';
+import { StatusBarScrim } from './components/StatusBarScrim';
 import { useSelectedLayer } from './layers';
 import { useSelectedPlaceLoader } from './layers/places/useSelectedPlaceLoader';
 import { useMapStore } from './mapStore';
@@ -31,6 +32,7 @@ export function MapScreen(): ReactElement {
     >
       <LayerContentLoader />
       <MapCanvas />
+<StatusBarScrim />
       <MapControls />
       <MapHeader />
       {browser && height > 0 && (

@@ -1,7 +1,7 @@
 import {
   findMissingData,
   getCountryTarget,
-  getFlagEmoji,
+  
   listCountryRows,
   resolveCountry,
 } from './countryRules';
@@ -114,6 +114,3 @@ describe('listCountryRows', () => {
   });
 });
 
-test('builds a flag from a country code', () => {
-  expect(getFlagEmoji('GE')).toBe('🇬🇪');
-});

@@ -99,12 +99,3 @@ export function listCountryRows(
   });
 }
 
-const REGIONAL_INDICATOR_OFFSET = 0x1f1e6 - 'A'.charCodeAt(0);
-
-export function getFlagEmoji(countryCode: string): string {
-  return String.fromCodePoint(
-    ...[...countryCode].map(
-      letter => letter.charCodeAt(0) + REGIONAL_INDICATOR_OFFSET,
-    ),
-  );
-}

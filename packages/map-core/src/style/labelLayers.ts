@@ -144,7 +144,7 @@ export function createLabelLayers(
       filter: hasClass(classes),
       layout: {
         'symbol-placement': 'line',
-        'symbol-spacing': 320,
+        'symbol-spacing': 200,
         'text-field': createField('road'),
         'text-font': [regular],
         'text-size': interpolateByZoom({ 13: 10, 16: 11, 19: 14 }),

@@ -1,10 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useShallow } from 'zustand/react/shallow';
-import { useCountries } from '../../../api/countries';
 import {
-  AppText,
   Banner,
   Chip,
   OfflineBadge,
@@ -13,9 +10,11 @@ import { useLocationAccess } from '../../../hooks/useUserLocation';
 import { useAppNavigation } from '../../../navigation/types';
 import { useIsOffline } from '../../../offline/useIsOffline';
 import { defineStyles, floatingShadow, spacing } from '../../../styles';
-import { findMissingData, getFlagEmoji } from '../countryRules';
+import type { MissingData } from '../countryRules';
 import { useCountry, useGetCountryName } from '../hooks/useCountry';
+import { useMissingData } from '../hooks/useMissingData';
 import { setCameraGoal, useMapStore } from '../mapStore';
+import { CountryFlag } from './CountryFlag';
 
 function LocationBanner(): ReactElement {
   const { t } = useTranslation('map');
@@ -33,36 +32,19 @@ function LocationBanner(): ReactElement {
   );
 }
 
-function MissingDataBanner(): ReactElement | null {
+function MissingDataBanner({ missingData }: { missingData: MissingData }): ReactElement {
   const { t } = useTranslation('map');
   const styles = useStyles();
   const navigation = useAppNavigation();
   const getCountryName = useGetCountryName();
-  const { data: countries } = useCountries();
-  const country = useCountry();
-  const missingData = useMapStore(
-    useShallow(({ viewport }) =>
-      countries && viewport
-        ? findMissingData(countries, country, viewport)
-        : null,
-    ),
-  );
   return (
-    missingData && (
       <Banner
         icon="map-outline"
-        title={
-          missingData.kind === 'country'
-            ? t('noData.country', {
-                country: getCountryName(missingData.country),
-              })
-            : t('noData.area')
-        }
+        title={missingData.kind === 'country' ? t('noData.country', { country: getCountryName(missingData.country) }) : t('noData.area')}
         message={t('noData.message')}
         onPress={() => navigation.navigate('CountryPicker')}
-        style={styles.banner}
+        style={[styles.banner, styles.plainBanner]}
       />
-    )
   );
 }
 
@@ -75,7 +57,7 @@ function CountryChip(): ReactElement {
     <Chip
       label={country ? getCountryName(country) : t('countries.title')}
       leading={
-        country && <AppText aria-hidden>{getFlagEmoji(country.code)}</AppText>
+        country && <CountryFlag countryCode={country.code} width={21} />
       }
       icon="earth-outline"
       trailingIcon="chevron-down"
@@ -93,16 +75,17 @@ export function MapNotices(): ReactElement {
   const isDeviceOffline = useIsOffline();
   const isOffline =
     useMapStore(state => state.content.isOffline) || isDeviceOffline;
-  const retry = useMapStore(state => state.content.retry);
+  const missingData = useMissingData();
+const retry = useMapStore(state => state.content.retry);
   const hasRoom = useMapStore(
     state => state.selection === null && state.browseSheetIndex === 0,
   );
   return (
     <View style={styles.notices}>
       {hasRoom && isLocationOff && <LocationBanner />}
-      {hasRoom && <MissingDataBanner />}
+      {hasRoom && missingData && <MissingDataBanner missingData={missingData} />}
       <View style={styles.row}>
-        {hasRoom && isLocationOff && <CountryChip />}
+        {hasRoom && isLocationOff && !missingData && <CountryChip />}
         {isOffline && <OfflineBadge style={styles.badge} />}
         {retry && !isOffline && (
           <Chip
@@ -117,7 +100,7 @@ export function MapNotices(): ReactElement {
   );
 }
 
-const useStyles = defineStyles(() => ({
+const useStyles = defineStyles(({ colors }) => ({
   notices: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
@@ -125,6 +108,7 @@ const useStyles = defineStyles(() => ({
     pointerEvents: 'box-none',
   },
   banner: floatingShadow,
+plainBanner: { backgroundColor: colors.surface },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -9,7 +9,7 @@ export function SheetList<Item>(
   const ScrollComponent = useBottomSheetScrollableCreator();
   return (
     <PagedList
-      {...props}
+      {...props} isCompact
       renderScrollComponent={ScrollComponent}
       refreshControl={undefined}
     />

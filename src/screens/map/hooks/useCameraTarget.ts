@@ -5,7 +5,7 @@ import { getCountryTarget } from '../countryRules';
 import { useMapStore } from '../mapStore';
 import { useCountry } from './useCountry';
 
-const HOME_ZOOM = 15.5;
+const HOME_ZOOM = 15.8;
 
 /** Where the camera should be, or null while it is up to the user. */
 export function useCameraTarget(): CameraTarget | null {
