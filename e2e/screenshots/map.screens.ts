@@ -22,7 +22,10 @@ test('map, nearby list and preview cards', async ({ app, page }) => {
   await page.getByRole('checkbox', { name: /^(Cafe|Кафе)$/ }).click();
   await capture('map-filtered');
 
-  await page.getByRole('button', { name: /^(Seashell|Кафе «?Ракушка)/ }).first().click();
+  await page
+    .getByRole('button', { name: /^(Seashell|Кафе «?Ракушка)/ })
+    .first()
+    .click();
   await capture('map-preview');
   await app.tapButton(app.translate('close'));
 

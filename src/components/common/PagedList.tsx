@@ -47,8 +47,8 @@ interface PagedListProps<Item> extends Pick<
   /** Rows get the screen margin unless this is set. */
   isFullWidth?: boolean;
   /** The empty and error states stand at the top, for a list in a half-open sheet. */
-isCompact?: boolean;
-ref?: Ref<FlashListRef<Item>>;
+  isCompact?: boolean;
+  ref?: Ref<FlashListRef<Item>>;
 }
 
 function ListFooter<Item>({
@@ -91,7 +91,9 @@ export function PagedList<Item>({
   emptyState,
   header,
   skeleton = <SkeletonList />,
-  isFullWidth, isCompact, ...listProps
+  isFullWidth,
+  isCompact,
+  ...listProps
 }: PagedListProps<Item>): ReactElement {
   const { colors } = useTheme();
   const [isRefreshing, setIsRefreshing] = useState(false);

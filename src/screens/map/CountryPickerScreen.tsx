@@ -5,20 +5,22 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useCountries, type Country } from '../../api/countries';
 import {
-  EmptyState, Icon,
+  EmptyState,
+  Icon,
   QueryView,
   SearchField,
   SectionHeader,
 } from '../../components/common';
 import { Screen } from '../../components/layout/Screen';
-import { ContentRow, DisplayNameText, useGetDisplayName } from '../../components/place';
+import {
+  ContentRow,
+  DisplayNameText,
+  useGetDisplayName,
+} from '../../components/place';
 import type { ScreenProps } from '../../navigation/types';
 import { spacing } from '../../styles';
 import { CountryFlag } from './components/CountryFlag';
-import { getCountryTarget,
-  
-  listCountryRows,
-} from './countryRules';
+import { getCountryTarget, listCountryRows } from './countryRules';
 import { useCountry, useGetCountryName } from './hooks/useCountry';
 import {
   clearSelection,
@@ -57,9 +59,22 @@ function CountryList({
             style={styles.section}
           />
         ) : (
-          <ContentRow label={formatDisplayName(getDisplayName(item))} leading={<CountryFlag countryCode={item.code} width={33} />} onPress={() => onSelect(item)}>
-<View style={styles.row}><DisplayNameText name={getDisplayName(item)} numberOfLines={2} style={styles.name} />
-{item.code === currentCode && <Icon name="checkmark" color="primary" />}</View></ContentRow>
+          <ContentRow
+            label={formatDisplayName(getDisplayName(item))}
+            leading={<CountryFlag countryCode={item.code} width={33} />}
+            onPress={() => onSelect(item)}
+          >
+            <View style={styles.row}>
+              <DisplayNameText
+                name={getDisplayName(item)}
+                numberOfLines={2}
+                style={styles.name}
+              />
+              {item.code === currentCode && (
+                <Icon name="checkmark" color="primary" />
+              )}
+            </View>
+          </ContentRow>
         )
       }
       ListEmptyComponent={
@@ -117,5 +132,5 @@ const styles = StyleSheet.create({
   list: { paddingHorizontal: spacing.lg },
   section: { marginTop: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center' },
-name: { flex: 1 },
+  name: { flex: 1 },
 });

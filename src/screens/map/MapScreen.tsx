@@ -32,7 +32,7 @@ export function MapScreen(): ReactElement {
     >
       <LayerContentLoader />
       <MapCanvas />
-<StatusBarScrim />
+      <StatusBarScrim />
       <MapControls />
       <MapHeader />
       {browser && height > 0 && (

@@ -1,7 +1,6 @@
 import {
   findMissingData,
   getCountryTarget,
-  
   listCountryRows,
   resolveCountry,
 } from './countryRules';
@@ -113,4 +112,3 @@ describe('listCountryRows', () => {
     expect(listRows(searchText)).toEqual(['withoutData', expectedCode]);
   });
 });
-

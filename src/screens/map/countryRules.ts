@@ -98,4 +98,3 @@ export function listCountryRows(
     return members.length > 0 ? [section, ...members] : [];
   });
 }
-

@@ -1,11 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import {
-  Banner,
-  Chip,
-  OfflineBadge,
-} from '../../../components/common';
+import { Banner, Chip, OfflineBadge } from '../../../components/common';
 import { useLocationAccess } from '../../../hooks/useUserLocation';
 import { useAppNavigation } from '../../../navigation/types';
 import { useIsOffline } from '../../../offline/useIsOffline';
@@ -32,19 +28,29 @@ function LocationBanner(): ReactElement {
   );
 }
 
-function MissingDataBanner({ missingData }: { missingData: MissingData }): ReactElement {
+function MissingDataBanner({
+  missingData,
+}: {
+  missingData: MissingData;
+}): ReactElement {
   const { t } = useTranslation('map');
   const styles = useStyles();
   const navigation = useAppNavigation();
   const getCountryName = useGetCountryName();
   return (
-      <Banner
-        icon="map-outline"
-        title={missingData.kind === 'country' ? t('noData.country', { country: getCountryName(missingData.country) }) : t('noData.area')}
-        message={t('noData.message')}
-        onPress={() => navigation.navigate('CountryPicker')}
-        style={[styles.banner, styles.plainBanner]}
-      />
+    <Banner
+      icon="map-outline"
+      title={
+        missingData.kind === 'country'
+          ? t('noData.country', {
+              country: getCountryName(missingData.country),
+            })
+          : t('noData.area')
+      }
+      message={t('noData.message')}
+      onPress={() => navigation.navigate('CountryPicker')}
+      style={[styles.banner, styles.plainBanner]}
+    />
   );
 }
 
@@ -56,9 +62,7 @@ function CountryChip(): ReactElement {
   return (
     <Chip
       label={country ? getCountryName(country) : t('countries.title')}
-      leading={
-        country && <CountryFlag countryCode={country.code} width={21} />
-      }
+      leading={country && <CountryFlag countryCode={country.code} width={21} />}
       icon="earth-outline"
       trailingIcon="chevron-down"
       isFloating
@@ -76,14 +80,16 @@ export function MapNotices(): ReactElement {
   const isOffline =
     useMapStore(state => state.content.isOffline) || isDeviceOffline;
   const missingData = useMissingData();
-const retry = useMapStore(state => state.content.retry);
+  const retry = useMapStore(state => state.content.retry);
   const hasRoom = useMapStore(
     state => state.selection === null && state.browseSheetIndex === 0,
   );
   return (
     <View style={styles.notices}>
       {hasRoom && isLocationOff && <LocationBanner />}
-      {hasRoom && missingData && <MissingDataBanner missingData={missingData} />}
+      {hasRoom && missingData && (
+        <MissingDataBanner missingData={missingData} />
+      )}
       <View style={styles.row}>
         {hasRoom && isLocationOff && !missingData && <CountryChip />}
         {isOffline && <OfflineBadge style={styles.badge} />}
@@ -108,7 +114,7 @@ const useStyles = defineStyles(({ colors }) => ({
     pointerEvents: 'box-none',
   },
   banner: floatingShadow,
-plainBanner: { backgroundColor: colors.surface },
+  plainBanner: { backgroundColor: colors.surface },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -9,7 +9,8 @@ export function SheetList<Item>(
   const ScrollComponent = useBottomSheetScrollableCreator();
   return (
     <PagedList
-      {...props} isCompact
+      {...props}
+      isCompact
       renderScrollComponent={ScrollComponent}
       refreshControl={undefined}
     />

@@ -7,5 +7,11 @@ import { useCountry } from './useCountry';
 export function useMissingData(): MissingData | null {
   const { data: countries } = useCountries();
   const country = useCountry();
-  return useMapStore(useShallow(({ viewport }) => (countries && viewport ? findMissingData(countries, country, viewport) : null)));
+  return useMapStore(
+    useShallow(({ viewport }) =>
+      countries && viewport
+        ? findMissingData(countries, country, viewport)
+        : null,
+    ),
+  );
 }
