@@ -13,6 +13,7 @@ import {
   type SheetOption,
 } from '../../../components/common';
 import { useDisplayName, useSavedPlaceName } from '../../../components/place';
+import { useAppNavigation } from '../../../navigation/types';
 
 interface SavedPlaceMenuProps {
   savedPlace: SavedPlace;
@@ -28,6 +29,7 @@ export function SavedPlaceMenu({
   onChangeAddress,
 }: SavedPlaceMenuProps): ReactElement {
   const { t } = useTranslation(['place', 'common']);
+  const navigation = useAppNavigation();
   const { savePlace, removeSavedPlace } = useSavedPlaceActions();
   const displayName = useSavedPlaceName()(savedPlace);
   const featureName = useDisplayName(savedPlace);
@@ -39,7 +41,16 @@ export function SavedPlaceMenu({
     setLabel(null);
   }
 
+  const { lat, lng } = savedPlace;
   const options: SheetOption[] = [
+    {
+      icon: 'navigate-outline',
+      label: t('common:route'),
+      onSelect: () =>
+        navigation.navigate('RoutePlanner', {
+          destination: { lat, lng, displayName },
+        }),
+    },
     savedPlace.kind === 'favorite'
       ? {
           icon: 'pencil-outline',
