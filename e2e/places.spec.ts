@@ -2,7 +2,9 @@ import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
 import { openSamplePlace } from './support/samplePlaces';
 
-test('shares a place with both names, and says it to a local', async ({ app }) => {
+test('shares a place with both names, and says it to a local', async ({
+  app,
+}) => {
   await app.launchSignedIn();
   const { id } = await openSamplePlace(app, 'cafe', 'Wave Cafe');
 
@@ -13,10 +15,15 @@ test('shares a place with both names, and says it to a local', async ({ app }) =
 
   await app.tapButton('Show a local');
   await app.tapButton('Say it aloud');
-  await expect.poll(() => app.listDeviceEvents('speech')).toEqual([expect.stringContaining('კაფე ტალღა')]);
+  await expect
+    .poll(() => app.listDeviceEvents('speech'))
+    .toEqual([expect.stringContaining('კაფე ტალღა')]);
 });
 
-test('relabels a place in a new name language without a connection', async ({ app, page }) => {
+test('relabels a place in a new name language without a connection', async ({
+  app,
+  page,
+}) => {
   await app.launchSignedIn();
   await openSamplePlace(app, 'cafe', 'Wave Cafe');
   await app.setAirplaneMode(true);
@@ -25,10 +32,14 @@ test('relabels a place in a new name language without a connection', async ({ ap
   await app.getField('Search languages').fill('рус');
   await page.getByRole('radio', { name: 'Russian' }).click();
 
-  await expect(page.getByRole('heading', { name: 'Кафе «Волна»' })).toBeVisible();
+  await expect(
+    page.getByRole('heading', { name: 'Кафе «Волна»' }),
+  ).toBeVisible();
 });
 
-test('keeps a place saved offline through a restart, and sends it on reconnection', async ({ app }) => {
+test('keeps a place saved offline through a restart, and sends it on reconnection', async ({
+  app,
+}) => {
   const user = await app.launchSignedIn();
   const { id } = await openSamplePlace(app, 'cafe', 'Wave Cafe');
   await app.setAirplaneMode(true);
@@ -41,7 +52,9 @@ test('keeps a place saved offline through a restart, and sends it on reconnectio
   await expect(app.getText('Wave Cafe')).toBeVisible();
 
   await app.setAirplaneMode(false);
-  await expect.poll(async () => (await user.callApi('GET', '/saved-places')).items).toMatchObject([{ placeId: id }]);
+  await expect
+    .poll(async () => (await user.callApi('GET', '/saved-places')).items)
+    .toMatchObject([{ placeId: id }]);
 });
 
 test('sets Home from search, and restores it with Undo', async ({ app }) => {
@@ -57,5 +70,7 @@ test('sets Home from search, and restores it with Undo', async ({ app }) => {
   await app.tapButton('Undo');
 
   await expect(app.getText('Magnolia Hotel')).toBeVisible();
-  await expect.poll(async () => (await user.callApi('GET', '/saved-places')).items).toMatchObject([{ id: 'home' }]);
+  await expect
+    .poll(async () => (await user.callApi('GET', '/saved-places')).items)
+    .toMatchObject([{ id: 'home' }]);
 });

@@ -9,7 +9,11 @@ export async function findSamplePlace(category: string, englishName?: string) {
   return items.find(place => place.names.en === englishName);
 }
 
-export async function openSamplePlace(app: AppDriver, category: string, englishName?: string) {
+export async function openSamplePlace(
+  app: AppDriver,
+  category: string,
+  englishName?: string,
+) {
   const place = await findSamplePlace(category, englishName);
   await app.openLink(`okolo://p/${place.id}`);
   await app.getButton(app.translate('share')).waitFor();

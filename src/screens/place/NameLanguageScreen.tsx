@@ -12,7 +12,6 @@ import {
 import { Screen } from '../../components/layout';
 import { DisplayNameText } from '../../components/place';
 import { useLanguage, useSettingsStore } from '../../config/settings';
-import { INTERFACE_LANGUAGES } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { usePlatform } from '../../platform';
 import { defineStyles, spacing } from '../../styles';
@@ -21,6 +20,9 @@ import {
   getLanguageLabel,
   listLanguageOptions,
 } from './languages';
+
+/** Offered before the alphabetical list. */
+const COMMON_LANGUAGES = ['en', 'ru', 'es', 'fr', 'de', 'pt', 'uk', 'zh', 'ar'];
 
 interface Choice {
   /** Null follows the interface language. */
@@ -44,7 +46,7 @@ export function NameLanguageScreen({
       listLanguageOptions(language, [
         selectedTag ?? language,
         ...languageTags.map(tag => tag.split('-')[0]),
-        ...INTERFACE_LANGUAGES,
+        ...COMMON_LANGUAGES,
       ]),
     [language, selectedTag, languageTags],
   );

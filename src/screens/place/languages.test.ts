@@ -4,11 +4,19 @@ import { findLocalLanguage } from './localLanguage';
 
 test('lists the preferred languages first', () => {
   const options = listLanguageOptions('ru', ['ru', 'ka']);
-  expect(options.slice(0, 3).map(option => option.label)).toEqual(['Русский', 'Грузинский', 'Абхазский']);
+  expect(options.slice(0, 3).map(option => option.label)).toEqual([
+    'Русский',
+    'Грузинский',
+    'Абхазский',
+  ]);
 });
 
 test.each(['нем', ' Deut', 'GERMAN'])('finds German by "%s"', query => {
-  expect(filterLanguageOptions(listLanguageOptions('ru', []), query).map(option => option.tag)).toEqual(['de']);
+  expect(
+    filterLanguageOptions(listLanguageOptions('ru', []), query).map(
+      option => option.tag,
+    ),
+  ).toEqual(['de']);
 });
 
 test.each([
@@ -21,7 +29,17 @@ test.each([
 });
 
 test('lists each known name once, from the local one', () => {
-  const place = { nameLocal: '東京', names: { de: 'Tokio', en: 'Tokyo', fr: 'Tokyo', ja: '東京', 'ja-Latn': 'Tōkyō' }, alternativeNames: ['江戸'] };
+  const place = {
+    nameLocal: '東京',
+    names: {
+      de: 'Tokio',
+      en: 'Tokyo',
+      fr: 'Tokyo',
+      ja: '東京',
+      'ja-Latn': 'Tōkyō',
+    },
+    alternativeNames: ['江戸'],
+  };
   expect(listKnownNames(place, 'de', 'en')).toEqual([
     { name: '東京', label: 'Local name' },
     { name: 'Tokio', label: 'German' },

@@ -5,9 +5,15 @@ import {
 } from '@okolo/map-core/places';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { IconButton, ListRow, type IconName } from '../../../components/common';
+import { StyleSheet, View } from 'react-native';
+import {
+  Icon,
+  Touchable,
+  ListRow,
+  type IconName,
+} from '../../../components/common';
 import { useSystemActions } from '../../../hooks/useSystemActions';
+import { MINIMUM_TOUCH_SIZE } from '../../../styles';
 import { AddressRow } from './AddressRow';
 import { HoursRow } from './HoursRow';
 
@@ -44,12 +50,13 @@ export function DetailsSection({
           onPress={() => openUrl(url)}
           trailing={
             (kind === 'phone' || kind === 'email') && (
-              <IconButton
-                icon="copy-outline"
-                color="onSurfaceVariant"
+              <Touchable
                 label={t('names.copy', { name: text })}
                 onPress={() => copyText(text)}
-              />
+                style={styles.copyButton}
+              >
+                <Icon name="copy-outline" size={18} color="onSurfaceVariant" />
+              </Touchable>
             )
           }
         />
@@ -57,3 +64,13 @@ export function DetailsSection({
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // The icon lines up with those at the end of the other rows.
+  copyButton: {
+    width: MINIMUM_TOUCH_SIZE,
+    height: MINIMUM_TOUCH_SIZE,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
+});

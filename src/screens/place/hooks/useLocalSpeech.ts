@@ -1,6 +1,8 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
-import { useEffect, useRef, useState } from 'react';
-import { showErrorToast } from '../../../components/common';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { showToast } from '../../../components/common';
+import { getSpeechQueue } from '../../../guidance/SpeechQueue';
 import { usePlatform } from '../../../platform';
 
 /** Slower than normal, for a listener in a noisy street. */
@@ -17,6 +19,7 @@ export function useLocalSpeech(
   text: string,
   language: string | null,
 ): LocalSpeech {
+  const { t } = useTranslation();
   const { speechSynthesizer } = usePlatform();
   const [isSpeaking, setIsSpeaking] = useState(false);
   const { data: hasVoice } = useQuery({
@@ -25,33 +28,28 @@ export function useLocalSpeech(
     queryFn: language ? () => speechSynthesizer.hasVoice(language) : skipToken,
   });
 
-  // Stops only its own utterance: a turn prompt may be playing when the screen closes.
-  const isSpeakingRef = useRef(false);
+  const queue = getSpeechQueue(speechSynthesizer);
   useEffect(
-    () => () => {
-      if (isSpeakingRef.current) {
-        void speechSynthesizer.stop();
-      }
-    },
-    [speechSynthesizer],
+    () => (isSpeaking ? () => queue.stop('story') : undefined),
+    [queue, isSpeaking],
   );
 
   async function speakText(voiceLanguage: string): Promise<void> {
-    isSpeakingRef.current = true;
     setIsSpeaking(true);
-    await speechSynthesizer
-      .speak(text, { language: voiceLanguage, rate: SPEECH_RATE })
-      .catch(showErrorToast);
-    isSpeakingRef.current = false;
+    const outcome = await queue.speak('story', text, {
+      language: voiceLanguage,
+      rate: SPEECH_RATE,
+    });
     setIsSpeaking(false);
+    if (outcome === 'failed') {
+      showToast(t('errors.internal_error'));
+    }
   }
 
   return {
     hasVoice,
     isSpeaking,
     toggleSpeech: () =>
-      void (isSpeaking || !language
-        ? speechSynthesizer.stop()
-        : speakText(language)),
+      isSpeaking || !language ? setIsSpeaking(false) : void speakText(language),
   };
 }
