@@ -5,7 +5,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     create table offline_chunks (
       sha256 text primary key,
       id text not null,
-      layer text not null,
+      -- The id of the chunk before it was split for its density.
+      group_id text not null,
       -- The inclusive range of cells that the chunk's tile touches.
       min_x integer not null,
       min_y integer not null,
@@ -19,6 +20,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     );
     alter table offline_chunks alter column content set storage external;
     create unique index offline_chunks_current_id on offline_chunks (id) where retired_at is null;
+    create index offline_chunks_current_group on offline_chunks (group_id) where retired_at is null;
     create index offline_chunks_current_cells on offline_chunks
       using gist (box(point(min_x, min_y), point(max_x, max_y))) where retired_at is null;
   `.execute(database);

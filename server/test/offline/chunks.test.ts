@@ -67,7 +67,7 @@ describe('serving', () => {
     const chunks = await getChunks();
 
     expect(chunks.map(chunk => chunk.id)).toEqual(
-      expect.arrayContaining(['places-13-5108-3095', 'places-13-5110-3095']),
+      expect.arrayContaining(['places-12-2554-1547', 'places-12-2555-1547']),
     );
     for (const chunk of chunks) {
       const { body, headers } = await requestChunk(chunk).expect(200);
@@ -138,14 +138,14 @@ describe('rebuilding', () => {
       importTown({ eastName: 'Bakery' }),
     );
 
-    expect(chunks.map(chunk => chunk.id)).toEqual(['places-13-5110-3095']);
+    expect(chunks.map(chunk => chunk.id)).toEqual(['places-12-2555-1547']);
   });
 
   test('withdraws a chunk whose last place has vanished', async () => {
     await importTown({ hasWestCafe: false });
 
     expect((await getChunks()).map(chunk => chunk.id)).not.toContain(
-      'places-13-5108-3095',
+      'places-12-2554-1547',
     );
   });
 
@@ -173,7 +173,7 @@ describe('rebuilding', () => {
       await server.runEnqueuedJobs();
     });
 
-    expect(chunks.map(chunk => chunk.id)).toEqual(['places-13-5108-3095']);
+    expect(chunks.map(chunk => chunk.id)).toEqual(['places-12-2554-1547']);
   });
 
   test('holds the data of overlapping regions once', async () => {
@@ -200,5 +200,22 @@ describe('rebuilding', () => {
       .expect(422);
 
     expect(response.body.code).toBe('area_too_large');
+ await server.context.database.deleteFrom('offlineChunks').execute();
   });
+});
+
+test('splits the places of a dense cell among smaller chunks', async () => {
+  const nodes = Array.from({ length: 1200 }, (_, index) => ({
+    id: 100 + index,
+    lat: 10.02 + (index % 40) / 1000,
+    lng: 10.03 + Math.floor(index / 40) / 500,
+    tags: { amenity: 'cafe', name: `Cafe ${index}` },
+  }));
+  await importElements(server.context, { nodes, ways: [], relations: [] }, 'city');
+
+  const chunks = await getChunks('10.03,10.02,10.09,10.06');
+  const database = await createChunkTestDatabase(server.context, [10.03, 10.02, 10.09, 10.06]);
+
+  expect(chunks.filter(chunk => chunk.id.startsWith('places-13-'))).toHaveLength(4);
+  expect(await database.execute('SELECT count(*) AS placeCount FROM places')).toEqual([{ placeCount: 1200 }]);
 });

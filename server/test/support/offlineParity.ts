@@ -20,7 +20,7 @@ export async function createRouteWorkload(
   countPerMode: number,
 ): Promise<RouteRequest[]> {
   const { rows: points } = await sql<{ lat: number; lng: number }>`
-    select st_y(point) as lat, st_x(point) as lng from streets, st_pointonsurface(geometry) as point
+    select lat, lng from streets
     order by md5(source_ref) limit ${countPerMode * 2}
   `.execute(database);
   return TRAVEL_MODES.flatMap(mode =>

@@ -51,15 +51,10 @@ export function listAreaChunks(
   return listChunksInCoverage(chunks, new Coverage(area.bboxes));
 }
 
-/** The tile with the most places, which is usually a town centre, or else the cell with the most data. */
+/** The tile with the densest places, which is usually a town centre, or else the cell with the most data. */
 export function findBusiestTile(chunks: InstalledChunk[]): Tile | null {
-  const keys = [...chunks]
-    .sort((first, second) => second.unpackedSizeBytes - first.unpackedSizeBytes)
-    .map(({ id }) => parseChunkId(id));
-  return (
-    (
-      keys.find(({ layer }) => layer === 'places') ??
-      keys.find(({ layer }) => layer === 'base')
-    )?.tile ?? null
-  );
+  const keys = chunks
+    .map(({ id, unpackedSizeBytes }) => ({ ...parseChunkId(id), unpackedSizeBytes }))
+    .sort((first, second) => second.tile.z - first.tile.z || second.unpackedSizeBytes - first.unpackedSizeBytes);
+  return (keys.find(({ layer }) => layer === 'places') ?? keys.find(({ layer }) => layer === 'base'))?.tile ?? null;
 }

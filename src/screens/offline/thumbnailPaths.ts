@@ -1,6 +1,11 @@
 import { VectorTile, type VectorTileLayer } from '@mapbox/vector-tile';
+import { getAncestorTile, getTileFileName, listDescendantTiles } from '@okolo/map-core/chunks';
+import type { Tile } from '@okolo/map-core/geo';
 import Pbf from 'pbf';
+import { getMapPaths } from '../../offline/storage/mapFiles';
+import type { FileStore } from '../../platform/offline';
 
+const THUMBNAIL_ZOOM = 13;
 export const THUMBNAIL_EXTENT = 256;
 
 const GREEN_CLASSES = ['park', 'forest', 'grass', 'cemetery', 'sport', 'scrub'];
@@ -30,7 +35,7 @@ function createPath(
   return path;
 }
 
-export function createThumbnailPaths(tileBytes: Uint8Array): ThumbnailPaths {
+function createThumbnailPaths(tileBytes: Uint8Array): ThumbnailPaths {
   const { layers } = new VectorTile(new Pbf(tileBytes));
   return {
     green: createPath(layers.landcover, GREEN_CLASSES),
@@ -39,4 +44,17 @@ export function createThumbnailPaths(tileBytes: Uint8Array): ThumbnailPaths {
     streets: createPath(layers.road, STREET_CLASSES),
     mainRoads: createPath(layers.road, MAIN_ROAD_CLASSES),
   };
+}
+
+/** Draws the installed tile of THUMBNAIL_ZOOM that holds `tile`, or the most detailed one within it. */
+export async function loadThumbnailPaths(fileStore: FileStore, tile: Tile): Promise<ThumbnailPaths> {
+  const candidates = tile.z < THUMBNAIL_ZOOM ? listDescendantTiles(tile, THUMBNAIL_ZOOM) : [getAncestorTile(tile, THUMBNAIL_ZOOM)];
+  let largestBytes: Uint8Array = new Uint8Array();
+  for (const candidate of candidates) {
+    const bytes = await fileStore.readBytes(`${getMapPaths(fileStore).filesDirectory}/${getTileFileName(candidate)}`);
+    if (bytes && bytes.length > largestBytes.length) {
+      largestBytes = bytes;
+    }
+  }
+  return createThumbnailPaths(largestBytes);
 }

@@ -3,8 +3,8 @@
  * `{z}-{x}-{y}.pbf`, and rows in `data.sqlite`. Equal data gives equal bytes, and the SHA-256 of
  * those bytes names the file.
  *
- * Places have a layer of their own, on a finer grid, because they change most often. The database
- * of a chunk has no indexes: the phone merges the rows of all chunks into one indexed database.
+ * Places have a layer of their own because they change most often. The database of a chunk has no
+ * indexes: the phone merges the rows of all chunks into one indexed database.
  */
 import type { Tile } from '../geo';
 
@@ -13,7 +13,6 @@ export const CHUNK_FORMAT_VERSION = 1;
 
 /** An area consists of whole cells, which are tiles of this zoom. */
 export const CELL_ZOOM = 12;
-export const PLACES_CHUNK_ZOOM = 13;
 
 export const MAXIMUM_AREA_SIZE_BYTES = 500_000_000;
 export const MAXIMUM_AREA_BBOX_COUNT = 500;
@@ -25,7 +24,7 @@ export const TILE_FILE_TEMPLATE = '{z}-{x}-{y}.pbf';
 /**
  * - `overview`: one vector tile below CELL_ZOOM.
  * - `base`: the vector tiles, road graph, streets and addresses of one cell.
- * - `places`: the places of one tile of PLACES_CHUNK_ZOOM.
+ * - `places`: the places of one cell, or of a smaller tile where they are dense.
  * - `glyphs`: the map's fonts. Its tile is the whole world, so every area needs it.
  */
 export type ChunkLayer = 'overview' | 'base' | 'places' | 'glyphs';

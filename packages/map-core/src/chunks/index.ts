@@ -5,3 +5,4 @@ export * from './format';
 export * from './outline';
 export * from './registry';
 export * from './sqlite';
+export * from './tileTree';

@@ -3,7 +3,8 @@ import {
   Coverage,
   formatChunkId,
   formatTileKey,
-  PLACES_CHUNK_ZOOM,
+  getAncestorTile,
+  listDescendantTiles,
   type ChunkKey,
 } from '@okolo/map-core/chunks';
 import {
@@ -19,11 +20,7 @@ import { runInTransaction } from '../../database/transaction';
 import { enqueueJob, type Job } from '../../jobs';
 import { renderTiles } from '../tiles/service';
 import { createChunkArchive } from './chunkArchive';
-import {
-  ChunkContentsCollector,
-  getAncestorTile,
-  listDescendantTiles,
-} from './chunkContents';
+import { ChunkContentsCollector } from './chunkContents';
 import {
   filterTilesNearRegions,
   findCurrentHashes,
@@ -112,10 +109,7 @@ function listKeysOfTile(tile: Tile): ChunkKey[] {
   }
   return [
     { layer: 'base', tile },
-    ...listDescendantTiles(tile, PLACES_CHUNK_ZOOM).map<ChunkKey>(quarter => ({
-      layer: 'places',
-      tile: quarter,
-    })),
+    { layer: 'places', tile },
   ];
 }
 
@@ -166,7 +160,7 @@ export function rebuildChunksInBbox(
       blocks.flatMap(block => block.keys.map(formatChunkId)),
     );
     const chunks = await listCurrentChunks(database, coverage.ranges);
-    const abandonedChunks = chunks.filter(chunk => !rebuiltIds.has(chunk.id));
+    const abandonedChunks = chunks.filter(chunk => !rebuiltIds.has(chunk.groupId));
     await retireChunks(
       database,
       abandonedChunks.map(chunk => chunk.sha256),
@@ -189,7 +183,7 @@ export function enqueueChunkRebuild(
   context: StorageContext,
   point: LatLng,
 ): Promise<void> {
-  const tile = getTileAt(point, PLACES_CHUNK_ZOOM);
+  const tile = getTileAt(point, CELL_ZOOM);
   const jobKey = `${rebuildPlacesChunkJob.name}-${formatTileKey(tile)}`;
   return enqueueJob(context, rebuildPlacesChunkJob, tile, jobKey);
 }

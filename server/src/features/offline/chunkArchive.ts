@@ -5,21 +5,14 @@ import {
   formatChunkId,
   formatColumnDefinitions,
   type ChunkKey,
-  type ChunkTable,
-  type SqlValue,
 } from '@okolo/map-core/chunks';
 import Sqlite from 'better-sqlite3';
 import { createZipArchive, type ZipArchive } from '../../zipArchive';
-
-export interface ChunkContents {
-  key: ChunkKey;
-  /** Uncompressed vector tiles by file name. */
-  tileFiles: Map<string, Uint8Array>;
-  rowsByTable: Map<ChunkTable, SqlValue[][]>;
-}
+import type { ChunkContents } from './chunkContents';
 
 export interface ChunkArchive extends ZipArchive {
   key: ChunkKey;
+  groupId: string;
 }
 
 function serializeRows(rowsByTable: ChunkContents['rowsByTable']): Buffer {
@@ -31,9 +24,9 @@ function serializeRows(rowsByTable: ChunkContents['rowsByTable']): Buffer {
           `CREATE TABLE ${table.name} (${formatColumnDefinitions(table)})`,
         );
         const insertRow = database.prepare(
-          `INSERT INTO ${table.name} VALUES (${createPlaceholders(rows[0].length)})`,
+          `INSERT INTO ${table.name} VALUES (${createPlaceholders(rows[0].values.length)})`,
         );
-        for (const values of rows) {
+        for (const { values } of rows) {
           insertRow.run(values);
         }
       }
@@ -47,6 +40,7 @@ function serializeRows(rowsByTable: ChunkContents['rowsByTable']): Buffer {
 /** Equal contents give equal bytes. */
 export async function createChunkArchive({
   key,
+  groupId,
   tileFiles,
   rowsByTable,
 }: ChunkContents): Promise<ChunkArchive> {
@@ -57,5 +51,5 @@ export async function createChunkArchive({
 
   // The comment makes the hash specific to the format and to the chunk's position.
   const comment = `v${CHUNK_FORMAT_VERSION} ${formatChunkId(key)}`;
-  return { key, ...(await createZipArchive(files, comment)) };
+  return { key, groupId, ...(await createZipArchive(files, comment)) };
 }

@@ -10,6 +10,7 @@ import type { ChunkArchive } from './chunkArchive';
 
 export interface ChunkSummary {
   id: string;
+  groupId: string;
   sha256: string;
   sizeBytes: number;
   unpackedSizeBytes: number;
@@ -47,7 +48,7 @@ export function listCurrentChunks(
   );
   return database
     .selectFrom(['offlineChunks', sql`unnest(${boxes}::text[])`.as('cells')])
-    .select(['id', 'sha256', 'sizeBytes', 'unpackedSizeBytes'])
+    .select(['id', 'groupId', 'sha256', 'sizeBytes', 'unpackedSizeBytes'])
     .distinct()
     .where('retiredAt', 'is', null)
     .where(
@@ -59,13 +60,13 @@ export function listCurrentChunks(
 
 export async function findCurrentHashes(
   database: Database,
-  ids: string[],
+  groupIds: string[],
 ): Promise<Set<string>> {
   const rows = await database
     .selectFrom('offlineChunks')
     .select('sha256')
     .where('retiredAt', 'is', null)
-    .where(sql<boolean>`id = any(${ids})`)
+    .where(sql<boolean>`group_id = any(${groupIds})`)
     .execute();
   return new Set(rows.map(row => row.sha256));
 }
@@ -84,14 +85,14 @@ export async function retireChunks(
 
 export async function insertCurrentChunk(
   database: Database,
-  { key, sha256, content, unpackedSizeBytes }: ChunkArchive,
+  { key, groupId, sha256, content, unpackedSizeBytes }: ChunkArchive,
 ): Promise<void> {
   await database
     .insertInto('offlineChunks')
     .values({
       ...getTileCellRange(key.tile),
       id: formatChunkId(key),
-      layer: key.layer,
+      groupId,
       sha256,
       content,
       sizeBytes: content.length,

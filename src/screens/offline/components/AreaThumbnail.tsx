@@ -1,4 +1,3 @@
-import { getTileFileName } from '@okolo/map-core/chunks';
 import type { Tile } from '@okolo/map-core/geo';
 import { MAP_PALETTES } from '@okolo/map-core/style';
 import { useQuery } from '@tanstack/react-query';
@@ -6,11 +5,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 import { Icon } from '../../../components/common';
-import { getMapPaths } from '../../../offline/storage/mapFiles';
 import { usePlatform } from '../../../platform';
 import { defineStyles, radius, useTheme } from '../../../styles';
 import {
-  createThumbnailPaths,
+  loadThumbnailPaths,
   THUMBNAIL_EXTENT,
   type ThumbnailPaths,
 } from '../thumbnailPaths';
@@ -24,14 +22,7 @@ function useThumbnailPaths(
   return useQuery({
     queryKey: ['offlineThumbnail', tile],
     meta: { isEphemeral: true },
-    async queryFn() {
-      const bytes =
-        tile &&
-        (await fileStore.readBytes(
-          `${getMapPaths(fileStore).filesDirectory}/${getTileFileName(tile)}`,
-        ));
-      return bytes && createThumbnailPaths(bytes);
-    },
+    queryFn: () => tile && loadThumbnailPaths(fileStore, tile),
   }).data;
 }
 
