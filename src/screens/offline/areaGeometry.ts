@@ -54,7 +54,19 @@ export function listAreaChunks(
 /** The tile with the densest places, which is usually a town centre, or else the cell with the most data. */
 export function findBusiestTile(chunks: InstalledChunk[]): Tile | null {
   const keys = chunks
-    .map(({ id, unpackedSizeBytes }) => ({ ...parseChunkId(id), unpackedSizeBytes }))
-    .sort((first, second) => second.tile.z - first.tile.z || second.unpackedSizeBytes - first.unpackedSizeBytes);
-  return (keys.find(({ layer }) => layer === 'places') ?? keys.find(({ layer }) => layer === 'base'))?.tile ?? null;
+    .map(({ id, unpackedSizeBytes }) => ({
+      ...parseChunkId(id),
+      unpackedSizeBytes,
+    }))
+    .sort(
+      (first, second) =>
+        second.tile.z - first.tile.z ||
+        second.unpackedSizeBytes - first.unpackedSizeBytes,
+    );
+  return (
+    (
+      keys.find(({ layer }) => layer === 'places') ??
+      keys.find(({ layer }) => layer === 'base')
+    )?.tile ?? null
+  );
 }

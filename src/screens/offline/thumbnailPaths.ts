@@ -1,5 +1,9 @@
 import { VectorTile, type VectorTileLayer } from '@mapbox/vector-tile';
-import { getAncestorTile, getTileFileName, listDescendantTiles } from '@okolo/map-core/chunks';
+import {
+  getAncestorTile,
+  getTileFileName,
+  listDescendantTiles,
+} from '@okolo/map-core/chunks';
 import type { Tile } from '@okolo/map-core/geo';
 import Pbf from 'pbf';
 import { getMapPaths } from '../../offline/storage/mapFiles';
@@ -47,11 +51,19 @@ function createThumbnailPaths(tileBytes: Uint8Array): ThumbnailPaths {
 }
 
 /** Draws the installed tile of THUMBNAIL_ZOOM that holds `tile`, or the most detailed one within it. */
-export async function loadThumbnailPaths(fileStore: FileStore, tile: Tile): Promise<ThumbnailPaths> {
-  const candidates = tile.z < THUMBNAIL_ZOOM ? listDescendantTiles(tile, THUMBNAIL_ZOOM) : [getAncestorTile(tile, THUMBNAIL_ZOOM)];
+export async function loadThumbnailPaths(
+  fileStore: FileStore,
+  tile: Tile,
+): Promise<ThumbnailPaths> {
+  const candidates =
+    tile.z < THUMBNAIL_ZOOM
+      ? listDescendantTiles(tile, THUMBNAIL_ZOOM)
+      : [getAncestorTile(tile, THUMBNAIL_ZOOM)];
   let largestBytes: Uint8Array = new Uint8Array();
   for (const candidate of candidates) {
-    const bytes = await fileStore.readBytes(`${getMapPaths(fileStore).filesDirectory}/${getTileFileName(candidate)}`);
+    const bytes = await fileStore.readBytes(
+      `${getMapPaths(fileStore).filesDirectory}/${getTileFileName(candidate)}`,
+    );
     if (bytes && bytes.length > largestBytes.length) {
       largestBytes = bytes;
     }

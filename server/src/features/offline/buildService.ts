@@ -160,7 +160,9 @@ export function rebuildChunksInBbox(
       blocks.flatMap(block => block.keys.map(formatChunkId)),
     );
     const chunks = await listCurrentChunks(database, coverage.ranges);
-    const abandonedChunks = chunks.filter(chunk => !rebuiltIds.has(chunk.groupId));
+    const abandonedChunks = chunks.filter(
+      chunk => !rebuiltIds.has(chunk.groupId),
+    );
     await retireChunks(
       database,
       abandonedChunks.map(chunk => chunk.sha256),

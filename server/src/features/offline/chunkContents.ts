@@ -24,7 +24,10 @@ export interface ChunkContents {
 }
 
 function countRows({ rowsByTable }: ChunkContents): number {
-  return [...rowsByTable.values()].reduce((count, rows) => count + rows.length, 0);
+  return [...rowsByTable.values()].reduce(
+    (count, rows) => count + rows.length,
+    0,
+  );
 }
 
 function selectRowsInTile(contents: ChunkContents, tile: Tile): ChunkContents {
@@ -43,10 +46,16 @@ function selectRowsInTile(contents: ChunkContents, tile: Tile): ChunkContents {
 
 function splitDenseChunk(contents: ChunkContents): ChunkContents[] {
   const { layer, tile } = contents.key;
-  if (layer !== 'places' || tile.z === MAXIMUM_PLACES_ZOOM || countRows(contents) <= MAXIMUM_PLACES_ROW_COUNT) {
+  if (
+    layer !== 'places' ||
+    tile.z === MAXIMUM_PLACES_ZOOM ||
+    countRows(contents) <= MAXIMUM_PLACES_ROW_COUNT
+  ) {
     return [contents];
   }
-  return listDescendantTiles(tile, tile.z + 1).flatMap(quarter => splitDenseChunk(selectRowsInTile(contents, quarter)));
+  return listDescendantTiles(tile, tile.z + 1).flatMap(quarter =>
+    splitDenseChunk(selectRowsInTile(contents, quarter)),
+  );
 }
 
 /** Distributes tiles and rows among the chunks `keys`, and ignores what belongs to other chunks. */
@@ -56,20 +65,31 @@ export class ChunkContentsCollector {
   constructor(keys: ChunkKey[]) {
     for (const key of keys) {
       const groupId = formatChunkId(key);
-      this.contentsById.set(groupId, { key, groupId, tileFiles: new Map(), rowsByTable: new Map() });
+      this.contentsById.set(groupId, {
+        key,
+        groupId,
+        tileFiles: new Map(),
+        rowsByTable: new Map(),
+      });
     }
   }
 
   addTile(tile: Tile, data: Uint8Array): void {
     const key: ChunkKey =
-      tile.z < CELL_ZOOM ? { layer: 'overview', tile } : { layer: 'base', tile: getAncestorTile(tile, CELL_ZOOM) };
-    this.contentsById.get(formatChunkId(key))?.tileFiles.set(getTileFileName(tile), data);
+      tile.z < CELL_ZOOM
+        ? { layer: 'overview', tile }
+        : { layer: 'base', tile: getAncestorTile(tile, CELL_ZOOM) };
+    this.contentsById
+      .get(formatChunkId(key))
+      ?.tileFiles.set(getTileFileName(tile), data);
   }
 
   addRows({ table, layer }: ChunkRowSource, rows: ChunkRow[]): void {
     for (const row of rows) {
       const tile = getTileAt(row, CELL_ZOOM);
-      const rowsByTable = this.contentsById.get(formatChunkId({ layer, tile }))?.rowsByTable;
+      const rowsByTable = this.contentsById.get(
+        formatChunkId({ layer, tile }),
+      )?.rowsByTable;
       if (rowsByTable) {
         const tableRows = rowsByTable.get(table) ?? [];
         tableRows.push(row);
@@ -81,6 +101,8 @@ export class ChunkContentsCollector {
   listNonEmptyContents(): ChunkContents[] {
     return [...this.contentsById.values()]
       .flatMap(splitDenseChunk)
-      .filter(({ tileFiles, rowsByTable }) => tileFiles.size + rowsByTable.size > 0);
+      .filter(
+        ({ tileFiles, rowsByTable }) => tileFiles.size + rowsByTable.size > 0,
+      );
   }
 }
