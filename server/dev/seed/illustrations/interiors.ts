@@ -1,10 +1,24 @@
-import { drawCircle, drawEllipse, drawGroup, drawLine, drawPlant, drawRect, drawShape, repeatShape, selectVariant } from './shapes';
+import {
+  drawCircle,
+  drawEllipse,
+  drawGroup,
+  drawLine,
+  drawPlant,
+  drawRect,
+  drawShape,
+  repeatShape,
+  selectVariant,
+} from './shapes';
 
 const WALL_COLORS = ['#f6e3cc', '#d5e5dc', '#f3d5cc', '#d9e0f0'];
 const ACCENT_COLORS = ['#2f7f86', '#d9733f', '#3d5485', '#d9a33f'];
 
 function drawRoom(variant: number): string {
-  return drawRect(0, 0, 800, 480, selectVariant(WALL_COLORS, variant)) + drawRect(0, 480, 800, 120, '#cf9f6f') + drawRect(0, 468, 800, 14, '#fffaf0');
+  return (
+    drawRect(0, 0, 800, 480, selectVariant(WALL_COLORS, variant)) +
+    drawRect(0, 480, 800, 120, '#cf9f6f') +
+    drawRect(0, 468, 800, 14, '#fffaf0')
+  );
 }
 
 function drawSeaWindow(x: number, y: number): string {
@@ -43,12 +57,24 @@ function drawSeat(x: number, width: number, color: string): string {
 }
 
 function drawLamp(x: number): string {
-  return drawCircle(x, 220, 84, '#fff6d055') + drawLine(`M${x} 240v280m-32 0h64`, '#3b3b46', 7) + drawShape(`M${x - 30} 170h60l22 76h-104z`, '#ffe2a0');
+  return (
+    drawCircle(x, 220, 84, '#fff6d055') +
+    drawLine(`M${x} 240v280m-32 0h64`, '#3b3b46', 7) +
+    drawShape(`M${x - 30} 170h60l22 76h-104z`, '#ffe2a0')
+  );
 }
 
 export function drawLivingRoom(variant: number): string {
   const color = selectVariant(ACCENT_COLORS, variant);
-  return [drawRoom(variant), drawSeaWindow(420, 70), drawPicture(220, 110, color), drawEllipse(400, 545, 290, 36, '#f5e6cf'), drawLamp(100), drawSeat(190, 420, color), drawPlant(710, 525, 1.15)].join('');
+  return [
+    drawRoom(variant),
+    drawSeaWindow(420, 70),
+    drawPicture(220, 110, color),
+    drawEllipse(400, 545, 290, 36, '#f5e6cf'),
+    drawLamp(100),
+    drawSeat(190, 420, color),
+    drawPlant(710, 525, 1.15),
+  ].join('');
 }
 
 export function drawBedroom(variant: number): string {
@@ -71,26 +97,53 @@ export function drawBedroom(variant: number): string {
 }
 
 export function drawArmchair(variant: number): string {
-  return [drawRoom(variant + 3), drawPicture(345, 110, '#2f7f86'), drawEllipse(400, 530, 190, 20, '#00000018'), drawLamp(170), drawSeat(280, 240, selectVariant(ACCENT_COLORS, variant + 3)), drawPlant(640, 525, 1.1)].join('');
+  return [
+    drawRoom(variant + 3),
+    drawPicture(345, 110, '#2f7f86'),
+    drawEllipse(400, 530, 190, 20, '#00000018'),
+    drawLamp(170),
+    drawSeat(280, 240, selectVariant(ACCENT_COLORS, variant + 3)),
+    drawPlant(640, 525, 1.1),
+  ].join('');
 }
 
 export function drawBicycle(variant: number): string {
   const wheels = repeatShape(2, index =>
     drawGroup(
       `translate(${220 + index * 350} 420)`,
-      repeatShape(9, spoke => drawGroup(`rotate(${spoke * 20})`, drawLine('M-108 0h216', '#8d8d99', 1.5))),
-      drawLine('M-112 0a112 112 0 1 0 224 0a112 112 0 1 0-224 0', '#2c2c38', 13),
+      repeatShape(9, spoke =>
+        drawGroup(
+          `rotate(${spoke * 20})`,
+          drawLine('M-108 0h216', '#8d8d99', 1.5),
+        ),
+      ),
+      drawLine(
+        'M-112 0a112 112 0 1 0 224 0a112 112 0 1 0-224 0',
+        '#2c2c38',
+        13,
+      ),
     ),
   );
   return [
     drawRoom(variant + 1),
     drawEllipse(400, 538, 320, 14, '#00000020'),
     wheels,
-    drawLine('M220 420l110-160h190L380 420zM380 420l-62-196M570 420l-66-216', selectVariant(['#d4482b', '#2f7f86'], variant), 13),
+    drawLine(
+      'M220 420l110-160h190L380 420zM380 420l-62-196M570 420l-66-216',
+      selectVariant(['#d4482b', '#2f7f86'], variant),
+      13,
+    ),
     drawLine('M284 218h66M504 204l-10-22h-48', '#4a3328', 15),
     drawCircle(380, 420, 25, '#2c2c38'),
     drawLine('M380 420l24 44h24', '#2c2c38', 7),
-    repeatShape(5, index => drawCircle(548 + index * 18, 200 - (index % 2) * 14, 15, index % 2 ? '#f58f29' : '#4c9a6b')),
+    repeatShape(5, index =>
+      drawCircle(
+        548 + index * 18,
+        200 - (index % 2) * 14,
+        15,
+        index % 2 ? '#f58f29' : '#4c9a6b',
+      ),
+    ),
     drawShape('M528 206h112l-14 72h-84z', '#c9965a'),
   ].join('');
 }
@@ -98,15 +151,26 @@ export function drawBicycle(variant: number): string {
 export function drawGuitar(variant: number): string {
   const guitar = drawGroup(
     'translate(400 535) rotate(10)',
-    drawShape('M0 0c-140 0-130-120-78-160c14-16-40-104 78-110c118 6 64 94 78 110c52 40 62 160-78 160', '#d98c3a'),
+    drawShape(
+      'M0 0c-140 0-130-120-78-160c14-16-40-104 78-110c118 6 64 94 78 110c52 40 62 160-78 160',
+      '#d98c3a',
+    ),
     drawRect(-14, -440, 28, 260, '#4a3328'),
     drawRect(-21, -496, 42, 66, '#7b5240', 8),
     drawCircle(0, -165, 40, '#f6d9a5'),
     drawCircle(0, -165, 32, '#33211a'),
     drawRect(-38, -84, 76, 16, '#4a3328', 4),
-    repeatShape(5, index => drawLine(`M${index * 5 - 10} -76v-390`, '#f6ead2', 1)),
+    repeatShape(5, index =>
+      drawLine(`M${index * 5 - 10} -76v-390`, '#f6ead2', 1),
+    ),
   );
-  return drawRoom(variant + 3) + drawPicture(130, 120, '#d9733f') + drawEllipse(400, 535, 130, 12, '#00000020') + guitar + drawPlant(660, 525, 1.1);
+  return (
+    drawRoom(variant + 3) +
+    drawPicture(130, 120, '#d9733f') +
+    drawEllipse(400, 535, 130, 12, '#00000020') +
+    guitar +
+    drawPlant(660, 525, 1.1)
+  );
 }
 
 export function drawCat(variant: number): string {
@@ -117,8 +181,22 @@ export function drawCat(variant: number): string {
     drawEllipse(390, 400, 34, 62, '#fff1dc'),
     drawShape('M326 250l-2-78 56 42zM454 250l2-78-56 42z', fur),
     drawEllipse(390, 266, 74, 62, fur),
-    drawLine('M346 262q14 14 28 0M406 262q14 14 28 0M378 294q12 8 12-8q0 16 12 8', '#2a1c16', 4),
-    drawLine('M346 286l-50-4M346 296l-46 12M434 286l50-4M434 296l46 12', '#fff1dc', 2),
+    drawLine(
+      'M346 262q14 14 28 0M406 262q14 14 28 0M378 294q12 8 12-8q0 16 12 8',
+      '#2a1c16',
+      4,
+    ),
+    drawLine(
+      'M346 286l-50-4M346 296l-46 12M434 286l50-4M434 296l46 12',
+      '#fff1dc',
+      2,
+    ),
   ];
-  return [drawRoom(variant + 2), drawGroup('scale(2.1)', drawSeaWindow(80, 26)), drawRect(0, 508, 800, 92, selectVariant(WALL_COLORS, variant + 2)), ...cat, drawPlant(590, 484, 0.8)].join('');
+  return [
+    drawRoom(variant + 2),
+    drawGroup('scale(2.1)', drawSeaWindow(80, 26)),
+    drawRect(0, 508, 800, 92, selectVariant(WALL_COLORS, variant + 2)),
+    ...cat,
+    drawPlant(590, 484, 0.8),
+  ].join('');
 }
