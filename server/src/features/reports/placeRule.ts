@@ -1,4 +1,6 @@
 import type { AppContext } from '../../context';
+import { enqueueChunkRebuild } from '../offline/buildService';
+import { reindexPlace } from '../search/service';
 import { hidePlace, listReportedPlaces, restorePlace } from './placeRepository';
 import type { ReportTargetRule } from './targetRule';
 
@@ -8,9 +10,8 @@ async function setPlaceHidden(
   isHidden: boolean,
 ): Promise<void> {
   const { database, clock } = context;
-  await (isHidden
-    ? hidePlace(database, placeId, clock.now())
-    : restorePlace(database, placeId));
+  const location = await (isHidden ? hidePlace(database, placeId, clock.now()) : restorePlace(database, placeId));
+if (location) { await reindexPlace(context, placeId); await enqueueChunkRebuild(context, location); }
 }
 
 export const placeReportRule: ReportTargetRule = {
