@@ -26,7 +26,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       hidden_at timestamptz(3),
       check (kind <> 'pulse' or (lat is not null and expires_at is not null))
     );
-    create index on posts (author_id, created_at desc, id desc);
+    create index on posts (author_id, created_at desc, id desc) include (expires_at, hidden_at);
     create index on posts (area_number, created_at desc, id desc, lat, lng) where area_number is not null;
     create index on posts (place_id, created_at desc, id desc) where place_id is not null;
     create index on posts (created_at);

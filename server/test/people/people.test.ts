@@ -128,7 +128,9 @@ describe('search', async () => {
   it.each([
     ['  @Mira ', ['mira-k', 'elmira']],
     ['котова МИРА', ['mira-k']],
-    ['%', ['elmira']],
+    ['ко', ['mira-k']],
+['00%', ['elmira']],
+['%', []],
     ['_', []],
     [' ', []],
   ])('finds %j', async (query, expectedUsernames) => {

@@ -1,4 +1,4 @@
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../database/connection';
 import type { DB } from '../../database/generated/schema';
 import { isAfterCursor } from '../../database/timeOrder';
@@ -6,6 +6,8 @@ import type { TimeCursor } from '../../http/pagination';
 import { selectCoverUrl } from '../media/mediaSql';
 import { isFollowedBy, isUserVisible, selectFollowerCount } from './personSql';
 import type { Person, PersonListItem } from './schemas';
+
+const TRIGRAM_LENGTH = 3;
 
 export type RelatedPersonRow = PersonListItem & { relatedAt: Date };
 
@@ -71,6 +73,18 @@ export function findVisiblePerson(
     .executeTakeFirst();
 }
 
+function escapeLikePattern(text: string): string {
+  return text.replace(/[\\%_]/g, '\\$&');
+}
+
+/** The trigram index finds a word shorter than a trigram only at the start of a name. */
+function matchesWord(word: string): RawBuilder<boolean> {
+  const prefix = `${escapeLikePattern(word)}%`;
+  return word.length < TRIGRAM_LENGTH
+    ? sql`(username like ${prefix} or display_name ilike ${prefix} or display_name ilike ${`% ${prefix}`})`
+    : sql`(username like ${`%${prefix}`} or display_name ilike ${`%${prefix}`})`;
+}
+
 /** Orders an exact username first, then followed people, then matches at the start of a word. */
 export function searchPeople(
   database: Database,
@@ -78,22 +92,12 @@ export function searchPeople(
   words: string[],
   limit: number,
 ): Promise<PersonListItem[]> {
-  const patterns = words.map(word => word.replace(/[\\%_]/g, '\\$&'));
   return selectVisiblePeople(database, viewerId)
-    .where(({ and, or, eb }) =>
-      and(
-        patterns.map(pattern =>
-          or([
-            eb('username', 'like', `%${pattern}%`),
-            eb('displayName', 'ilike', `%${pattern}%`),
-          ]),
-        ),
-      ),
-    )
+.where(({ and }) => and(words.map(matchesWord)))
     .orderBy(sql`username = ${words.join('-')}`, 'desc')
     .orderBy('isFollowed', 'desc')
     .orderBy(
-      sql`(' ' || display_name || ' ' || username) ilike ${`% ${patterns[0]}%`}`,
+      sql`(' ' || display_name || ' ' || username) ilike ${`% ${escapeLikePattern(words[0])}%`}`,
       'desc',
     )
     .orderBy('username')
