@@ -1,1 +1,27 @@
-export const media = {};
+export const media = {
+  add: 'Добавить',
+  source: { library: 'Выбрать из галереи', camera: 'Сделать фото' },
+  open: { image: 'Открыть фото {{number}} из {{total}}', video: 'Открыть видео {{number}} из {{total}}' },
+  remove: { image: 'Убрать фото {{number}}', video: 'Убрать видео {{number}}' },
+  viewer: 'Фото и видео',
+  position: '{{number}} из {{total}}',
+  previous: 'Предыдущее',
+  next: 'Следующее',
+  playVideo: 'Смотреть видео',
+  videoFailed: 'Не удалось воспроизвести видео. Нажмите, чтобы повторить.',
+  uploading: 'Загрузка',
+  retryUpload: 'Загрузить ещё раз',
+  permissionDenied: 'Разрешите Okolo доступ к камере и фото.',
+  openSettings: 'Настройки',
+  unavailable: 'Не удалось открыть камеру или галерею.',
+  tooMany_one: 'Поместился только {{count}} файл.',
+  tooMany_few: 'Поместились только {{count}} файла.',
+  tooMany_many: 'Поместились только {{count}} файлов.',
+  tooMany_other: 'Поместились только {{count}} файла.',
+  saveFailed: 'Не удалось сохранить файл. Освободите место и попробуйте снова.',
+  errors: {
+    media_too_large: 'Файл больше 100 МБ. Выберите видео покороче.',
+    media_unsupported: 'Okolo не может прочитать этот файл как фото или видео.',
+    media_unavailable: 'Фото или видео больше недоступно. Уберите его и добавьте заново.',
+  },
+};

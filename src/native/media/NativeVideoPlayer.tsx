@@ -1,0 +1,31 @@
+import { useMemo, useRef, type ReactElement } from 'react';
+import Video, { ViewType, type VideoRef } from 'react-native-video';
+import type { VideoPlayerProps } from '../../platform/media';
+
+// Paused players in a feed buffer too, and Android's default is 50 s each.
+const BUFFER_CONFIG = { minBufferMs: 5000, maxBufferMs: 10_000 };
+
+export function NativeVideoPlayer({ uri, isPaused, hasControls, resizeMode, onEnd, onError, style }: VideoPlayerProps): ReactElement {
+  const videoRef = useRef<VideoRef>(null);
+  const source = useMemo(() => ({ uri, bufferConfig: BUFFER_CONFIG }), [uri]);
+  return (
+    <Video
+      ref={videoRef}
+      source={source}
+      paused={isPaused}
+      controls={hasControls}
+      resizeMode={resizeMode}
+      // A SurfaceView ignores its parent's rounded corners.
+      viewType={ViewType.TEXTURE}
+      // A paused preview must not interrupt music or voice directions.
+      disableFocus={isPaused}
+      disableAudioSessionManagement
+      onEnd={() => {
+        videoRef.current?.seek(0);
+        onEnd?.();
+      }}
+      onError={onError}
+      style={style}
+    />
+  );
+}
