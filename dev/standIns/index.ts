@@ -17,6 +17,6 @@ export function createStandIns(
     ...offlineStandIns,
     ...createBrowserMapAdapters(path => fileStore.readBytes(path)),
     ...createTripStandIns(),
-    ...createMediaStandIns(device, fileStore),
+    ...createMediaStandIns(),
   };
 }

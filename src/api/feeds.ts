@@ -1,8 +1,19 @@
 import type { Bbox, LatLng } from '@okolo/map-core/geo';
-import { keepPreviousData, useInfiniteQuery, useQuery, useQueryClient, type QueryKey } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+  type QueryKey,
+} from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { api } from './httpClient';
-import { listPagedItems, type Page, type PagedData, type PagedQuery } from './paging';
+import {
+  listPagedItems,
+  type Page,
+  type PagedData,
+  type PagedQuery,
+} from './paging';
 import { postListsQueryKey, type Post } from './postCache';
 
 const NEW_POST_CHECK_INTERVAL_MS = 60_000;
@@ -24,18 +35,30 @@ const pagingOptions = {
 
 /** The centre is not part of the key, so that walking does not reset the list, and the stored copy is found offline. */
 function getFeedQueryKey({ kind, radiusM }: FeedRequest): QueryKey {
-  return kind === 'nearby' ? [...postListsQueryKey, kind, radiusM] : [...postListsQueryKey, kind];
+  return kind === 'nearby'
+    ? [...postListsQueryKey, kind, radiusM]
+    : [...postListsQueryKey, kind];
 }
 
 function canFetchFeed({ kind, center }: FeedRequest): boolean {
   return kind !== 'nearby' || center !== null;
 }
 
-function fetchFeedPage({ kind, center, radiusM }: FeedRequest, query: { cursor?: string; limit?: number }, signal: AbortSignal): Promise<Page<Post>> {
+function fetchFeedPage(
+  { kind, center, radiusM }: FeedRequest,
+  query: { cursor?: string; limit?: number },
+  signal: AbortSignal,
+): Promise<Page<Post>> {
   if (kind === 'nearby' && center) {
-    return api.get('/feeds/nearby', { query: { ...query, ...center, radiusM }, signal });
+    return api.get('/feeds/nearby', {
+      query: { ...query, ...center, radiusM },
+      signal,
+    });
   }
-  return api.get(kind === 'hot' ? '/feeds/hot' : '/feeds/following', { query, signal });
+  return api.get(kind === 'hot' ? '/feeds/hot' : '/feeds/following', {
+    query,
+    signal,
+  });
 }
 
 interface Feed {
@@ -52,7 +75,8 @@ export function useFeed(request: FeedRequest, isOnScreen: boolean): Feed {
   const query: PagedQuery<Post> = useInfiniteQuery({
     ...pagingOptions,
     queryKey,
-    queryFn: ({ pageParam, signal }) => fetchFeedPage(request, { cursor: pageParam }, signal),
+    queryFn: ({ pageParam, signal }) =>
+      fetchFeedPage(request, { cursor: pageParam }, signal),
     enabled: canFetchFeed(request),
     refetchOnWindowFocus: false,
     refetchOnReconnect: ({ state }) => state.status === 'error',
@@ -61,18 +85,35 @@ export function useFeed(request: FeedRequest, isOnScreen: boolean): Feed {
   const newestPost = useQuery({
     queryKey: ['posts', 'newest', request.kind, request.radiusM],
     queryFn: ({ signal }) => fetchFeedPage(request, { limit: 1 }, signal),
-    enabled: isOnScreen && request.kind !== 'hot' && canFetchFeed(request) && query.isSuccess,
+    enabled:
+      isOnScreen &&
+      request.kind !== 'hot' &&
+      canFetchFeed(request) &&
+      query.isSuccess,
     refetchInterval: NEW_POST_CHECK_INTERVAL_MS,
     meta: { isEphemeral: true },
   });
   const newestId = newestPost.data?.items[0]?.id;
-  const isNewestListed = listPagedItems(query.data).some(post => post.id === newestId);
+  const isNewestListed = listPagedItems(query.data).some(
+    post => post.id === newestId,
+  );
 
   return {
     query,
-    hasNewPosts: newestId !== undefined && !isNewestListed && !query.isRefetching && newestPost.dataUpdatedAt > query.dataUpdatedAt,
+    hasNewPosts:
+      newestId !== undefined &&
+      !isNewestListed &&
+      !query.isRefetching &&
+      newestPost.dataUpdatedAt > query.dataUpdatedAt,
     reload() {
-      queryClient.setQueryData<PagedData<Post>>(queryKey, data => data && { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) });
+      queryClient.setQueryData<PagedData<Post>>(
+        queryKey,
+        data =>
+          data && {
+            pages: data.pages.slice(0, 1),
+            pageParams: data.pageParams.slice(0, 1),
+          },
+      );
       return query.refetch();
     },
   };
@@ -83,7 +124,11 @@ export function usePulses(bbox: Bbox | null): Post[] {
   const { data } = useInfiniteQuery({
     ...pagingOptions,
     queryKey: [...postListsQueryKey, 'pulses', bbox],
-    queryFn: ({ signal }) => api.get('/pulses', { query: { bbox: String(bbox), limit: MAXIMUM_PULSE_PIN_COUNT }, signal }),
+    queryFn: ({ signal }) =>
+      api.get('/pulses', {
+        query: { bbox: String(bbox), limit: MAXIMUM_PULSE_PIN_COUNT },
+        signal,
+      }),
     enabled: bbox !== null,
     placeholderData: keepPreviousData,
     gcTime: NEW_POST_CHECK_INTERVAL_MS,

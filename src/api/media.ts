@@ -30,9 +30,15 @@ export async function uploadMedia(
   return runWithChildController(signal, async controller => {
     let stallTimer = setTimeout(() => controller.abort(), STALL_TIMEOUT_MS);
 
-    function recordProgress({ loaded, total = file.sizeBytes }: AxiosProgressEvent): void {
+    function recordProgress({
+      loaded,
+      total = file.sizeBytes,
+    }: AxiosProgressEvent): void {
       clearTimeout(stallTimer);
-      stallTimer = setTimeout(() => controller.abort(), loaded < total ? STALL_TIMEOUT_MS : PROCESSING_TIMEOUT_MS);
+      stallTimer = setTimeout(
+        () => controller.abort(),
+        loaded < total ? STALL_TIMEOUT_MS : PROCESSING_TIMEOUT_MS,
+      );
       onProgress?.(Math.min(1, loaded / total));
     }
 
@@ -45,7 +51,13 @@ export async function uploadMedia(
       return response.data;
     } catch (error) {
       const hasStalled = controller.signal.aborted && !signal?.aborted;
-      throw hasStalled ? new ApiError(0, 'timeout', `upload of ${file.sizeBytes} bytes stalled`) : error;
+      throw hasStalled
+        ? new ApiError(
+            0,
+            'timeout',
+            `upload of ${file.sizeBytes} bytes stalled`,
+          )
+        : error;
     } finally {
       clearTimeout(stallTimer);
     }
@@ -53,13 +65,17 @@ export async function uploadMedia(
 }
 
 /** The absolute address of public media, such as an avatar. */
-export function usePublicMediaUri(url: string | null | undefined): string | undefined {
+export function usePublicMediaUri(
+  url: string | null | undefined,
+): string | undefined {
   const { apiUrl } = usePlatform().config;
   return url ? apiUrl + url : undefined;
 }
 
 /** The absolute address of any media that the user may see. Undefined while the session's media token first loads. */
-export function useMediaUri(url: string | null | undefined): string | undefined {
+export function useMediaUri(
+  url: string | null | undefined,
+): string | undefined {
   const publicUri = usePublicMediaUri(url);
   // The stored cache outlives an expired session. A few characters tell sessions apart without storing the token.
   const sessionTag = useSessionStore(session => session.token?.slice(0, 4));

@@ -15,7 +15,8 @@ export function useUnreadNotificationCount(): number {
 /** Refreshes every query under `notificationsQueryKey` as notifications arrive. Mounted once. */
 export function useLiveNotifications(): void {
   const queryClient = useQueryClient();
-  const refreshNotifications = (): unknown => queryClient.invalidateQueries({ queryKey: notificationsQueryKey });
+  const refreshNotifications = (): unknown =>
+    queryClient.invalidateQueries({ queryKey: notificationsQueryKey });
   useSocketEvent('notification:new', refreshNotifications);
   useSocketEvent('connect', refreshNotifications);
 }

@@ -1,4 +1,11 @@
-import { useMutation, useQuery, useQueryClient, type QueryClient, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type QueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { api, type Schema } from './httpClient';
 import { updatePagedItems, type PagedData } from './paging';
 import { removeCachedPosts } from './postCache';
@@ -14,7 +21,8 @@ export const peopleListsQueryKey = ['people', 'list'];
 export function usePerson(username: string): UseQueryResult<Person> {
   return useQuery({
     queryKey: [...profilesQueryKey, username],
-    queryFn: ({ signal }) => api.get('/people/{username}', { params: { username }, signal }),
+    queryFn: ({ signal }) =>
+      api.get('/people/{username}', { params: { username }, signal }),
   });
 }
 
@@ -23,14 +31,27 @@ interface FollowChange {
   isFollowed: boolean;
 }
 
-function applyFollowChange(queryClient: QueryClient, { userId, isFollowed }: FollowChange): void {
+function applyFollowChange(
+  queryClient: QueryClient,
+  { userId, isFollowed }: FollowChange,
+): void {
   queryClient.setQueriesData<Person>({ queryKey: profilesQueryKey }, person =>
     person?.id === userId && person.isFollowed !== isFollowed
-      ? { ...person, isFollowed, followerCount: person.followerCount + (isFollowed ? 1 : -1) }
+      ? {
+          ...person,
+          isFollowed,
+          followerCount: person.followerCount + (isFollowed ? 1 : -1),
+        }
       : undefined,
   );
-  queryClient.setQueriesData<PagedData<PersonListItem>>({ queryKey: peopleListsQueryKey }, data =>
-    updatePagedItems(data, people => people.map(person => (person.id === userId ? { ...person, isFollowed } : person))),
+  queryClient.setQueriesData<PagedData<PersonListItem>>(
+    { queryKey: peopleListsQueryKey },
+    data =>
+      updatePagedItems(data, people =>
+        people.map(person =>
+          person.id === userId ? { ...person, isFollowed } : person,
+        ),
+      ),
   );
 }
 
@@ -38,22 +59,41 @@ export function useSetFollowed(): UseMutationResult<void, Error, FollowChange> {
   const queryClient = useQueryClient();
   return useMutation({
     scope: { id: 'follow' },
-    mutationFn: ({ userId, isFollowed }) => (isFollowed ? api.put : api.delete)('/users/{userId}/follow', { params: { userId } }),
+    mutationFn: ({ userId, isFollowed }) =>
+      (isFollowed ? api.put : api.delete)('/users/{userId}/follow', {
+        params: { userId },
+      }),
     onMutate: change => applyFollowChange(queryClient, change),
-    onError: (_error, change) => applyFollowChange(queryClient, { ...change, isFollowed: !change.isFollowed }),
+    onError: (_error, change) =>
+      applyFollowChange(queryClient, {
+        ...change,
+        isFollowed: !change.isFollowed,
+      }),
     onSuccess() {
       void queryClient.invalidateQueries({ queryKey: profilesQueryKey });
-      void queryClient.invalidateQueries({ queryKey: peopleListsQueryKey, refetchType: 'none' });
-      void queryClient.invalidateQueries({ queryKey: ['posts', 'list', 'following'] });
+      void queryClient.invalidateQueries({
+        queryKey: peopleListsQueryKey,
+        refetchType: 'none',
+      });
+      void queryClient.invalidateQueries({
+        queryKey: ['posts', 'list', 'following'],
+      });
     },
   });
 }
 
 /** A block changes nearly every list, so all server data is refetched. */
-export function useSetBlocked(): UseMutationResult<void, Error, { userId: string; isBlocked: boolean }> {
+export function useSetBlocked(): UseMutationResult<
+  void,
+  Error,
+  { userId: string; isBlocked: boolean }
+> {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: ({ userId, isBlocked }) => (isBlocked ? api.put : api.delete)('/blocks/{userId}', { params: { userId } }),
+    mutationFn: ({ userId, isBlocked }) =>
+      (isBlocked ? api.put : api.delete)('/blocks/{userId}', {
+        params: { userId },
+      }),
     onSuccess(_result, { userId, isBlocked }) {
       if (isBlocked) {
         removeCachedPosts(queryClient, post => post.author.id === userId);

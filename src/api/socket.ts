@@ -19,12 +19,19 @@ export interface ServerEvents {
   'notification:new': Pick<Schema<'Notification'>, 'kind' | 'subject'>;
 }
 
-type Acknowledgement<Result> = { result: Result } | { error: Schema<'ErrorResponse'> & { status: number } };
+type Acknowledgement<Result> =
+  { result: Result } | { error: Schema<'ErrorResponse'> & { status: number } };
 
-const useSocketStore = create<{ socket: Socket | null }>(() => ({ socket: null }));
+const useSocketStore = create<{ socket: Socket | null }>(() => ({
+  socket: null,
+}));
 
 /** Returns a function that closes the socket. */
-function openSocket(apiUrl: string, token: string, onRefused: () => void): () => void {
+function openSocket(
+  apiUrl: string,
+  token: string,
+  onRefused: () => void,
+): () => void {
   const socket = io(apiUrl, {
     auth: { token },
     transports: ['websocket'],
@@ -38,10 +45,15 @@ function openSocket(apiUrl: string, token: string, onRefused: () => void): () =>
   function handleInterruption(): void {
     if (!socket.active) {
       onRefused();
-      retryTimer = setTimeout(() => socket.connect(), MAXIMUM_RECONNECTION_DELAY_MS);
+      retryTimer = setTimeout(
+        () => socket.connect(),
+        MAXIMUM_RECONNECTION_DELAY_MS,
+      );
     }
   }
-  socket.on('connect_error', handleInterruption).on('disconnect', handleInterruption);
+  socket
+    .on('connect_error', handleInterruption)
+    .on('disconnect', handleInterruption);
   useSocketStore.setState({ socket });
 
   return () => {
@@ -61,16 +73,23 @@ export function useSocketConnection(): void {
 
   useEffect(() => {
     // When the session has ended, the account request gets a 401 and signs the app out.
-    const checkSession = (): unknown => queryClient.invalidateQueries({ queryKey: accountQueryKey });
-    return token && isForeground && isConnected ? openSocket(apiUrl, token, checkSession) : undefined;
+    const checkSession = (): unknown =>
+      queryClient.invalidateQueries({ queryKey: accountQueryKey });
+    return token && isForeground && isConnected
+      ? openSocket(apiUrl, token, checkSession)
+      : undefined;
   }, [apiUrl, queryClient, token, isForeground, isConnected]);
 }
 
-export function useSocketEvent<Name extends keyof ServerEvents>(eventName: Name, handler: (payload: ServerEvents[Name]) => unknown): void {
+export function useSocketEvent<Name extends keyof ServerEvents>(
+  eventName: Name,
+  handler: (payload: ServerEvents[Name]) => unknown,
+): void {
   const socket = useSocketStore(state => state.socket);
   const handleEvent = useEffectEvent(handler);
   useEffect(() => {
-    const listener = (payload: ServerEvents[Name]): unknown => handleEvent(payload);
+    const listener = (payload: ServerEvents[Name]): unknown =>
+      handleEvent(payload);
     socket?.on<string>(eventName, listener);
     return () => {
       socket?.off<string>(eventName, listener);
@@ -79,16 +98,27 @@ export function useSocketEvent<Name extends keyof ServerEvents>(eventName: Name,
 }
 
 /** Resolves to the server's result, and rejects with an ApiError as an HTTP call does. */
-export async function sendSocketEvent<Result>(eventName: string, payload: object): Promise<Result> {
+export async function sendSocketEvent<Result>(
+  eventName: string,
+  payload: object,
+): Promise<Result> {
   const { socket } = useSocketStore.getState();
   if (!socket?.connected) {
-    throw new ApiError(0, 'network_error', `socket is not connected for ${eventName}`);
+    throw new ApiError(
+      0,
+      'network_error',
+      `socket is not connected for ${eventName}`,
+    );
   }
   const acknowledgement: Acknowledgement<Result> = await socket
     .timeout(REQUEST_TIMEOUT_MS)
     .emitWithAck(eventName, payload)
     .catch((error: Error) => {
-      throw new ApiError(0, 'timeout', `${eventName} was not acknowledged: ${error.message}`);
+      throw new ApiError(
+        0,
+        'timeout',
+        `${eventName} was not acknowledged: ${error.message}`,
+      );
     });
   if ('error' in acknowledgement) {
     const { status, code, message, ...details } = acknowledgement.error;

@@ -19,7 +19,9 @@ export interface PickRequest {
 
 export interface MediaPicker {
   /** Resolves to no files when the user cancels. Some Android galleries ignore `maximumCount`. */
-  pickMedia(request: PickRequest): Promise<LocalMedia[] | 'permissionDenied' | 'unavailable'>;
+  pickMedia(
+    request: PickRequest,
+  ): Promise<LocalMedia[] | 'permissionDenied' | 'unavailable'>;
 }
 
 export interface ImageResizer {

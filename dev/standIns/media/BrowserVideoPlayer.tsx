@@ -4,7 +4,15 @@ import type { VideoPlayerProps } from '../../../src/platform/media';
 
 const FILL_STYLE = { width: '100%', height: '100%' };
 
-export function BrowserVideoPlayer({ uri, isPaused, hasControls, resizeMode, onEnd, onError, style }: VideoPlayerProps): ReactElement {
+export function BrowserVideoPlayer({
+  uri,
+  isPaused,
+  hasControls,
+  resizeMode,
+  onEnd,
+  onError,
+  style,
+}: VideoPlayerProps): ReactElement {
   const videoRef = useRef<HTMLVideoElement>(null);
   useEffect(() => {
     if (isPaused) {
@@ -16,7 +24,15 @@ export function BrowserVideoPlayer({ uri, isPaused, hasControls, resizeMode, onE
   }, [isPaused, uri]);
   return (
     <View style={style}>
-      <video ref={videoRef} src={uri} controls={hasControls} playsInline onEnded={onEnd} onError={onError} style={{ ...FILL_STYLE, objectFit: resizeMode }} />
+      <video
+        ref={videoRef}
+        src={uri}
+        controls={hasControls}
+        playsInline
+        onEnded={onEnd}
+        onError={onError}
+        style={{ ...FILL_STYLE, objectFit: resizeMode }}
+      />
     </View>
   );
 }

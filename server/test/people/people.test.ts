@@ -129,8 +129,8 @@ describe('search', async () => {
     ['  @Mira ', ['mira-k', 'elmira']],
     ['котова МИРА', ['mira-k']],
     ['ко', ['mira-k']],
-['00%', ['elmira']],
-['%', []],
+    ['00%', ['elmira']],
+    ['%', []],
     ['_', []],
     [' ', []],
   ])('finds %j', async (query, expectedUsernames) => {
@@ -177,7 +177,7 @@ describe('personal page', () => {
     const paths = [
       `/people/${ana.username}`,
       `/@${ana.username}`,
-      `/p/${post.id}`,
+      `/post/${post.id}`,
       avatar.thumbnailUrl,
       photo.url,
     ];

@@ -1,7 +1,7 @@
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { z } from 'zod';
 import { runInTransaction } from '../../src/database/transaction';
-import { disconnectUser, emitToUsers } from '../../src/realtime/broadcast';
+import { emitToUsers } from '../../src/realtime/broadcast';
 import { registerSocketEvent } from '../../src/realtime/socketEvents';
 import { ResourceRegistry } from '../../src/resources';
 import { connectSocket, waitForEvent } from '../support/socketClient';
@@ -61,9 +61,9 @@ it('reaches a socket on another server instance through PostgreSQL', async () =>
   expect(await event).toEqual({ text: 'я'.repeat(5000) });
 });
 
-it('closes the sockets of a user', async () => {
+it('closes the socket at sign-out', async () => {
   const ben = await server.createTestUser();
   const socket = await connectSocket(server.url, ben.token);
-  await disconnectUser(server.context, ben.id);
+  await ben.api.delete('/auth/session').expect(204);
   await vi.waitFor(() => expect(socket.connected).toBe(false));
 });

@@ -10,10 +10,14 @@ import { AppText, Icon, Touchable } from '../common';
 import { PlayBadge, useDisplayUri, type DisplayedMedia } from './MediaImage';
 
 /** At most one video plays at a time. */
-const usePlaybackStore = create<{ playerId: string | null }>(() => ({ playerId: null }));
+const usePlaybackStore = create<{ playerId: string | null }>(() => ({
+  playerId: null,
+}));
 
 function stopPlayback(playerId: string): void {
-  usePlaybackStore.setState(state => (state.playerId === playerId ? { playerId: null } : state));
+  usePlaybackStore.setState(state =>
+    state.playerId === playerId ? { playerId: null } : state,
+  );
 }
 
 function formatPlayTime(durationS: number): string {
@@ -29,7 +33,11 @@ interface InlineVideoProps {
 }
 
 /** Plays on a tap, and stops when its screen is left. In a recycled row, give it the media's id as `key`. */
-export function InlineVideo({ media, onEnd, style }: InlineVideoProps): ReactElement {
+export function InlineVideo({
+  media,
+  onEnd,
+  style,
+}: InlineVideoProps): ReactElement {
   const { t } = useTranslation('media');
   const styles = useStyles();
   const { VideoPlayer } = usePlatform();
@@ -41,7 +49,10 @@ export function InlineVideo({ media, onEnd, style }: InlineVideoProps): ReactEle
   const [hasFailed, setHasFailed] = useState(false);
   const durationS = 'durationS' in media ? media.durationS : null;
 
-  useEffect(() => () => stopPlayback(playerId), [playerId, isFocused, isForeground]);
+  useEffect(
+    () => () => stopPlayback(playerId),
+    [playerId, isFocused, isForeground],
+  );
 
   return (
     <View style={[styles.frame, style]}>
@@ -71,10 +82,23 @@ export function InlineVideo({ media, onEnd, style }: InlineVideoProps): ReactEle
             usePlaybackStore.setState({ playerId });
           }}
         >
-          {hasFailed ? <Icon name="refresh" size={28} color="onMedia" /> : <PlayBadge size={56} />}
-          {hasFailed && <AppText color="onMedia" isCentered>{t('videoFailed')}</AppText>}
+          {hasFailed ? (
+            <Icon name="refresh" size={28} color="onMedia" />
+          ) : (
+            <PlayBadge size={56} />
+          )}
+          {hasFailed && (
+            <AppText color="onMedia" isCentered>
+              {t('videoFailed')}
+            </AppText>
+          )}
           {durationS !== null && (
-            <AppText variant="captionStrong" color="onMedia" isNumeric style={styles.duration}>
+            <AppText
+              variant="captionStrong"
+              color="onMedia"
+              isNumeric
+              style={styles.duration}
+            >
               {formatPlayTime(durationS)}
             </AppText>
           )}
@@ -86,9 +110,21 @@ export function InlineVideo({ media, onEnd, style }: InlineVideoProps): ReactEle
 
 const useStyles = defineStyles(({ colors }) => ({
   frame: { overflow: 'hidden', backgroundColor: colors.media },
-  cover: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm, padding: spacing.lg },
+  cover: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    padding: spacing.lg,
+  },
   duration: {
-    position: 'absolute', right: spacing.md, bottom: spacing.md, overflow: 'hidden',
-    paddingHorizontal: spacing.sm, paddingVertical: 2, borderRadius: radius.tile, backgroundColor: colors.scrim,
+    position: 'absolute',
+    right: spacing.md,
+    bottom: spacing.md,
+    overflow: 'hidden',
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 2,
+    borderRadius: radius.tile,
+    backgroundColor: colors.scrim,
   },
 }));

@@ -23,7 +23,15 @@ interface MediaFieldProps {
 }
 
 /** A form field that uploads photos as they are picked. */
-export function MediaField({ label, value, onChange, onPendingChange, maximumCount, allowsVideo = false, error }: MediaFieldProps): ReactElement {
+export function MediaField({
+  label,
+  value,
+  onChange,
+  onPendingChange,
+  maximumCount,
+  allowsVideo = false,
+  error,
+}: MediaFieldProps): ReactElement {
   const { t } = useTranslation('media');
   const styles = useStyles();
   const pickMedia = useMediaPicker();
@@ -38,33 +46,72 @@ export function MediaField({ label, value, onChange, onPendingChange, maximumCou
   }, [isPending]);
 
   async function addFiles(source: PickRequest['source']): Promise<void> {
-    queue.addFiles(await pickMedia({ source, allowsVideo, maximumCount: remainingCount }));
+    queue.addFiles(
+      await pickMedia({ source, allowsVideo, maximumCount: remainingCount }),
+    );
   }
 
   const items = [
-    ...value.map(media => ({ key: media.id, media, onRemove: () => onChange(value.filter(other => other !== media)) })),
-    ...queue.files.map((file, index) => ({ key: file.uri, media: file, progress: index === 0 ? queue.progress : 0, onRemove: () => queue.removeFile(file) })),
+    ...value.map(media => ({
+      key: media.id,
+      media,
+      onRemove: () => onChange(value.filter(other => other !== media)),
+    })),
+    ...queue.files.map((file, index) => ({
+      key: file.uri,
+      media: file,
+      progress: index === 0 ? queue.progress : 0,
+      onRemove: () => queue.removeFile(file),
+    })),
   ];
   return (
     <View style={styles.field}>
-      <AppText variant="captionStrong" color="onSurfaceVariant">{label}</AppText>
+      <AppText variant="captionStrong" color="onSurfaceVariant">
+        {label}
+      </AppText>
       <MediaStrip items={items}>
         {remainingCount > 0 && (
-          <Touchable label={`${t('add')}: ${label}`} onPress={() => setIsChoosingSource(true)} style={styles.addButton}>
+          <Touchable
+            label={`${t('add')}: ${label}`}
+            onPress={() => setIsChoosingSource(true)}
+            style={styles.addButton}
+          >
             <Icon name="camera-outline" size={26} color="primary" />
-            <AppText variant="captionStrong" color="primary" numberOfLines={1}>{t('add')}</AppText>
+            <AppText variant="captionStrong" color="primary" numberOfLines={1}>
+              {t('add')}
+            </AppText>
           </Touchable>
         )}
       </MediaStrip>
-      {queue.error ? <Banner tone="error" icon="refresh" title={t('retryUpload')} message={getErrorMessage(queue.error)} onPress={queue.retry} /> : null}
-      {error ? <AppText variant="caption" color="error" role="alert">{error}</AppText> : null}
+      {queue.error ? (
+        <Banner
+          tone="error"
+          icon="refresh"
+          title={t('retryUpload')}
+          message={getErrorMessage(queue.error)}
+          onPress={queue.retry}
+        />
+      ) : null}
+      {error ? (
+        <AppText variant="caption" color="error" role="alert">
+          {error}
+        </AppText>
+      ) : null}
       <OptionSheet
         isVisible={isChoosingSource}
         title={label}
         onClose={() => setIsChoosingSource(false)}
         options={[
-          { label: t('source.library'), icon: 'images-outline', onSelect: () => addFiles('library') },
-          { label: t('source.camera'), icon: 'camera-outline', onSelect: () => addFiles('camera') },
+          {
+            label: t('source.library'),
+            icon: 'images-outline',
+            onSelect: () => addFiles('library'),
+          },
+          {
+            label: t('source.camera'),
+            icon: 'camera-outline',
+            onSelect: () => addFiles('camera'),
+          },
         ]}
       />
     </View>
@@ -74,7 +121,12 @@ export function MediaField({ label, value, onChange, onPendingChange, maximumCou
 const useStyles = defineStyles(({ colors }) => ({
   field: { gap: 6 },
   addButton: {
-    width: STRIP_TILE_SIZE, height: STRIP_TILE_SIZE, alignItems: 'center', justifyContent: 'center',
-    gap: spacing.xs, borderRadius: radius.control, backgroundColor: colors.primaryContainer,
+    width: STRIP_TILE_SIZE,
+    height: STRIP_TILE_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    borderRadius: radius.control,
+    backgroundColor: colors.primaryContainer,
   },
 }));

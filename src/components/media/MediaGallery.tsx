@@ -16,7 +16,12 @@ const TILE_GAP = 3;
 
 function getAspectRatio(media: Media[]): number {
   const [{ width, height }] = media;
-  return media.length > 1 ? MOSAIC_ASPECT_RATIO : Math.min(Math.max(width / height, MINIMUM_ASPECT_RATIO), MAXIMUM_ASPECT_RATIO);
+  return media.length > 1
+    ? MOSAIC_ASPECT_RATIO
+    : Math.min(
+        Math.max(width / height, MINIMUM_ASPECT_RATIO),
+        MAXIMUM_ASPECT_RATIO,
+      );
 }
 
 interface MediaGalleryProps {
@@ -25,26 +30,49 @@ interface MediaGalleryProps {
 }
 
 /** One photo or video, or a mosaic of the first three. A tap opens the full-screen viewer. */
-export function MediaGallery({ media, style }: MediaGalleryProps): ReactElement | null {
+export function MediaGallery({
+  media,
+  style,
+}: MediaGalleryProps): ReactElement | null {
   const { t } = useTranslation('media');
   const styles = useStyles();
   const [viewedId, setViewedId] = useState<string | null>(null);
   if (media.length === 0) {
     return null;
   }
-  const frameStyle = [styles.gallery, { aspectRatio: getAspectRatio(media) }, style];
+  const frameStyle = [
+    styles.gallery,
+    { aspectRatio: getAspectRatio(media) },
+    style,
+  ];
   if (media.length === 1 && media[0].kind === 'video') {
-    return <InlineVideo key={media[0].id} media={media[0]} style={frameStyle} />;
+    return (
+      <InlineVideo key={media[0].id} media={media[0]} style={frameStyle} />
+    );
   }
 
   function renderTile(index: number, tileStyle: ViewStyle): ReactElement {
-    const extraCount = index === MOSAIC_TILE_COUNT - 1 ? media.length - MOSAIC_TILE_COUNT : 0;
+    const extraCount =
+      index === MOSAIC_TILE_COUNT - 1 ? media.length - MOSAIC_TILE_COUNT : 0;
     return (
-      <Touchable label={t(`open.${media[index].kind}`, { number: index + 1, total: media.length })} onPress={() => setViewedId(media[index].id)} style={tileStyle}>
-        <MediaImage media={media[index]} isThumbnail={index > 0 && media.length > 2} style={StyleSheet.absoluteFill} />
+      <Touchable
+        label={t(`open.${media[index].kind}`, {
+          number: index + 1,
+          total: media.length,
+        })}
+        onPress={() => setViewedId(media[index].id)}
+        style={tileStyle}
+      >
+        <MediaImage
+          media={media[index]}
+          isThumbnail={index > 0 && media.length > 2}
+          style={StyleSheet.absoluteFill}
+        />
         {extraCount > 0 && (
           <View style={styles.extraCount}>
-            <AppText variant="title" color="onMedia">+{extraCount}</AppText>
+            <AppText variant="title" color="onMedia">
+              +{extraCount}
+            </AppText>
           </View>
         )}
       </Touchable>
@@ -61,15 +89,32 @@ export function MediaGallery({ media, style }: MediaGalleryProps): ReactElement 
           {media.length > 2 && renderTile(2, styles.tile)}
         </View>
       )}
-      {viewedIndex >= 0 && <MediaViewer media={media} initialIndex={viewedIndex} onClose={() => setViewedId(null)} />}
+      {viewedIndex >= 0 && (
+        <MediaViewer
+          media={media}
+          initialIndex={viewedIndex}
+          onClose={() => setViewedId(null)}
+        />
+      )}
     </View>
   );
 }
 
 const useStyles = defineStyles(({ colors }) => ({
-  gallery: { width: '100%', flexDirection: 'row', gap: TILE_GAP, overflow: 'hidden', borderRadius: radius.image },
+  gallery: {
+    width: '100%',
+    flexDirection: 'row',
+    gap: TILE_GAP,
+    overflow: 'hidden',
+    borderRadius: radius.image,
+  },
   column: { flex: 1, gap: TILE_GAP },
   tile: { flex: 1 },
   largeTile: { flex: 2 },
-  extraCount: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.scrim },
+  extraCount: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.scrim,
+  },
 }));

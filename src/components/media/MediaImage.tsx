@@ -1,5 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Image,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { useMediaUri, type Media } from '../../api/media';
 import { usePlatform } from '../../platform';
 import type { LocalMedia } from '../../platform/media';
@@ -8,9 +14,14 @@ import { Icon } from '../common';
 
 export type DisplayedMedia = Media | LocalMedia;
 
-export function useDisplayUri(media: DisplayedMedia, isThumbnail = false): string | undefined {
+export function useDisplayUri(
+  media: DisplayedMedia,
+  isThumbnail = false,
+): string | undefined {
   const isLocal = 'uri' in media;
-  const remoteUri = useMediaUri(isLocal ? null : (isThumbnail && media.thumbnailUrl) || media.url);
+  const remoteUri = useMediaUri(
+    isLocal ? null : (isThumbnail && media.thumbnailUrl) || media.url,
+  );
   return isLocal ? media.uri : remoteUri;
 }
 
@@ -32,7 +43,11 @@ interface MediaImageProps {
 }
 
 /** A photo, or the first frame of a video, over its dominant colour. */
-export function MediaImage({ media, isThumbnail, style }: MediaImageProps): ReactElement {
+export function MediaImage({
+  media,
+  isThumbnail,
+  style,
+}: MediaImageProps): ReactElement {
   const styles = useStyles();
   const { VideoPlayer } = usePlatform();
   const uri = useDisplayUri(media, isThumbnail);
@@ -41,11 +56,33 @@ export function MediaImage({ media, isThumbnail, style }: MediaImageProps): Reac
   const hasFailed = uri !== undefined && uri === failedUri;
 
   return (
-    <View aria-hidden style={[styles.frame, backgroundColor ? { backgroundColor } : null, style]}>
+    <View
+      aria-hidden
+      style={[
+        styles.frame,
+        backgroundColor ? { backgroundColor } : null,
+        style,
+      ]}
+    >
       {uri && media.kind === 'image' && (
-        <Image key={uri} source={{ uri }} onLoad={() => setFailedUri(undefined)} onError={() => setFailedUri(uri)} style={StyleSheet.absoluteFill} />
+        <Image
+          key={uri}
+          source={{ uri }}
+          onLoad={() => setFailedUri(undefined)}
+          onError={() => setFailedUri(uri)}
+          style={StyleSheet.absoluteFill}
+        />
       )}
-      {uri && media.kind === 'video' && <VideoPlayer key={uri} uri={uri} isPaused hasControls={false} resizeMode="cover" style={StyleSheet.absoluteFill} />}
+      {uri && media.kind === 'video' && (
+        <VideoPlayer
+          key={uri}
+          uri={uri}
+          isPaused
+          hasControls={false}
+          resizeMode="cover"
+          style={StyleSheet.absoluteFill}
+        />
+      )}
       {media.kind === 'video' && <PlayBadge size={isThumbnail ? 32 : 56} />}
       {hasFailed && <Icon name="image-outline" size={28} color="onMedia" />}
     </View>
@@ -53,6 +90,18 @@ export function MediaImage({ media, isThumbnail, style }: MediaImageProps): Reac
 }
 
 const useStyles = defineStyles(({ colors }) => ({
-  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden', pointerEvents: 'none', backgroundColor: colors.inverseSurface },
-  playBadge: { alignItems: 'center', justifyContent: 'center', paddingLeft: 3, borderRadius: radius.full, backgroundColor: colors.scrim },
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    pointerEvents: 'none',
+    backgroundColor: colors.inverseSurface,
+  },
+  playBadge: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingLeft: 3,
+    borderRadius: radius.full,
+    backgroundColor: colors.scrim,
+  },
 }));

@@ -7,14 +7,23 @@ import { showToast } from '../common';
 const MAXIMUM_PHOTO_SIZE_PX = 2048;
 
 /** Returns a function that resolves to files ready for upload, and tells the user about any that it leaves out. */
-export function useMediaPicker(): (request: PickRequest) => Promise<LocalMedia[]> {
+export function useMediaPicker(): (
+  request: PickRequest,
+) => Promise<LocalMedia[]> {
   const { t } = useTranslation('media');
   const { mediaPicker, imageResizer, links } = usePlatform();
 
   async function prepareFile(file: LocalMedia): Promise<LocalMedia | null> {
-    const preparedFile = file.kind === 'image' ? await imageResizer.shrinkImage(file.uri, MAXIMUM_PHOTO_SIZE_PX).catch(() => null) : file;
+    const preparedFile =
+      file.kind === 'image'
+        ? await imageResizer
+            .shrinkImage(file.uri, MAXIMUM_PHOTO_SIZE_PX)
+            .catch(() => null)
+        : file;
     if (!preparedFile || preparedFile.sizeBytes > MAXIMUM_UPLOAD_SIZE_BYTES) {
-      showToast(t(preparedFile ? 'errors.media_too_large' : 'errors.media_unsupported'));
+      showToast(
+        t(preparedFile ? 'errors.media_too_large' : 'errors.media_unsupported'),
+      );
       return null;
     }
     return preparedFile;
@@ -23,7 +32,10 @@ export function useMediaPicker(): (request: PickRequest) => Promise<LocalMedia[]
   return async request => {
     const result = await mediaPicker.pickMedia(request);
     if (typeof result === 'string') {
-      const action = { label: t('openSettings'), onPress: () => links.openSystemSettings() };
+      const action = {
+        label: t('openSettings'),
+        onPress: () => links.openSystemSettings(),
+      };
       showToast(t(result), result === 'permissionDenied' ? action : undefined);
       return [];
     }

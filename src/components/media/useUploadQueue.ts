@@ -14,11 +14,16 @@ interface UploadQueue {
 }
 
 /** Uploads files one after another. A failure stops the queue until the file is retried or removed. */
-export function useUploadQueue(onUploaded: (media: Media) => void): UploadQueue {
+export function useUploadQueue(
+  onUploaded: (media: Media) => void,
+): UploadQueue {
   const platform = usePlatform();
   const [files, setFiles] = useState<LocalMedia[]>([]);
   const [progress, setProgress] = useState(0);
-  const [failure, setFailure] = useState<{ file: LocalMedia; error: unknown } | null>(null);
+  const [failure, setFailure] = useState<{
+    file: LocalMedia;
+    error: unknown;
+  } | null>(null);
   const [currentFile] = files;
   const error = failure && failure.file === currentFile ? failure.error : null;
 
@@ -37,9 +42,14 @@ export function useUploadQueue(onUploaded: (media: Media) => void): UploadQueue 
     }
     const controller = new AbortController();
     setProgress(0);
-    uploadMedia(platform, currentFile, { signal: controller.signal, onProgress: setProgress }).then(
+    uploadMedia(platform, currentFile, {
+      signal: controller.signal,
+      onProgress: setProgress,
+    }).then(
       media => finishUpload(currentFile, media),
-      uploadError => controller.signal.aborted || setFailure({ file: currentFile, error: uploadError }),
+      uploadError =>
+        controller.signal.aborted ||
+        setFailure({ file: currentFile, error: uploadError }),
     );
     return () => controller.abort();
   }, [platform, currentFile, error]);
@@ -49,7 +59,8 @@ export function useUploadQueue(onUploaded: (media: Media) => void): UploadQueue 
     progress,
     error,
     removeFile,
-    addFiles: newFiles => setFiles(queuedFiles => [...queuedFiles, ...newFiles]),
+    addFiles: newFiles =>
+      setFiles(queuedFiles => [...queuedFiles, ...newFiles]),
     retry: () => setFailure(null),
   };
 }

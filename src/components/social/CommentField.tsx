@@ -1,8 +1,21 @@
-import { useEffect, useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
+import {
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { useCreateComment } from '../../api/comments';
-import { defineStyles, fonts, MINIMUM_TOUCH_SIZE, radius, spacing, useTheme } from '../../styles';
+import {
+  defineStyles,
+  fonts,
+  MINIMUM_TOUCH_SIZE,
+  radius,
+  spacing,
+  useTheme,
+} from '../../styles';
 import { AppText, FormError, Icon, IconButton } from '../common';
 import { updateCommentDraft, useCommentDraft } from './commentDrafts';
 
@@ -13,7 +26,13 @@ export interface CommentFieldHandle {
 }
 
 /** Its text survives closing the sheet and restarting the app. */
-export function CommentField({ postId, ref }: { postId: string; ref?: Ref<CommentFieldHandle> }): ReactElement {
+export function CommentField({
+  postId,
+  ref,
+}: {
+  postId: string;
+  ref?: Ref<CommentFieldHandle>;
+}): ReactElement {
   const { t } = useTranslation('feed');
   const styles = useStyles();
   const { colors, scheme } = useTheme();
@@ -30,10 +49,12 @@ export function CommentField({ postId, ref }: { postId: string; ref?: Ref<Commen
 
   function sendComment(): void {
     // Unlike a callback of `mutate`, the promise settles also after the sheet has closed.
-    createComment.mutateAsync({ body: { text, parentId: parent?.id }, idempotencyKey }).then(
-      () => updateCommentDraft(postId, { text: '', parent: null }),
-      () => {},
-    );
+    createComment
+      .mutateAsync({ body: { text, parentId: parent?.id }, idempotencyKey })
+      .then(
+        () => updateCommentDraft(postId, { text: '', parent: null }),
+        () => {},
+      );
   }
 
   return (
@@ -42,10 +63,20 @@ export function CommentField({ postId, ref }: { postId: string; ref?: Ref<Commen
       {parent && (
         <View style={styles.reply}>
           <Icon name="arrow-undo-outline" size={16} color="primary" />
-          <AppText variant="captionStrong" color="primary" numberOfLines={1} style={styles.replyText}>
+          <AppText
+            variant="captionStrong"
+            color="primary"
+            numberOfLines={1}
+            style={styles.replyText}
+          >
             {t('comments.replyingTo', { name: parent.authorName })}
           </AppText>
-          <IconButton icon="close" color="onSurfaceVariant" label={t('comments.cancelReply')} onPress={() => updateCommentDraft(postId, { parent: null })} />
+          <IconButton
+            icon="close"
+            color="onSurfaceVariant"
+            label={t('comments.cancelReply')}
+            onPress={() => updateCommentDraft(postId, { parent: null })}
+          />
         </View>
       )}
       <View style={styles.row}>
@@ -60,10 +91,20 @@ export function CommentField({ postId, ref }: { postId: string; ref?: Ref<Commen
           maxLength={MAXIMUM_COMMENT_LENGTH}
           maxFontSizeMultiplier={1.8}
           value={text}
-          onChangeText={newText => createComment.isPending || updateCommentDraft(postId, { text: newText })}
+          onChangeText={newText =>
+            createComment.isPending ||
+            updateCommentDraft(postId, { text: newText })
+          }
           style={styles.input}
         />
-        <IconButton icon="arrow-up" color="onPrimary" label={t('comments.send')} isDisabled={!text.trim() || createComment.isPending} onPress={sendComment} style={styles.sendButton} />
+        <IconButton
+          icon="arrow-up"
+          color="onPrimary"
+          label={t('comments.send')}
+          isDisabled={!text.trim() || createComment.isPending}
+          onPress={sendComment}
+          style={styles.sendButton}
+        />
       </View>
     </View>
   );
@@ -71,12 +112,26 @@ export function CommentField({ postId, ref }: { postId: string; ref?: Ref<Commen
 
 const useStyles = defineStyles(({ colors }) => ({
   field: { gap: spacing.xs },
-  reply: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginVertical: -spacing.xs },
+  reply: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginVertical: -spacing.xs,
+  },
   replyText: { flex: 1 },
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
   input: {
-    flex: 1, minHeight: MINIMUM_TOUCH_SIZE, maxHeight: 120, paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.md,
-    borderRadius: radius.card, fontFamily: fonts.regular, fontSize: 16, color: colors.onSurface, backgroundColor: colors.surfaceVariant,
+    flex: 1,
+    minHeight: MINIMUM_TOUCH_SIZE,
+    maxHeight: 120,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.md,
+    borderRadius: radius.card,
+    fontFamily: fonts.regular,
+    fontSize: 16,
+    color: colors.onSurface,
+    backgroundColor: colors.surfaceVariant,
   },
   sendButton: { backgroundColor: colors.primary },
 }));

@@ -9,7 +9,10 @@ interface FollowButtonProps extends Pick<ButtonProps, 'isCompact' | 'style'> {
 }
 
 /** Renders nothing for the signed-in user. */
-export function FollowButton({ person, ...buttonProps }: FollowButtonProps): ReactElement | null {
+export function FollowButton({
+  person,
+  ...buttonProps
+}: FollowButtonProps): ReactElement | null {
   const { t } = useTranslation('feed');
   const { mutate: setFollowed } = useSetFollowed();
   if (useAccount().id === person.id) {
@@ -19,7 +22,9 @@ export function FollowButton({ person, ...buttonProps }: FollowButtonProps): Rea
     <Button
       label={t(person.isFollowed ? 'people.following' : 'people.follow')}
       variant={person.isFollowed ? 'secondary' : 'primary'}
-      onPress={() => setFollowed({ userId: person.id, isFollowed: !person.isFollowed })}
+      onPress={() =>
+        setFollowed({ userId: person.id, isFollowed: !person.isFollowed })
+      }
       {...buttonProps}
     />
   );

@@ -8,7 +8,17 @@ interface PersonAvatarProps {
   size?: number;
 }
 
-export function PersonAvatar({ person, size }: PersonAvatarProps): ReactElement {
+export function PersonAvatar({
+  person,
+  size,
+}: PersonAvatarProps): ReactElement {
   const uri = usePublicMediaUri(person.avatarUrl);
-  return <Avatar key={uri} name={person.displayName} source={uri ? { uri } : null} size={size} />;
+  return (
+    <Avatar
+      key={uri}
+      name={person.displayName}
+      source={uri ? { uri } : null}
+      size={size}
+    />
+  );
 }

@@ -4,12 +4,18 @@ import { useAppNavigation } from '../../navigation/types';
 import { ListRow, type ListRowProps } from '../common';
 import { PersonAvatar } from './PersonAvatar';
 
-interface PersonRowProps extends Pick<ListRowProps, 'subtitle' | 'trailing' | 'onPress' | 'hasDivider'> {
+interface PersonRowProps extends Pick<
+  ListRowProps,
+  'subtitle' | 'trailing' | 'onPress' | 'hasDivider'
+> {
   person: PersonSummary;
 }
 
 /** By default it shows the username and opens the person's page. */
-export function PersonRow({ person, ...rowProps }: PersonRowProps): ReactElement {
+export function PersonRow({
+  person,
+  ...rowProps
+}: PersonRowProps): ReactElement {
   const navigation = useAppNavigation();
   return (
     <ListRow

@@ -22,7 +22,9 @@ export function PlacePhotos({ place }: { place: PostPlace }): ReactElement {
 
   function openComposer(): void {
     const { id, nameLocal, names, countryCode, category } = place;
-    navigation.push('Composer', { place: { id, nameLocal, names, countryCode, category } });
+    navigation.push('Composer', {
+      place: { id, nameLocal, names, countryCode, category },
+    });
   }
 
   function renderCaption(index: number): ReactElement {
@@ -32,10 +34,23 @@ export function PlacePhotos({ place }: { place: PostPlace }): ReactElement {
       navigation.push('Post', { postId });
     };
     return (
-      <Touchable label={`${t('post.open')}: ${author.displayName}`} onPress={openPost} style={styles.caption}>
+      <Touchable
+        label={`${t('post.open')}: ${author.displayName}`}
+        onPress={openPost}
+        style={styles.caption}
+      >
         <PersonAvatar person={author} size={32} />
-        <AppText variant="bodyStrong" color="onMedia" numberOfLines={1} style={styles.authorName}>{author.displayName}</AppText>
-        <AppText variant="bodyStrong" color="inversePrimary">{t('post.open')}</AppText>
+        <AppText
+          variant="bodyStrong"
+          color="onMedia"
+          numberOfLines={1}
+          style={styles.authorName}
+        >
+          {author.displayName}
+        </AppText>
+        <AppText variant="bodyStrong" color="inversePrimary">
+          {t('post.open')}
+        </AppText>
       </Touchable>
     );
   }
@@ -44,27 +59,50 @@ export function PlacePhotos({ place }: { place: PostPlace }): ReactElement {
     return <Skeleton height={68} borderRadius={radius.control} />;
   }
   if (photos.length === 0) {
-    return <Banner icon="camera-outline" title={t('placePhotos.add')} message={query.isSuccess ? t('placePhotos.empty') : undefined} onPress={openComposer} />;
+    return (
+      <Banner
+        icon="camera-outline"
+        title={t('placePhotos.add')}
+        message={query.isSuccess ? t('placePhotos.empty') : undefined}
+        onPress={openComposer}
+      />
+    );
   }
   return (
     <View>
-      <SectionHeader title={t('placePhotos.title')} action={{ label: t('media:add'), onPress: openComposer }} />
+      <SectionHeader
+        title={t('placePhotos.title')}
+        action={{ label: t('media:add'), onPress: openComposer }}
+      />
       <FlatList
         horizontal
         data={photos}
         keyExtractor={photo => photo.media.id}
         renderItem={({ item, index }) => (
-          <Touchable label={t('media:open.image', { number: index + 1, total: photos.length })} onPress={() => setViewedIndex(index)}>
+          <Touchable
+            label={t('media:open.image', {
+              number: index + 1,
+              total: photos.length,
+            })}
+            onPress={() => setViewedIndex(index)}
+          >
             <MediaImage media={item.media} isThumbnail style={styles.photo} />
           </Touchable>
         )}
-        onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
+        onEndReached={() =>
+          query.hasNextPage && !query.isFetching && query.fetchNextPage()
+        }
         showsHorizontalScrollIndicator={false}
         style={styles.list}
         contentContainerStyle={styles.listContent}
       />
       {viewedIndex !== null && (
-        <MediaViewer media={photos.map(photo => photo.media)} initialIndex={viewedIndex} renderCaption={renderCaption} onClose={() => setViewedIndex(null)} />
+        <MediaViewer
+          media={photos.map(photo => photo.media)}
+          initialIndex={viewedIndex}
+          renderCaption={renderCaption}
+          onClose={() => setViewedIndex(null)}
+        />
       )}
     </View>
   );
@@ -73,7 +111,17 @@ export function PlacePhotos({ place }: { place: PostPlace }): ReactElement {
 const styles = StyleSheet.create({
   list: { marginHorizontal: -spacing.lg },
   listContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-  photo: { width: PHOTO_WIDTH, height: PHOTO_HEIGHT, borderRadius: radius.image },
-  caption: { minHeight: MINIMUM_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.lg },
+  photo: {
+    width: PHOTO_WIDTH,
+    height: PHOTO_HEIGHT,
+    borderRadius: radius.image,
+  },
+  caption: {
+    minHeight: MINIMUM_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+  },
   authorName: { flex: 1 },
 });

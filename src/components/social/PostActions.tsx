@@ -16,18 +16,34 @@ interface ActionButtonProps {
   onPress(): void;
 }
 
-function ActionButton({ icon, label, count = 0, color = 'onSurfaceVariant', onPress }: ActionButtonProps): ReactElement {
+function ActionButton({
+  icon,
+  label,
+  count = 0,
+  color = 'onSurfaceVariant',
+  onPress,
+}: ActionButtonProps): ReactElement {
   const { formatNumber } = useFormatters();
   return (
     <Touchable label={label} onPress={onPress} style={styles.button}>
       <Icon name={icon} size={22} color={color} />
-      {count > 0 && <AppText color="onSurfaceVariant" isNumeric>{formatNumber(count)}</AppText>}
+      {count > 0 && (
+        <AppText color="onSurfaceVariant" isNumeric>
+          {formatNumber(count)}
+        </AppText>
+      )}
     </Touchable>
   );
 }
 
 /** `hasMenu` is for a card whose header has no menu button. */
-export function PostActions({ post, hasMenu }: { post: Post; hasMenu?: boolean }): ReactElement {
+export function PostActions({
+  post,
+  hasMenu,
+}: {
+  post: Post;
+  hasMenu?: boolean;
+}): ReactElement {
   const { t } = useTranslation(['feed', 'common']);
   const { mutate: setLiked } = useSetLiked();
   const { shareText, getPublicUrl } = useSystemActions();
@@ -37,14 +53,31 @@ export function PostActions({ post, hasMenu }: { post: Post; hasMenu?: boolean }
       <ActionButton
         icon={post.isLiked ? 'heart' : 'heart-outline'}
         color={post.isLiked ? 'primary' : undefined}
-        label={t(post.isLiked ? 'post.unlike' : 'post.like', { number: post.likeCount })}
+        label={t(post.isLiked ? 'post.unlike' : 'post.like', {
+          number: post.likeCount,
+        })}
         count={post.likeCount}
         onPress={() => setLiked({ postId: post.id, isLiked: !post.isLiked })}
       />
-      <ActionButton icon="chatbubble-outline" label={t('post.comments', { number: post.commentCount })} count={post.commentCount} onPress={() => openSheet('comments', post)} />
+      <ActionButton
+        icon="chatbubble-outline"
+        label={t('post.comments', { number: post.commentCount })}
+        count={post.commentCount}
+        onPress={() => openSheet('comments', post)}
+      />
       <View style={styles.spacer} />
-      <ActionButton icon="share-outline" label={t('common:share')} onPress={() => shareText(getPublicUrl(`/p/${post.id}`))} />
-      {hasMenu && <ActionButton icon="ellipsis-horizontal" label={t('common:more')} onPress={() => openSheet('menu', post)} />}
+      <ActionButton
+        icon="share-outline"
+        label={t('common:share')}
+        onPress={() => shareText(getPublicUrl(`/post/${post.id}`))}
+      />
+      {hasMenu && (
+        <ActionButton
+          icon="ellipsis-horizontal"
+          label={t('common:more')}
+          onPress={() => openSheet('menu', post)}
+        />
+      )}
     </View>
   );
 }
@@ -53,7 +86,18 @@ const ICON_INSET = 11;
 
 const styles = StyleSheet.create({
   // The icons line up with the card's text, and their touch targets extend past it.
-  actions: { flexDirection: 'row', gap: spacing.xs, marginHorizontal: -ICON_INSET },
-  button: { minWidth: MINIMUM_TOUCH_SIZE, minHeight: MINIMUM_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: ICON_INSET },
+  actions: {
+    flexDirection: 'row',
+    gap: spacing.xs,
+    marginHorizontal: -ICON_INSET,
+  },
+  button: {
+    minWidth: MINIMUM_TOUCH_SIZE,
+    minHeight: MINIMUM_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: ICON_INSET,
+  },
   spacer: { flex: 1 },
 });

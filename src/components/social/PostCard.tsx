@@ -33,17 +33,35 @@ function PostHeader({ post }: { post: Post }): ReactElement {
   const openSheet = useOpenPostSheet();
   const { formatRelativeTime } = useFormatters();
   const { author } = post;
-  const details = [usePostDistance(post), formatRelativeTime(post.createdAt), post.editedAt && t('post.edited')];
+  const details = [
+    usePostDistance(post),
+    formatRelativeTime(post.createdAt),
+    post.editedAt && t('post.edited'),
+  ];
   return (
     <View style={styles.header}>
-      <Touchable label={t('post.openAuthor', { name: author.displayName })} onPress={() => navigation.push('Person', { username: author.username })} style={styles.author}>
+      <Touchable
+        label={t('post.openAuthor', { name: author.displayName })}
+        onPress={() => navigation.push('Person', { username: author.username })}
+        style={styles.author}
+      >
         <PersonAvatar person={author} />
         <View style={styles.authorText}>
-          <AppText variant="bodyStrong" numberOfLines={1}>{author.displayName}</AppText>
-          <AppText variant="caption" color="onSurfaceVariant" numberOfLines={2}>{details.filter(Boolean).join(' · ')}</AppText>
+          <AppText variant="bodyStrong" numberOfLines={1}>
+            {author.displayName}
+          </AppText>
+          <AppText variant="caption" color="onSurfaceVariant" numberOfLines={2}>
+            {details.filter(Boolean).join(' · ')}
+          </AppText>
         </View>
       </Touchable>
-      <IconButton icon="ellipsis-horizontal" color="onSurfaceVariant" label={t('common:more')} onPress={() => openSheet('menu', post)} style={styles.menuButton} />
+      <IconButton
+        icon="ellipsis-horizontal"
+        color="onSurfaceVariant"
+        label={t('common:more')}
+        onPress={() => openSheet('menu', post)}
+        style={styles.menuButton}
+      />
     </View>
   );
 }
@@ -52,13 +70,30 @@ function PostText({ post, isExpanded }: PostCardProps): ReactElement {
   const { t } = useTranslation('feed');
   const navigation = useAppNavigation();
   if (isExpanded) {
-    return <AppText variant="bodyLarge" selectable>{post.text}</AppText>;
+    return (
+      <AppText variant="bodyLarge" selectable>
+        {post.text}
+      </AppText>
+    );
   }
-  const isLong = post.text.length > PREVIEW_LENGTH || post.text.split('\n').length > PREVIEW_LINE_COUNT;
+  const isLong =
+    post.text.length > PREVIEW_LENGTH ||
+    post.text.split('\n').length > PREVIEW_LINE_COUNT;
   return (
-    <Touchable label={post.text} accessibilityHint={t('post.open')} hitSlop={spacing.md} onPress={() => navigation.push('Post', { postId: post.id })}>
-      <AppText numberOfLines={isLong ? PREVIEW_LINE_COUNT - 1 : undefined}>{post.text}</AppText>
-      {isLong && <AppText variant="bodyStrong" color="primary">{t('post.showMore')}</AppText>}
+    <Touchable
+      label={post.text}
+      accessibilityHint={t('post.open')}
+      hitSlop={spacing.md}
+      onPress={() => navigation.push('Post', { postId: post.id })}
+    >
+      <AppText numberOfLines={isLong ? PREVIEW_LINE_COUNT - 1 : undefined}>
+        {post.text}
+      </AppText>
+      {isLong && (
+        <AppText variant="bodyStrong" color="primary">
+          {t('post.showMore')}
+        </AppText>
+      )}
     </Touchable>
   );
 }
@@ -68,7 +103,11 @@ function PlaceTag({ place }: { place: PostPlace }): ReactElement {
   const navigation = useAppNavigation();
   return (
     <View style={styles.placeTag}>
-      <Chip label={useDisplayName(place).primary} leading={<CategoryIcon category={place.category} size={20} />} onPress={() => navigation.push('Place', { placeId: place.id })} />
+      <Chip
+        label={useDisplayName(place).primary}
+        leading={<CategoryIcon category={place.category} size={20} />}
+        onPress={() => navigation.push('Place', { placeId: place.id })}
+      />
     </View>
   );
 }
@@ -78,7 +117,14 @@ export function PostCard({ post, isExpanded }: PostCardProps): ReactElement {
   const { t } = useTranslation('feed');
   const styles = useStyles();
   const isOwnPost = useAccount().id === post.author.id;
-  const reviewNotice = post.isHidden && <Banner tone="warning" icon="eye-off-outline" message={t('post.underReview')} style={styles.notice} />;
+  const reviewNotice = post.isHidden && (
+    <Banner
+      tone="warning"
+      icon="eye-off-outline"
+      message={t('post.underReview')}
+      style={styles.notice}
+    />
+  );
   if (post.kind === 'pulse') {
     return (
       <>
@@ -94,7 +140,9 @@ export function PostCard({ post, isExpanded }: PostCardProps): ReactElement {
         <PostHeader post={post} />
         {post.text !== '' && <PostText post={post} isExpanded={isExpanded} />}
         <MediaGallery media={post.media} />
-        {post.poll && <PollView postId={post.id} poll={post.poll} isOwnPost={isOwnPost} />}
+        {post.poll && (
+          <PollView postId={post.id} poll={post.poll} isOwnPost={isOwnPost} />
+        )}
       </View>
       {post.place && <PlaceTag place={post.place} />}
       <PostActions post={post} />
@@ -103,12 +151,26 @@ export function PostCard({ post, isExpanded }: PostCardProps): ReactElement {
 }
 
 const useStyles = defineStyles(({ colors }) => ({
-  card: { paddingBottom: spacing.xs, borderBottomWidth: StyleSheet.hairlineWidth, borderBottomColor: colors.outline },
+  card: {
+    paddingBottom: spacing.xs,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.outline,
+  },
   content: { gap: 10, paddingTop: spacing.lg, paddingBottom: spacing.xs },
   notice: { marginTop: spacing.md },
   header: { flexDirection: 'row', alignItems: 'center' },
-  author: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  author: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
   authorText: { flex: 1 },
   menuButton: { marginRight: -10 },
-  placeTag: { maxWidth: '100%', alignSelf: 'flex-start', marginTop: 2, marginBottom: -spacing.xs },
+  placeTag: {
+    maxWidth: '100%',
+    alignSelf: 'flex-start',
+    marginTop: 2,
+    marginBottom: -spacing.xs,
+  },
 }));

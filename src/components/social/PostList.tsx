@@ -41,7 +41,13 @@ interface PostListProps {
 export function PostList(props: PostListProps): ReactElement {
   return (
     <PostSheets>
-      <PagedList {...props} getKey={post => post.id} getItemType={post => post.kind} renderItem={post => <PostCard post={post} />} skeleton={<PostSkeleton />} />
+      <PagedList
+        {...props}
+        getKey={post => post.id}
+        getItemType={post => post.kind}
+        renderItem={post => <PostCard post={post} />}
+        skeleton={<PostSkeleton />}
+      />
     </PostSheets>
   );
 }

@@ -1,10 +1,23 @@
-import { createContext, useCallback, useContext, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeletePost, type Post } from '../../api/posts';
 import { useAccount } from '../../auth/sessionStore';
 import { useSystemActions } from '../../hooks/useSystemActions';
 import { useAppNavigation } from '../../navigation/types';
-import { confirmAction, OptionSheet, Sheet, showToast, type SheetOption } from '../common';
+import {
+  confirmAction,
+  OptionSheet,
+  Sheet,
+  showToast,
+  type SheetOption,
+} from '../common';
 import { CommentField } from './CommentField';
 import { CommentList } from './CommentList';
 import { ReportSheet } from './ReportSheet';
@@ -32,7 +45,11 @@ interface PostSheetsProps {
 }
 
 /** Holds the menu, comment and report sheets for the post cards inside it, because list rows are recycled. */
-export function PostSheets({ onPostRemoved, onOpenComments, children }: PostSheetsProps): ReactElement {
+export function PostSheets({
+  onPostRemoved,
+  onOpenComments,
+  children,
+}: PostSheetsProps): ReactElement {
   const { t } = useTranslation(['feed', 'common']);
   const navigation = useAppNavigation();
   const account = useAccount();
@@ -56,7 +73,14 @@ export function PostSheets({ onPostRemoved, onOpenComments, children }: PostShee
   );
 
   async function confirmDeletion(postId: string): Promise<void> {
-    if (await confirmAction({ title: t('post.deleteTitle'), message: t('post.deleteMessage'), confirmLabel: t('common:delete'), isDestructive: true })) {
+    if (
+      await confirmAction({
+        title: t('post.deleteTitle'),
+        message: t('post.deleteMessage'),
+        confirmLabel: t('common:delete'),
+        isDestructive: true,
+      })
+    ) {
       deletePost(postId, {
         onSuccess() {
           showToast(t('post.deleted'));
@@ -67,28 +91,72 @@ export function PostSheets({ onPostRemoved, onOpenComments, children }: PostShee
   }
 
   function listMenuOptions({ id, text, author }: Post): SheetOption[] {
-    const copyOptions: SheetOption[] = text ? [{ label: t('post.copyText'), icon: 'copy-outline', onSelect: () => copyText(text) }] : [];
+    const copyOptions: SheetOption[] = text
+      ? [
+          {
+            label: t('post.copyText'),
+            icon: 'copy-outline',
+            onSelect: () => copyText(text),
+          },
+        ]
+      : [];
     if (author.id === account.id) {
       return [
-        { label: t('common:edit'), icon: 'create-outline', onSelect: () => navigation.push('EditPost', { postId: id }) },
+        {
+          label: t('common:edit'),
+          icon: 'create-outline',
+          onSelect: () => navigation.push('EditPost', { postId: id }),
+        },
         ...copyOptions,
-        { label: t('common:delete'), icon: 'trash-outline', isDestructive: true, onSelect: () => confirmDeletion(id) },
+        {
+          label: t('common:delete'),
+          icon: 'trash-outline',
+          isDestructive: true,
+          onSelect: () => confirmDeletion(id),
+        },
       ];
     }
     return [
       ...copyOptions,
-      { label: t('report.action'), icon: 'flag-outline', onSelect: () => setSheetName('report') },
-      { label: t('people.block', { name: author.displayName }), icon: 'ban-outline', isDestructive: true, onSelect: () => confirmBlock(author, onPostRemoved) },
+      {
+        label: t('report.action'),
+        icon: 'flag-outline',
+        onSelect: () => setSheetName('report'),
+      },
+      {
+        label: t('people.block', { name: author.displayName }),
+        icon: 'ban-outline',
+        isDestructive: true,
+        onSelect: () => confirmBlock(author, onPostRemoved),
+      },
     ];
   }
 
   return (
     <PostSheetContext value={openSheet}>
       {children}
-      {post && <OptionSheet isVisible={sheetName === 'menu'} title={t(`composer.kinds.${post.kind}`)} options={listMenuOptions(post)} onClose={closeSheet} />}
-      {post && sheetName === 'report' && <ReportSheet target={{ targetKind: 'post', targetId: post.id }} onClose={closeSheet} />}
+      {post && (
+        <OptionSheet
+          isVisible={sheetName === 'menu'}
+          title={t(`composer.kinds.${post.kind}`)}
+          options={listMenuOptions(post)}
+          onClose={closeSheet}
+        />
+      )}
+      {post && sheetName === 'report' && (
+        <ReportSheet
+          target={{ targetKind: 'post', targetId: post.id }}
+          onClose={closeSheet}
+        />
+      )}
       {post && sheetName === 'comments' && (
-        <Sheet isVisible isTall title={t('comments.title')} onClose={closeSheet} footer={<CommentField postId={post.id} />}>
+        <Sheet
+          isVisible
+          isTall
+          title={t('comments.title')}
+          onClose={closeSheet}
+          footer={<CommentField postId={post.id} />}
+        >
           <CommentList post={post} onNavigate={closeSheet} />
         </Sheet>
       )}

@@ -1,8 +1,21 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useCreateReport, type ReportReason, type ReportTarget } from '../../api/reports';
-import { Button, FormError, ListRow, Sheet, showToast, TextField, Touchable, Icon } from '../common';
+import {
+  useCreateReport,
+  type ReportReason,
+  type ReportTarget,
+} from '../../api/reports';
+import {
+  Button,
+  FormError,
+  ListRow,
+  Sheet,
+  showToast,
+  TextField,
+  Touchable,
+  Icon,
+} from '../common';
 
 const MAXIMUM_COMMENT_LENGTH = 500;
 
@@ -17,7 +30,10 @@ interface ReportSheetProps {
 }
 
 /** Mount it to open it. */
-export function ReportSheet({ target, onClose }: ReportSheetProps): ReactElement {
+export function ReportSheet({
+  target,
+  onClose,
+}: ReportSheetProps): ReactElement {
   const { t } = useTranslation('feed');
   const createReport = useCreateReport();
   const [reason, setReason] = useState<ReportReason | null>(null);
@@ -35,23 +51,55 @@ export function ReportSheet({ target, onClose }: ReportSheetProps): ReactElement
         label={t('report.submit')}
         isDisabled={!reason}
         isPending={createReport.isPending}
-        onPress={() => reason && createReport.mutate({ ...target, reason, comment }, { onSuccess: finishReport })}
+        onPress={() =>
+          reason &&
+          createReport.mutate(
+            { ...target, reason, comment },
+            { onSuccess: finishReport },
+          )
+        }
       />
     </>
   );
   return (
-    <Sheet isVisible title={t('report.title')} onClose={onClose} footer={footer}>
+    <Sheet
+      isVisible
+      title={t('report.title')}
+      onClose={onClose}
+      footer={footer}
+    >
       <View role="radiogroup">
         {REASONS_BY_KIND[target.targetKind].map(option => (
-          <Touchable key={option} role="radio" label={t(`report.reasons.${option}`)} aria-checked={option === reason} onPress={() => setReason(option)}>
+          <Touchable
+            key={option}
+            role="radio"
+            label={t(`report.reasons.${option}`)}
+            aria-checked={option === reason}
+            onPress={() => setReason(option)}
+          >
             <ListRow
               title={t(`report.reasons.${option}`)}
-              trailing={option === reason ? <Icon name="radio-button-on" size={24} color="primary" /> : <Icon name="radio-button-off" size={24} color="outlineStrong" />}
+              trailing={
+                option === reason ? (
+                  <Icon name="radio-button-on" size={24} color="primary" />
+                ) : (
+                  <Icon
+                    name="radio-button-off"
+                    size={24}
+                    color="outlineStrong"
+                  />
+                )
+              }
             />
           </Touchable>
         ))}
       </View>
-      <TextField label={t('report.comment')} value={comment} onChangeText={setComment} maxLength={MAXIMUM_COMMENT_LENGTH} />
+      <TextField
+        label={t('report.comment')}
+        value={comment}
+        onChangeText={setComment}
+        maxLength={MAXIMUM_COMMENT_LENGTH}
+      />
     </Sheet>
   );
 }

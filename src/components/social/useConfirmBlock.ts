@@ -3,7 +3,10 @@ import { useSetBlocked, type PersonSummary } from '../../api/people';
 import { confirmAction, showToast } from '../common';
 
 /** Returns a function that blocks a person after a confirmation, and then calls `onBlocked`. */
-export function useConfirmBlock(): (person: PersonSummary, onBlocked?: () => void) => Promise<void> {
+export function useConfirmBlock(): (
+  person: PersonSummary,
+  onBlocked?: () => void,
+) => Promise<void> {
   const { t } = useTranslation('feed');
   const { mutate: setBlocked } = useSetBlocked();
   return async ({ id, displayName: name }, onBlocked) => {

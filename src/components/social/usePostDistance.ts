@@ -19,5 +19,9 @@ export function usePostDistance({ location }: Post): string | null {
   const distanceM = computeDistanceM(userLocation, location);
   return distanceM < CLOSE_DISTANCE_M
     ? t('post.closeBy')
-    : t('post.distance', { distance: formatDistance(Math.round(distanceM / DISTANCE_STEP_M) * DISTANCE_STEP_M) });
+    : t('post.distance', {
+        distance: formatDistance(
+          Math.round(distanceM / DISTANCE_STEP_M) * DISTANCE_STEP_M,
+        ),
+      });
 }

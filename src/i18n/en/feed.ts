@@ -4,21 +4,34 @@ export const feed = {
   newPost: 'New post',
   newPosts: 'New posts',
   kinds: { following: 'Following', nearby: 'Nearby · {{radius}}', hot: 'Hot' },
-  radius: { title: 'How far to look', label: 'Radius', apply: 'Show posts' },
+  radiusTitle: 'How far to look',
   empty: {
-    following: { title: 'Nothing here yet', message: 'Posts from people you follow appear here.', action: "See what's hot" },
-    nearby: { title: "It's quiet around here", message: 'Nobody has posted within {{radius}}. Be the first.', action: 'Leave a pulse note' },
-    hot: { title: 'Nothing is trending', message: 'The most liked and discussed posts of the last two days appear here.', action: 'Write a post' },
+    following: {
+      title: 'Nothing here yet',
+      message: 'Posts from people you follow appear here.',
+      action: "See what's hot",
+    },
+    nearby: {
+      title: "It's quiet around here",
+      message: 'Nobody has posted within {{radius}}. Be the first.',
+      action: 'Leave a pulse note',
+    },
+    hot: {
+      title: 'Nothing is trending',
+      message:
+        'The most liked and discussed posts of the last two days appear here.',
+      action: 'Write a post',
+    },
   },
   location: {
     offTitle: "See what's around you",
-    offMessage: 'Nearby needs your location. Others never see your exact position.',
+    offMessage:
+      'Nearby needs your location. Others never see your exact position.',
     turnOn: 'Turn on location',
     searchingTitle: 'Finding your location',
     searchingMessage: 'This can take a moment indoors.',
   },
   post: {
-    title: 'Post',
     open: 'Open post',
     openAuthor: "Open {{name}}'s page",
     showMore: 'Show more',
@@ -28,15 +41,21 @@ export const feed = {
     like: 'Like, {{number}}',
     unlike: 'Remove like, {{number}}',
     comments: 'Comments, {{number}}',
-    underReview: 'Hidden after reports. Only you can see this until a moderator has checked it.',
+    underReview:
+      'Hidden after reports. Only you can see this until a moderator has checked it.',
     copyText: 'Copy text',
     editTitle: 'Edit post',
     deleteTitle: 'Delete this post?',
     deleteMessage: 'Its photos, likes and comments are deleted too.',
     deleted: 'Post deleted',
   },
-  pulse: { name: 'Pulse', timeLeft: '{{duration}} left', expired: 'This pulse note has expired' },
-  poll: { vote: 'Vote: {{option}}', ownVote: 'your vote', voteCount_one: '{{count}} vote', voteCount_other: '{{count}} votes' },
+  pulse: { name: 'Pulse', timeLeft: '{{duration}} left' },
+  poll: {
+    vote: 'Vote: {{option}}',
+    ownVote: 'your vote',
+    voteCount_one: '{{count}} vote',
+    voteCount_other: '{{count}} votes',
+  },
   comments: {
     title: 'Comments',
     emptyTitle: 'No comments yet',
@@ -51,8 +70,12 @@ export const feed = {
   composer: {
     kinds: { post: 'Post', pulse: 'Pulse note' },
     text: 'Text',
-    placeholder: { post: "What's new?", pulse: "What's happening around you right now?" },
-    pulseNote: 'People nearby see it for 24 hours. Your position is blurred to about 250 m.',
+    placeholder: {
+      post: "What's new?",
+      pulse: "What's happening around you right now?",
+    },
+    pulseNote:
+      'People nearby see it for 24 hours. Your position is blurred to about 250 m.',
     media: 'Photos and videos',
     gallery: 'Gallery',
     camera: 'Camera',
@@ -67,7 +90,8 @@ export const feed = {
     sharesLocation: 'Show in Nearby',
     sharesLocationHint: 'Your position is blurred to about 250 m',
     publish: 'Publish',
-    draftSaved: 'Draft saved',
+    needsLocation: 'This needs your location.',
+    queued: 'Your post is on its way',
     discardDraft: 'Discard draft',
     discardTitle: 'Discard this draft?',
     problems: {
@@ -77,10 +101,13 @@ export const feed = {
       pollQuestion: "Write the poll's question",
       pollOptions: 'Fill in at least two options',
       pollRepeat: 'Make each option different',
-      noLocation: "Your location isn't known yet.",
     },
   },
-  places: { search: 'Search for a place', emptyTitle: 'No places found', emptyMessage: 'Try searching by name.' },
+  places: {
+    search: 'Search for a place',
+    emptyTitle: 'No places found',
+    emptyMessage: 'Try searching by name.',
+  },
   pending: {
     waiting: 'Will be sent when you are online',
     sending: 'Sending…',
@@ -89,13 +116,18 @@ export const feed = {
     replaceMessage: 'You can work on one draft at a time.',
     replace: 'Replace',
   },
-  placePhotos: { title: 'Photos', add: 'Add a photo', empty: 'Been here? Share the first photo.' },
+  placePhotos: {
+    title: 'Photos',
+    add: 'Add a photo',
+    empty: 'Been here? Share the first photo.',
+  },
   people: {
     follow: 'Follow',
     following: 'Following',
     block: 'Block {{name}}',
     blockTitle: 'Block {{name}}?',
-    blockMessage: "You won't see each other's posts, pages or messages. They won't be told.",
+    blockMessage:
+      "You won't see each other's posts, pages or messages. They won't be told.",
     blockConfirm: 'Block',
     blocked: '{{name}} is blocked',
   },

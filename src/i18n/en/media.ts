@@ -1,8 +1,14 @@
 export const media = {
   add: 'Add',
   source: { library: 'Choose from the gallery', camera: 'Take a photo' },
-  open: { image: 'Open photo {{number}} of {{total}}', video: 'Open video {{number}} of {{total}}' },
-  remove: { image: 'Remove photo {{number}}', video: 'Remove video {{number}}' },
+  open: {
+    image: 'Open photo {{number}} of {{total}}',
+    video: 'Open video {{number}} of {{total}}',
+  },
+  remove: {
+    image: 'Remove photo {{number}}',
+    video: 'Remove video {{number}}',
+  },
   viewer: 'Photos and videos',
   position: '{{number}} of {{total}}',
   previous: 'Previous',
@@ -20,6 +26,7 @@ export const media = {
   errors: {
     media_too_large: 'This file is over 100 MB. Choose a shorter video.',
     media_unsupported: "This file isn't a photo or video that Okolo can read.",
-    media_unavailable: 'A photo or video is no longer available. Remove it and add it again.',
+    media_unavailable:
+      'A photo or video is no longer available. Remove it and add it again.',
   },
 };

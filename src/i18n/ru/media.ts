@@ -1,7 +1,10 @@
 export const media = {
   add: 'Добавить',
   source: { library: 'Выбрать из галереи', camera: 'Сделать фото' },
-  open: { image: 'Открыть фото {{number}} из {{total}}', video: 'Открыть видео {{number}} из {{total}}' },
+  open: {
+    image: 'Открыть фото {{number}} из {{total}}',
+    video: 'Открыть видео {{number}} из {{total}}',
+  },
   remove: { image: 'Убрать фото {{number}}', video: 'Убрать видео {{number}}' },
   viewer: 'Фото и видео',
   position: '{{number}} из {{total}}',
@@ -22,6 +25,7 @@ export const media = {
   errors: {
     media_too_large: 'Файл больше 100 МБ. Выберите видео покороче.',
     media_unsupported: 'Okolo не может прочитать этот файл как фото или видео.',
-    media_unavailable: 'Фото или видео больше недоступно. Уберите его и добавьте заново.',
+    media_unavailable:
+      'Фото или видео больше недоступно. Уберите его и добавьте заново.',
   },
 };

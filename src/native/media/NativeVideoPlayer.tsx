@@ -5,7 +5,15 @@ import type { VideoPlayerProps } from '../../platform/media';
 // Paused players in a feed buffer too, and Android's default is 50 s each.
 const BUFFER_CONFIG = { minBufferMs: 5000, maxBufferMs: 10_000 };
 
-export function NativeVideoPlayer({ uri, isPaused, hasControls, resizeMode, onEnd, onError, style }: VideoPlayerProps): ReactElement {
+export function NativeVideoPlayer({
+  uri,
+  isPaused,
+  hasControls,
+  resizeMode,
+  onEnd,
+  onError,
+  style,
+}: VideoPlayerProps): ReactElement {
   const videoRef = useRef<VideoRef>(null);
   const source = useMemo(() => ({ uri, bufferConfig: BUFFER_CONFIG }), [uri]);
   return (

@@ -1,5 +1,9 @@
 import NativeImageResizer from '@bam.tech/react-native-image-resizer';
-import type { ImageResizer, LocalMedia, MediaAdapters } from '../../platform/media';
+import type {
+  ImageResizer,
+  LocalMedia,
+  MediaAdapters,
+} from '../../platform/media';
 import { nativeMediaPicker } from './mediaPicker';
 import { NativeVideoPlayer } from './NativeVideoPlayer';
 
@@ -10,10 +14,18 @@ const imageResizer: ImageResizer = {
     const rotation = 0;
     const outputPath = null;
     const keepsMetadata = false;
-    const { uri, width, height, size } = await NativeImageResizer.createResizedImage(
-      sourceUri, maximumSizePx, maximumSizePx, 'JPEG', JPEG_QUALITY, rotation, outputPath, keepsMetadata,
-      { mode: 'contain', onlyScaleDown: true },
-    );
+    const { uri, width, height, size } =
+      await NativeImageResizer.createResizedImage(
+        sourceUri,
+        maximumSizePx,
+        maximumSizePx,
+        'JPEG',
+        JPEG_QUALITY,
+        rotation,
+        outputPath,
+        keepsMetadata,
+        { mode: 'contain', onlyScaleDown: true },
+      );
     return { kind: 'image', uri, width, height, sizeBytes: size };
   },
 };
@@ -26,5 +38,10 @@ async function createUploadBody({ kind, uri }: LocalMedia): Promise<FormData> {
 }
 
 export function createNativeMediaAdapters(): MediaAdapters {
-  return { mediaPicker: nativeMediaPicker, imageResizer, VideoPlayer: NativeVideoPlayer, createUploadBody };
+  return {
+    mediaPicker: nativeMediaPicker,
+    imageResizer,
+    VideoPlayer: NativeVideoPlayer,
+    createUploadBody,
+  };
 }

@@ -1,8 +1,28 @@
-import { launchCamera, launchImageLibrary, type Asset } from 'react-native-image-picker';
+import {
+  launchCamera,
+  launchImageLibrary,
+  type Asset,
+} from 'react-native-image-picker';
 import type { LocalMedia, MediaPicker } from '../../platform/media';
 
-function convertAsset({ uri, type, width = 0, height = 0, fileSize = 0 }: Asset): LocalMedia[] {
-  return uri ? [{ kind: type?.startsWith('video/') ? 'video' : 'image', uri, width, height, sizeBytes: fileSize }] : [];
+function convertAsset({
+  uri,
+  type,
+  width = 0,
+  height = 0,
+  fileSize = 0,
+}: Asset): LocalMedia[] {
+  return uri
+    ? [
+        {
+          kind: type?.startsWith('video/') ? 'video' : 'image',
+          uri,
+          width,
+          height,
+          sizeBytes: fileSize,
+        },
+      ]
+    : [];
 }
 
 export const nativeMediaPicker: MediaPicker = {

@@ -1,9 +1,11 @@
+import { postHandler } from '../../api/postDelivery';
 import { savedPlaceHandler } from '../../api/savedPlaceChanges';
 import { tripOutboxHandler } from '../../api/trips';
 import type { OutboxHandler } from './types';
 
 /** Every kind of item that the outbox can send. */
 export const outboxHandlers: OutboxHandler<unknown>[] = [
+  postHandler,
   savedPlaceHandler,
   tripOutboxHandler,
 ];

@@ -1,5 +1,18 @@
+import type { Post, PostPlace } from '../../api/posts';
 import type { ScreenRegistry } from '../../navigation/screenRegistry';
+import { ComposerScreen } from './ComposerScreen';
+import { EditPostScreen } from './EditPostScreen';
+import { PostScreen } from './PostScreen';
 
-export type FeedParamList = {};
+export type FeedParamList = {
+  Post: { postId: string };
+  /** Continues the stored draft, with these fields replaced. */
+  Composer: { kind?: Post['kind']; place?: PostPlace } | undefined;
+  EditPost: { postId: string };
+};
 
-export const feedScreens: ScreenRegistry<FeedParamList> = {};
+export const feedScreens: ScreenRegistry<FeedParamList> = {
+  Post: { component: PostScreen, path: 'post/:postId' },
+  Composer: { component: ComposerScreen },
+  EditPost: { component: EditPostScreen },
+};

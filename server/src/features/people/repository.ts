@@ -93,7 +93,7 @@ export function searchPeople(
   limit: number,
 ): Promise<PersonListItem[]> {
   return selectVisiblePeople(database, viewerId)
-.where(({ and }) => and(words.map(matchesWord)))
+    .where(({ and }) => and(words.map(matchesWord)))
     .orderBy(sql`username = ${words.join('-')}`, 'desc')
     .orderBy('isFollowed', 'desc')
     .orderBy(

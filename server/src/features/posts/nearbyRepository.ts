@@ -1,7 +1,14 @@
 // A spatial index cannot return posts by time, and a time index cannot skip distant posts. Each
 // post therefore carries the number of its 0.1 degree square, indexed together with its time, and
 // the feed merges the squares that the circle touches. That is fast in a city and in a desert alike.
-import { createBboxAround, EARTH_RADIUS_M, RADIANS_PER_DEGREE, splitAtAntimeridian, wrapDegrees, type LatLng } from '@okolo/map-core/geo';
+import {
+  createBboxAround,
+  EARTH_RADIUS_M,
+  RADIANS_PER_DEGREE,
+  splitAtAntimeridian,
+  wrapDegrees,
+  type LatLng,
+} from '@okolo/map-core/geo';
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection';
 import { listMergedPosts } from './feedRepository';
@@ -31,20 +38,57 @@ function clampValue(value: number, minimum: number, maximum: number): number {
 }
 
 /** Half of the circle's greatest width between two latitudes. All values are in degrees. */
-function computeHalfWidth({ latSine, latCosine, radiusCosine }: Circle, south: number, north: number): number {
+function computeHalfWidth(
+  { latSine, latCosine, radiusCosine }: Circle,
+  south: number,
+  north: number,
+): number {
   const widestLat = Math.asin(clampValue(latSine / radiusCosine, -1, 1));
-  const lat = clampValue(widestLat, south * RADIANS_PER_DEGREE, north * RADIANS_PER_DEGREE);
-  const halfWidthCosine = (radiusCosine - Math.sin(lat) * latSine) / (Math.cos(lat) * latCosine);
+  const lat = clampValue(
+    widestLat,
+    south * RADIANS_PER_DEGREE,
+    north * RADIANS_PER_DEGREE,
+  );
+  const halfWidthCosine =
+    (radiusCosine - Math.sin(lat) * latSine) / (Math.cos(lat) * latCosine);
   return Math.acos(clampValue(halfWidthCosine, -1, 1)) / RADIANS_PER_DEGREE;
 }
 
-function listAreas(circle: Circle, centerLng: number, south: number, north: number): Area[] {
+function listAreas(
+  circle: Circle,
+  centerLng: number,
+  south: number,
+  north: number,
+): Area[] {
   const areas: Area[] = [];
-  for (let row = Math.floor(south * AREAS_PER_DEGREE); row <= north * AREAS_PER_DEGREE; row++) {
-    const halfWidth = computeHalfWidth(circle, row / AREAS_PER_DEGREE, (row + 1) / AREAS_PER_DEGREE);
-    const [rowWest, rowEast] = halfWidth < 180 ? [wrapDegrees(centerLng - halfWidth), wrapDegrees(centerLng + halfWidth)] : [-180, 180];
-    for (const [west, , east] of splitAtAntimeridian([rowWest, south, rowEast, north])) {
-      for (let column = Math.floor(west * AREAS_PER_DEGREE); column <= east * AREAS_PER_DEGREE; column++) {
+  for (
+    let row = Math.floor(south * AREAS_PER_DEGREE);
+    row <= north * AREAS_PER_DEGREE;
+    row++
+  ) {
+    const halfWidth = computeHalfWidth(
+      circle,
+      row / AREAS_PER_DEGREE,
+      (row + 1) / AREAS_PER_DEGREE,
+    );
+    const [rowWest, rowEast] =
+      halfWidth < 180
+        ? [
+            wrapDegrees(centerLng - halfWidth),
+            wrapDegrees(centerLng + halfWidth),
+          ]
+        : [-180, 180];
+    for (const [west, , east] of splitAtAntimeridian([
+      rowWest,
+      south,
+      rowEast,
+      north,
+    ])) {
+      for (
+        let column = Math.floor(west * AREAS_PER_DEGREE);
+        column <= east * AREAS_PER_DEGREE;
+        column++
+      ) {
         areas.push({ number: row * AREA_ROW_STRIDE + column, west, east });
       }
     }
@@ -52,7 +96,12 @@ function listAreas(circle: Circle, centerLng: number, south: number, north: numb
   return areas;
 }
 
-export function listNearbyPosts(database: Database, request: PostPageRequest, center: LatLng, radiusM: number): Promise<Post[]> {
+export function listNearbyPosts(
+  database: Database,
+  request: PostPageRequest,
+  center: LatLng,
+  radiusM: number,
+): Promise<Post[]> {
   const [, south, , north] = createBboxAround(center, radiusM);
   const circle: Circle = {
     latSine: Math.sin(center.lat * RADIANS_PER_DEGREE),

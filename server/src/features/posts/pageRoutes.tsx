@@ -15,7 +15,7 @@ export const postPageRoute: Route = defineRawRoute({
   operationId: 'getPostPage',
   summary: 'Renders a shared post',
   method: 'get',
-  path: '/p/{postId}',
+  path: '/post/{postId}',
   access: 'public',
   params: z.object({ postId: z.string() }),
   contentType: 'text/html',
@@ -26,7 +26,7 @@ export const postPageRoute: Route = defineRawRoute({
       return sendNotFoundPage(request, response);
     }
     const language = getPageLanguage(request);
-    const appPath = `p/${post.id}`;
+    const appPath = `post/${post.id}`;
     const imageUrl =
       post.media.find(({ kind }) => kind === 'image')?.url ??
       post.author.avatarUrl;

@@ -3,6 +3,7 @@ import { latLngSchema, timestampSchema } from '../../http/commonSchemas';
 import { createPageSchema } from '../../http/pagination';
 import { createMediaIdsSchema, mediaSchema } from '../media/schemas';
 import { personSummarySchema } from '../people/schemas';
+import { categorySchema, namesSchema } from '../places/schemas';
 
 const MAXIMUM_POST_LENGTH = 3000;
 const MAXIMUM_PULSE_LENGTH = 280;
@@ -89,9 +90,9 @@ export const postSchema = z
       .object({
         id: z.uuid(),
         nameLocal: z.string().nullable(),
-        names: z.record(z.string(), z.string()),
+        names: namesSchema,
         countryCode: z.string().nullable(),
-        category: z.string(),
+        category: categorySchema,
       })
       .nullable(),
     location: latLngSchema.nullable(),

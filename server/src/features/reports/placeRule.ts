@@ -10,8 +10,13 @@ async function setPlaceHidden(
   isHidden: boolean,
 ): Promise<void> {
   const { database, clock } = context;
-  const location = await (isHidden ? hidePlace(database, placeId, clock.now()) : restorePlace(database, placeId));
-if (location) { await reindexPlace(context, placeId); await enqueueChunkRebuild(context, location); }
+  const location = await (isHidden
+    ? hidePlace(database, placeId, clock.now())
+    : restorePlace(database, placeId));
+  if (location) {
+    await reindexPlace(context, placeId);
+    await enqueueChunkRebuild(context, location);
+  }
 }
 
 export const placeReportRule: ReportTargetRule = {
