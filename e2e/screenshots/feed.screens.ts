@@ -138,3 +138,12 @@ test('states', async ({ app, page }) => {
   await getFeedChip(app, app.translate('feed:kinds.hot')).click();
   await app.captureScreen('feed-loading');
 });
+
+test('pulse layer', async ({ app, page }) => {
+  await app.launchSignedIn();
+  await getFeedChip(app, app.translate('map:layers.pulse')).click();
+  await app.tapButton(app.translate('feed:pulse.name'));
+  await app.captureScreen('feed-map-list');
+  await page.getByRole('button', { name: 'The fountains are on' }).click();
+  await app.captureScreen('feed-map-preview');
+});

@@ -6,7 +6,7 @@ import {
   useQueryClient,
   type QueryKey,
 } from '@tanstack/react-query';
-import { useMemo } from 'react';
+
 import { api } from './httpClient';
 import {
   listPagedItems,
@@ -119,14 +119,18 @@ export function useFeed(request: FeedRequest, isOnScreen: boolean): Feed {
   };
 }
 
-/** The newest pulse notes in `bbox`, which is null while the map needs none. */
-export function usePulses(bbox: Bbox | null): Post[] {
-  const { data } = useInfiniteQuery({
+/** The newest pulse notes in `bbox`, which is null until the map has reported it. */
+export function usePulses(bbox: Bbox | null): PagedQuery<Post> {
+  return useInfiniteQuery({
     ...pagingOptions,
     queryKey: [...postListsQueryKey, 'pulses', bbox],
-    queryFn: ({ signal }) =>
+    queryFn: ({ pageParam, signal }) =>
       api.get('/pulses', {
-        query: { bbox: String(bbox), limit: MAXIMUM_PULSE_PIN_COUNT },
+        query: {
+          cursor: pageParam,
+          bbox: String(bbox),
+          limit: MAXIMUM_PULSE_PIN_COUNT,
+        },
         signal,
       }),
     enabled: bbox !== null,
@@ -134,5 +138,4 @@ export function usePulses(bbox: Bbox | null): Post[] {
     gcTime: NEW_POST_CHECK_INTERVAL_MS,
     meta: { isEphemeral: true },
   });
-  return useMemo(() => listPagedItems(data), [data]);
 }

@@ -49,7 +49,12 @@ export const feed = {
     deleteMessage: 'Its photos, likes and comments are deleted too.',
     deleted: 'Post deleted',
   },
-  pulse: { name: 'Pulse', timeLeft: '{{duration}} left' },
+  pulse: {
+    name: 'Pulse',
+    write: 'Write',
+    emptyArea: 'No pulse notes in this area from the last 24 hours.',
+    timeLeft: '{{duration}} left',
+  },
   poll: {
     vote: 'Vote: {{option}}',
     ownVote: 'your vote',

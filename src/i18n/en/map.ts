@@ -6,7 +6,7 @@ export const map = {
   findingLocation: 'Finding your location…',
   faceNorth: 'Face north',
   pinsFailed: "Couldn't load the pins. Retry",
-  layers: { places: 'Places', saved: 'Saved' },
+  layers: { places: 'Places', pulse: 'Pulse', saved: 'Saved' },
   sheet: { expand: 'Show the list', collapse: 'Hide the list' },
   locationOff: {
     title: 'Turn on location',

@@ -49,7 +49,12 @@ export const feed = {
     deleteMessage: 'Фото, отметки и комментарии тоже удалятся.',
     deleted: 'Пост удалён',
   },
-  pulse: { name: 'Пульс', timeLeft: 'ещё {{duration}}' },
+  pulse: {
+    name: 'Пульс',
+    write: 'Написать',
+    emptyArea: 'За последние сутки здесь никто ничего не оставил.',
+    timeLeft: 'ещё {{duration}}',
+  },
   poll: {
     vote: 'Проголосовать: {{option}}',
     ownVote: 'ваш голос',

@@ -6,7 +6,7 @@ export const map = {
   findingLocation: 'Определяем, где вы…',
   faceNorth: 'Повернуть на север',
   pinsFailed: 'Метки не загрузились. Повторить',
-  layers: { places: 'Места', saved: 'Избранное' },
+  layers: { places: 'Места', pulse: 'Пульс', saved: 'Избранное' },
   sheet: { expand: 'Показать список', collapse: 'Скрыть список' },
   locationOff: {
     title: 'Включить геолокацию',

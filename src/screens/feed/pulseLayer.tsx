@@ -1,0 +1,123 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { usePulses } from '../../api/feeds';
+import { listPagedItems } from '../../api/paging';
+import { usePost, type Post } from '../../api/posts';
+import { Chip, IconButton, isAccessError } from '../../components/common';
+import type { MapPin, MapViewport } from '../../components/map';
+import { PersonRow, PostCard, PostSheets } from '../../components/social';
+import { useNow } from '../../hooks/useNow';
+import { useAppNavigation } from '../../navigation/types';
+import { spacing } from '../../styles';
+import { SheetList } from '../map/components/SheetList';
+import { SheetTitle } from '../map/components/SheetTitle';
+import { defineMapLayer, type LayerContent } from '../map/layers/types';
+import { clearSelection, setSelection, useMapStore } from '../map/mapStore';
+
+const EXPIRY_CHECK_INTERVAL_MS = 30_000;
+
+function createPulsePins({ id, location, author, createdAt }: Post): MapPin[] {
+  const priority = Date.parse(createdAt);
+  return location
+    ? [
+        {
+          id,
+          location,
+          icon: 'ionicons/chatbubble-ellipses',
+          color: 'coral',
+          title: author.displayName,
+          priority,
+        },
+      ]
+    : [];
+}
+
+function usePulseContent({ bbox }: MapViewport): LayerContent {
+  const { data, isError, refetch } = usePulses(bbox);
+  const now = useNow(EXPIRY_CHECK_INTERVAL_MS);
+  const pins = useMemo(
+    () =>
+      listPagedItems(data)
+        .filter(({ expiresAt }) => expiresAt && Date.parse(expiresAt) > now)
+        .flatMap(createPulsePins),
+    [data, now],
+  );
+  return { pins, retry: isError ? refetch : null };
+}
+
+function PulsePreviewCard({ pin }: { pin: MapPin }): ReactElement {
+  const { t } = useTranslation();
+  const { data: post, error } = usePost(pin.id);
+  return (
+    <PostSheets onPostRemoved={clearSelection}>
+      <View style={styles.preview}>
+        <IconButton
+          icon="close"
+          variant="filled"
+          label={t('close')}
+          onPress={clearSelection}
+          style={styles.closeButton}
+        />
+        {post && !isAccessError(error) && <PostCard post={post} />}
+      </View>
+    </PostSheets>
+  );
+}
+
+function PulseHeader(): ReactElement {
+  const { t } = useTranslation('feed');
+  const navigation = useAppNavigation();
+  return (
+    <SheetTitle title={t('pulse.name')}>
+      <Chip
+        label={t('pulse.write')}
+        icon="create-outline"
+        onPress={() => navigation.navigate('Composer', { kind: 'pulse' })}
+      />
+    </SheetTitle>
+  );
+}
+
+function PulseList(): ReactElement {
+  const { t } = useTranslation('feed');
+  const query = usePulses(useMapStore(state => state.listViewport?.bbox ?? null));
+
+  function showPulse(post: Post): void {
+    const [pin] = createPulsePins(post);
+    setSelection({ kind: 'pin', pin, siblings: [pin] });
+  }
+
+  return (
+    <SheetList
+      query={query}
+      getKey={post => post.id}
+      renderItem={post => (
+        <PersonRow
+          person={post.author}
+          subtitle={post.text}
+          onPress={() => showPulse(post)}
+        />
+      )}
+      emptyState={{
+        icon: 'pulse',
+        title: t('empty.nearby.title'),
+        message: t('pulse.emptyArea'),
+      }}
+    />
+  );
+}
+
+export const pulseLayer = defineMapLayer({
+  id: 'pulse',
+  icon: 'pulse-outline',
+  selectedIcon: 'pulse',
+  useContent: usePulseContent,
+  PreviewCard: PulsePreviewCard,
+  browser: { Header: PulseHeader, List: PulseList },
+});
+
+const styles = StyleSheet.create({
+  preview: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  closeButton: { alignSelf: 'flex-end', marginBottom: -spacing.xs },
+});
