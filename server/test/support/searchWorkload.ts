@@ -1,4 +1,8 @@
-import type { SearchRequest } from '@okolo/map-core/search';
+import {
+  search,
+  type SearchRequest,
+  type SearchSource,
+} from '@okolo/map-core/search';
 import type { Database } from '../../src/database/connection';
 import { addTypos, listNameCases } from './searchRecall';
 
@@ -58,4 +62,26 @@ export async function createSearchWorkload(
         language: 'en',
       })),
   );
+}
+
+/** Returns the share of `requests` whose first result is the same in both sources. */
+export async function measureAgreement(
+  first: SearchSource,
+  second: SearchSource,
+  requests: SearchRequest[],
+): Promise<number> {
+  let equalCount = 0;
+  for (const request of requests) {
+    const [[firstResult], [secondResult]] = [
+      await search(first, request),
+      await search(second, request),
+    ];
+    if (
+      firstResult?.kind === secondResult?.kind &&
+      firstResult?.sourceRef === secondResult?.sourceRef
+    ) {
+      equalCount++;
+    }
+  }
+  return equalCount / requests.length;
 }

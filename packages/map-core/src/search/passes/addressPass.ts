@@ -26,6 +26,7 @@ const STREET_CANDIDATE_LIMIT = 15;
 const MAXIMUM_STREET_COUNT = 4;
 const MAXIMUM_ADDRESS_COUNT_PER_STREET = 4;
 const MAXIMUM_STREET_SCORE_GAP = 0.25;
+const PARTIAL_STREET_PENALTY = 0.15;
 const MINIMUM_STREET_QUALITY = 0.7;
 /** Scales the street itself, which is the best answer when the house number is not mapped. */
 const STREET_ONLY_FACTOR = 0.78;
@@ -103,9 +104,11 @@ async function findHouseMatches(
       digits: getLeadingDigits(houseNumberWords),
     },
   });
+  // Nearly every street has the typed number, so it must not lift a street whose name matches in part.
+  const streetQuality = streetMatch.quality * (1 - PARTIAL_STREET_PENALTY * (1 - streetMatch.coverage));
   const matches = rows.flatMap(row => {
     const quality =
-      streetMatch.quality * matchHouseNumber(houseNumberWords, row.houseNumber);
+      streetQuality * matchHouseNumber(houseNumberWords, row.houseNumber);
     const match = { quality, coverage: 1 };
     const score = computeScore(
       match,

@@ -1,5 +1,5 @@
 import { createBboxAround } from '../../geo';
-import { parseQuery, type ParsedQuery } from '../query/parseQuery';
+import { isCategoryQuery, parseQuery, type ParsedQuery } from '../query/parseQuery';
 import { createPrefixExpression } from '../query/retrievalExpressions';
 import { matchAny } from '../query/termExpression';
 import { rankMatches } from '../ranking/score';
@@ -19,11 +19,11 @@ export interface QualifiedQuery {
 
 interface Split {
   area: ParsedQuery;
-  subjectWords: string[];
+  subject: ParsedQuery;
 }
 
 const MAXIMUM_AREA_WORD_COUNT = 4;
-const AREA_CANDIDATE_LIMIT = 20;
+const AREA_CANDIDATE_LIMIT = 30;
 const MAXIMUM_AREA_COUNT = 2;
 const MINIMUM_AREA_QUALITY = 0.83;
 /** Prefers `New York` to `York` as the area of `pizza New York`. */
@@ -49,30 +49,36 @@ const AREA_RADII_M: Record<string, number> = {
   island: 30_000,
 };
 
+function createSplit(areaWords: string[], subjectWords: string[], isPartial: boolean): Split {
+  return {
+    area: parseQuery(areaWords, isPartial),
+    subject: parseQuery(subjectWords.filter(word => !PREPOSITIONS.has(word)), isPartial),
+  };
+}
+
 function listSplits({ words, isPartial }: ParsedQuery): Split[] {
   const splits: Split[] = [];
-  for (
-    let count = 1;
-    count <= Math.min(MAXIMUM_AREA_WORD_COUNT, words.length - 1);
-    count++
-  ) {
+  for (let count = 1; count <= Math.min(MAXIMUM_AREA_WORD_COUNT, words.length - 1); count++) {
     splits.push(
-      {
-        area: parseQuery(words.slice(-count), isPartial),
-        subjectWords: words.slice(0, -count),
-      },
-      {
-        area: parseQuery(words.slice(0, count), false),
-        subjectWords: words.slice(count),
-      },
+      createSplit(words.slice(-count), words.slice(0, -count), isPartial),
+      createSplit(words.slice(0, count), words.slice(count), isPartial),
     );
   }
   return splits.filter(
-    ({ area }) =>
+    ({ area, subject }) =>
+      !isShortQuery(subject) &&
       !isShortQuery(area) &&
-      area.tags.size === 0 &&
+      !isCategoryQuery(area) &&
       !area.tokens.every(token => token.isStreetType || token.isNumber),
   );
+}
+
+/** A street with a number is an address, and a place is an area only as in `hotel near Central Station`. */
+function canQualify({ kind }: Candidate, subject: ParsedQuery): boolean {
+  if (kind === 'street') {
+    return !subject.tokens.some(token => token.isNumber);
+  }
+  return kind === 'locality' || isCategoryQuery(subject);
 }
 
 function narrowScope(scope: SearchScope, area: Candidate): SearchScope {
@@ -90,7 +96,7 @@ function narrowScope(scope: SearchScope, area: Candidate): SearchScope {
   };
 }
 
-/** Finds the localities and streets that the first or last words of `query` name. */
+/** Finds the areas that the first or last words of `query` name. */
 export async function findQualifiedQueries(
   scope: SearchScope,
   query: ParsedQuery,
@@ -99,29 +105,19 @@ export async function findQualifiedQueries(
   if (splits.length === 0) {
     return [];
   }
+  const hasPreposition = query.words.some(word => PREPOSITIONS.has(word));
   const areaScope: SearchScope = {
     ...scope,
-    kinds: ['locality', 'street'],
+    kinds: hasPreposition ? undefined : ['locality', 'street'],
     candidateLimit: AREA_CANDIDATE_LIMIT,
   };
-  const candidates = await findCandidates(
-    areaScope,
-    matchAny(splits.map(({ area }) => createPrefixExpression(area))),
-  );
-  const matches = splits.flatMap(({ area, subjectWords }) =>
+  const candidates = await findCandidates(areaScope, matchAny(splits.map(({ area }) => createPrefixExpression(area))));
+  const matches = splits.flatMap(({ area, subject }) =>
     scoreCandidates(areaScope, area, candidates, 'strict')
-      .filter(({ quality }) => quality >= MINIMUM_AREA_QUALITY)
-      .map(match => ({
-        ...match,
-        score: match.score + AREA_WORD_BONUS * area.words.length,
-        subjectWords: subjectWords.filter(word => !PREPOSITIONS.has(word)),
-      })),
+      .filter(({ quality, target }) => quality >= MINIMUM_AREA_QUALITY && canQualify(target, subject))
+      .map(match => ({ ...match, subject, score: match.score + AREA_WORD_BONUS * area.words.length })),
   );
   return rankMatches(matches)
-    .filter(({ subjectWords }) => subjectWords.length > 0)
     .slice(0, MAXIMUM_AREA_COUNT)
-    .map(({ target, subjectWords }) => ({
-      subject: parseQuery(subjectWords, query.isPartial),
-      scope: narrowScope(scope, target),
-    }));
+    .map(({ target, subject }) => ({ subject, scope: narrowScope(scope, target) }));
 }

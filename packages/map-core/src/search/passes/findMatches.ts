@@ -6,7 +6,7 @@
  * 2. the same within an area that part of the query names, and names with typos;
  * 3. names with one extra word.
  */
-import type { ParsedQuery } from '../query/parseQuery';
+import { isCategoryQuery, type ParsedQuery } from '../query/parseQuery';
 import { getBestScore, type Match } from '../ranking/score';
 import { findAddressMatches } from './addressPass';
 import { findQualifiedQueries } from './areaQualifier';
@@ -16,13 +16,14 @@ import {
   findNameMatches,
   findTypoMatches,
   includesKind,
-  isShortQuery,
   type SearchScope,
 } from './namePasses';
 
 const CONCLUSIVE_LITERAL_SCORE = 0.78;
 const CONCLUSIVE_TYPO_SCORE = 0.6;
-const QUALIFIER_PENALTY = 0.08;
+const MINIMUM_LOOSE_QUERY_LENGTH = 3;
+/** Doubled for the second-best reading of the area. */
+const QUALIFIER_PENALTY = 0.07;
 /** Allows `street, city, country`. */
 const MAXIMUM_QUALIFIER_COUNT = 2;
 
@@ -38,46 +39,27 @@ async function findLiteralMatches(
   return matches.flat();
 }
 
-async function findQualifiedMatches(
-  scope: SearchScope,
-  query: ParsedQuery,
-  depth = 1,
-): Promise<Match[]> {
-  for (const { subject, scope: areaScope } of await findQualifiedQueries(
-    scope,
-    query,
-  )) {
-    if (isShortQuery(subject)) {
-      continue;
-    }
-    const matches = await findLiteralMatches(areaScope, subject);
-    if (
-      depth < MAXIMUM_QUALIFIER_COUNT &&
-      getBestScore(matches) < CONCLUSIVE_LITERAL_SCORE
-    ) {
-      matches.push(
-        ...(await findQualifiedMatches(areaScope, subject, depth + 1)),
-      );
-    }
-    if (matches.length > 0) {
-      return matches.map(match => ({
-        ...match,
-        score: match.score - QUALIFIER_PENALTY,
-      }));
-    }
-  }
-  return [];
+async function findQualifiedMatches(scope: SearchScope, query: ParsedQuery, depth = 1): Promise<Match[]> {
+  const qualifiedQueries = await findQualifiedQueries(scope, query);
+  const matchLists = await Promise.all(
+    qualifiedQueries.map(async ({ subject, scope: areaScope }) => {
+      const matches = await findLiteralMatches(areaScope, subject);
+      const needsQualifier = depth < MAXIMUM_QUALIFIER_COUNT && getBestScore(matches) < CONCLUSIVE_LITERAL_SCORE;
+      return needsQualifier ? [...matches, ...(await findQualifiedMatches(areaScope, subject, depth + 1))] : matches;
+    }),
+  );
+  return matchLists.flatMap((matches, index) =>
+    matches.map(match => ({ ...match, score: match.score - QUALIFIER_PENALTY * (index + 1) })),
+  );
 }
 
-export async function findMatches(
-  scope: SearchScope,
-  query: ParsedQuery,
-): Promise<Match[]> {
+export async function findMatches(scope: SearchScope, query: ParsedQuery): Promise<Match[]> {
   const matches = await findLiteralMatches(scope, query);
-  if (
-    getBestScore(matches) >= CONCLUSIVE_LITERAL_SCORE ||
-    query.words.join('').length <= 2
-  ) {
+  // Where there is no pizzeria, `pizza` must not be read as Pisa.
+  if (isCategoryQuery(query)) {
+    return matches.filter(({ target, quality }) => target.kind !== 'locality' || quality === 1);
+  }
+  if (getBestScore(matches) >= CONCLUSIVE_LITERAL_SCORE || query.words.join('').length < MINIMUM_LOOSE_QUERY_LENGTH) {
     return matches;
   }
   const looserMatches = await Promise.all([

@@ -9,7 +9,7 @@ import { CATEGORY_KEYWORDS, CUISINE_KEYWORDS } from './categoryKeywords';
 export type TagQualities = Map<string, number>;
 
 const LABEL_LANGUAGES = ['en', 'ru'];
-const EXACT_QUALITY = 0.98;
+export const EXACT_QUALITY = 0.98;
 const PREFIX_QUALITY = 0.86;
 const TYPO_QUALITY = 0.74;
 const MINIMUM_PREFIX_LENGTH = 4;

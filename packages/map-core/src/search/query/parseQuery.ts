@@ -2,7 +2,7 @@ import { joinTokens } from '../documents/terms';
 import { joinContractions, listSynonyms } from '../text/abbreviations';
 import { splitWords } from '../text/normalize';
 import { getToken, type Token } from '../text/token';
-import { findTags, type TagQualities } from './categoryPhrases';
+import { EXACT_QUALITY, findTags, type TagQualities } from './categoryPhrases';
 
 /** OpenStreetMap's limit on the length of a name. */
 export const MAXIMUM_QUERY_LENGTH = 255;
@@ -79,4 +79,9 @@ export function parseQuery(words: string[], isPartial: boolean): ParsedQuery {
     tags: queryTags,
     isPartial,
   };
+}
+
+/** Whether the whole query is the complete, correctly spelt name of a category or cuisine. */
+export function isCategoryQuery(query: ParsedQuery): boolean {
+  return [...query.tags.values()].includes(EXACT_QUALITY);
 }

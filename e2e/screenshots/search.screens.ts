@@ -1,0 +1,45 @@
+import { test } from '../support/fixtures';
+import {
+  dragMap,
+  getResultRows,
+  getSearchField,
+  openSearch,
+} from '../support/searchDriver';
+
+test('search', async ({ app }) => {
+  await app.launchSignedIn({ username: 'nino' });
+  await openSearch(app, 'rustaveli');
+  await app.captureScreen('search-typing');
+
+  await getResultRows(app).first().click();
+  await openSearch(app, 'cafe');
+  await getSearchField(app).press('Enter');
+  await app.captureScreen('search-map');
+
+  await dragMap(app, 80, 40);
+  await app.captureScreen('search-map-moved');
+
+  await getSearchField(app).fill('');
+  await app.captureScreen('search-start');
+
+  await getSearchField(app).fill('Podgorica');
+  await app.captureScreen('search-city');
+
+  await getSearchField(app).fill('xqzzvw');
+  await app.captureScreen('search-empty');
+
+  await app.setAirplaneMode(true);
+  await getSearchField(app).fill('museum');
+  await app.getText(app.translate('offlineTitle')).waitFor();
+  await app.captureScreen('search-offline-without-maps');
+});
+
+test('location picker', async ({ app }) => {
+  await app.launchSignedIn();
+  await openSearch(app);
+  await app.tapButton(app.translate('search:saved.home'));
+  await app.captureScreen('search-picker');
+
+  await app.tapButton(app.translate('search:picker.chooseOnMap'));
+  await app.captureScreen('search-picker-map');
+});
