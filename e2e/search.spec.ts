@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { test } from './support/fixtures';
 import {
-  dragMap,
+  dragResultMap,
   getResultRows,
   getSearchField,
   openSearch,
@@ -50,7 +50,7 @@ test('"Search this area" limits a category to the moved map', async ({
   await app.tapButton('Pharmacy');
   await expect(getResultRows(app).first()).toContainText('Pharmacy');
 
-  await dragMap(app, 100, 60);
+  await dragResultMap(app);
   const request = app.page.waitForRequest(/\/search\?.*bbox=/);
   await app.tapButton('Search this area');
   await request;

@@ -1,6 +1,6 @@
 import { test } from '../support/fixtures';
 import {
-  dragMap,
+  dragResultMap,
   getResultRows,
   getSearchField,
   openSearch,
@@ -16,7 +16,7 @@ test('search', async ({ app }) => {
   await getSearchField(app).press('Enter');
   await app.captureScreen('search-map');
 
-  await dragMap(app, 80, 40);
+  await dragResultMap(app);
   await app.captureScreen('search-map-moved');
 
   await getSearchField(app).fill('');

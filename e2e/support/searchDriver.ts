@@ -1,4 +1,5 @@
 import type { AppDriver } from './appDriver';
+import { MapDriver } from './mapDriver';
 
 export function getSearchField(app: AppDriver) {
   return app.getField(app.translate('search:placeholder')).last();
@@ -17,18 +18,9 @@ export async function openSearch(app: AppDriver, query = '') {
   await getSearchField(app).fill(query);
 }
 
-export async function dragMap(
-  app: AppDriver,
-  offsetX: number,
-  offsetY: number,
-) {
-  const { x, y, width } = (await app.page
-    .getByTestId('map-canvas')
-    .last()
-    .boundingBox())!;
-  const start = { x: x + width / 2, y: y + 120 };
-  await app.page.mouse.move(start.x, start.y);
-  await app.page.mouse.down();
-  await app.page.mouse.move(start.x + offsetX, start.y + offsetY, { steps: 5 });
-  await app.page.mouse.up();
+export async function dragResultMap(app: AppDriver) {
+  const map = new MapDriver(app.page);
+  await map.waitUntilIdle();
+  await map.drag({ x: 100, y: 180 }, { x: 180, y: 220 });
+  await map.waitUntilIdle();
 }

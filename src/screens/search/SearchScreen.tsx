@@ -54,7 +54,7 @@ export function SearchScreen({
     addRecentSearch({ result });
     // From the map a place opens above the results, so that Back returns to them.
     if (isMapShown && result.placeId) {
-      showResult(result);
+      navigation.navigate('Place', { placeId: result.placeId });
     } else {
       showResult(result);
     }
@@ -76,6 +76,7 @@ export function SearchScreen({
           <SavedPlaceList
             savedPlaces={favorites ?? []}
             onSelect={showSavedPlace}
+            onSeeAll={() => navigation.navigate('SavedPlaces')}
           />
         </ScreenScroll>
       );

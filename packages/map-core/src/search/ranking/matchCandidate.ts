@@ -26,6 +26,8 @@ export interface TextMatch {
   quality: number;
   /** The share of the matched name that was typed, in [0, 1]. */
   coverage: number;
+  /** The quality of the words that matched, when an extra word has lowered `quality`. */
+  wordQuality?: number;
 }
 
 interface WordMatch {
@@ -109,6 +111,7 @@ function matchWords(
   );
   return {
     coverage,
+    wordQuality: extraWordCount > 0 ? qualitySum / weightSum : undefined,
     quality:
       (qualitySum / weightSum) *
       (1 - COVERAGE_WEIGHT * (1 - coverage)) *
@@ -183,12 +186,12 @@ export function matchCandidate(
   let best: TextMatch = { quality: Math.min(...tagQualities), coverage: 0 };
   keys.forEach((key, index) => {
     const factor = key.isAlternative ? ALTERNATIVE_NAME_FACTOR : 1;
-    for (const { quality, coverage } of [
+    for (const match of [
       matchWords(query, key, wordMatchesByKey[index], fallbackQualities, mode),
       matchJoined(query, key, mode),
     ]) {
-      if (quality * factor > best.quality) {
-        best = { quality: quality * factor, coverage };
+      if (match.quality * factor > best.quality) {
+        best = { ...match, quality: match.quality * factor };
       }
     }
   });

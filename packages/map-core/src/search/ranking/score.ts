@@ -28,7 +28,7 @@ export interface CandidateMatch extends Match {
  * for Berlin, and `pizza` is not one for Pisa.
  */
 export function computeScore(
-  { quality, coverage }: TextMatch,
+  { quality, coverage, wordQuality = quality }: TextMatch,
   target: LatLng & { prominence: number },
   center: LatLng,
 ): number {
@@ -36,7 +36,7 @@ export function computeScore(
     computeDistanceM(center, target),
     DISTANCE_FLOOR_M,
   );
-  const certainty = coverage * quality ** 3;
+  const certainty = coverage * wordQuality ** 3;
   const effectiveDistanceM = distanceM / target.prominence ** certainty;
   return (
     quality -
