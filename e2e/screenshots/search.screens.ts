@@ -1,4 +1,5 @@
 import { test } from '../support/fixtures';
+import { MapDriver } from '../support/mapDriver';
 import {
   dragResultMap,
   getResultRows,
@@ -8,12 +9,13 @@ import {
 
 test('search', async ({ app }) => {
   await app.launchSignedIn({ username: 'nino' });
-  await openSearch(app, 'rustaveli');
+  await openSearch(app, 'ma');
   await app.captureScreen('search-typing');
 
   await getResultRows(app).first().click();
   await openSearch(app, 'cafe');
   await getSearchField(app).press('Enter');
+  await new MapDriver(app.page).waitUntilIdle();
   await app.captureScreen('search-map');
 
   await dragResultMap(app);
@@ -41,5 +43,6 @@ test('location picker', async ({ app }) => {
   await app.captureScreen('search-picker');
 
   await app.tapButton(app.translate('search:picker.chooseOnMap'));
+  await new MapDriver(app.page).waitUntilIdle();
   await app.captureScreen('search-picker-map');
 });

@@ -1,6 +1,6 @@
 import type { LatLng } from '@okolo/map-core/geo';
 import type { SearchRequest, SearchResult } from '@okolo/map-core/search';
-import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
+import { type UseQueryResult } from '@tanstack/react-query';
 import { useNameLanguage } from '../config/settings';
 import { reverseGeocodeLocally, searchLocally } from '../offline/localSearch';
 import {
@@ -19,9 +19,20 @@ export interface SearchOptions extends Pick<
   isOpenNow?: boolean;
 }
 
+/** Whether `query` is `previousQuery` with letters added or removed at its end. */
+function isRefinement(
+  query: string,
+  previousQuery: string | undefined,
+): boolean {
+  if (!query || !previousQuery) {
+    return false;
+  }
+  return query.startsWith(previousQuery) || previousQuery.startsWith(query);
+}
+
 /**
  * Idle while `query` is blank. Each set of options has its own cache entry, so a late response never
- * replaces a newer one; the previous results stay as placeholder data until the new ones arrive.
+ * replaces a newer one; while the user types on, the previous results stay as placeholder data.
  */
 export function useSearch({
   query: typedQuery,
@@ -45,9 +56,12 @@ export function useSearch({
     isOpenNow: String(isOpenNow),
   };
   return useMapDataQuery({
-    queryKey: ['search', parameters],
+    queryKey: ['search', query, parameters],
     enabled: query !== '',
-    placeholderData: query === '' ? undefined : keepPreviousData,
+    placeholderData: (previousData, previousQuery) =>
+      isRefinement(query, previousQuery?.queryKey[1] as string | undefined)
+        ? previousData
+        : undefined,
     meta: { isEphemeral: true },
     gcTime: CACHE_TIME_MS,
     remote: async signal =>

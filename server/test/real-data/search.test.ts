@@ -11,7 +11,7 @@ import {
 } from '../support/searchWorkload';
 import { startTestServer } from '../support/testServer';
 
-// The search benchmark covers every name of every extract; these are seeded samples.
+// Seeded samples. benchmarks/searchRecall.ts takes larger ones, and includes bremen.
 const NAME_CASE_COUNT = 400;
 const TYPO_CASE_COUNT = 150;
 const REQUEST_COUNT_PER_GROUP = 30;

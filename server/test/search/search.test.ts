@@ -138,11 +138,15 @@ describe.each([
   });
 
   it('finds a category near a named place', async () => {
-    expect((await findNames('restaurant near Sheraton'))[0]).toBe('L’Étoile d’Or');
+    expect((await findNames('restaurant near Sheraton'))[0]).toBe(
+      'L’Étoile d’Or',
+    );
   });
 
   it('finds an address followed by its postcode, settlement and country', async () => {
-    expect((await findNames('Hauptstr. 7, 60100 Seaview, Georgia'))[0]).toBe('Hauptstraße 7');
+    expect((await findNames('Hauptstr. 7, 60100 Seaview, Georgia'))[0]).toBe(
+      'Hauptstraße 7',
+    );
   });
 
   it('does not read a category that is absent as a misspelt city', async () => {

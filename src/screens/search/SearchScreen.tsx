@@ -87,11 +87,13 @@ export function SearchScreen({
     return (
       <>
         <FilterBar session={session}>
-          <Chip
-            label={t('showOnMap')}
-            icon="map-outline"
-            onPress={() => submitQuery(session.text)}
-          />
+          {Boolean(session.results.data?.value.length) && (
+            <Chip
+              label={t('showOnMap')}
+              icon="map-outline"
+              onPress={() => submitQuery(session.text)}
+            />
+          )}
         </FilterBar>
         <ScrollView
           keyboardShouldPersistTaps="handled"

@@ -12,11 +12,11 @@ const SHORTCUT_CATEGORIES: Category[] = [
   'restaurant',
   'hotel',
   'pharmacy',
-  'supermarket',
   'atm',
+  'beach',
+  'supermarket',
   'fuel',
   'parking',
-  'beach',
 ];
 
 /** A shortcut searches for the category's label, as if the user had typed it. */

@@ -7,7 +7,7 @@ import { useReverseGeocode } from '../../../api/search';
 import { AppText, Button, Icon, IconButton } from '../../../components/common';
 import { ThemedMap, type ThemedMapHandle } from '../../../components/map';
 import { DisplayNameText } from '../../../components/place';
-import { defineStyles, floatingShadow, radius, spacing } from '../../../styles';
+import { defineStyles, radius, spacing } from '../../../styles';
 import { useResultName } from '../hooks/useResultName';
 import { useUserPuck } from '../hooks/useUserPuck';
 import { createPickedLocation, getPointFields } from '../pickedLocation';
@@ -117,7 +117,6 @@ const useStyles = defineStyles(({ colors }) => ({
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.surface,
-    ...floatingShadow,
   },
   // Two lines are reserved, so that the map keeps its size when a second name appears.
   name: { height: 64, justifyContent: 'center' },

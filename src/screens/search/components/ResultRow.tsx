@@ -10,6 +10,7 @@ import {
   ContentRow,
   OpeningStatusText,
   useCategoryLabels,
+  useOpeningStatusLabel,
 } from '../../../components/place';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useCoarseLocation } from '../../../hooks/useUserLocation';
@@ -77,10 +78,17 @@ export function ResultRow({
     userLocation ? computeDistanceM(userLocation, result) : result.distanceM,
   );
   const showsDistance = !trailing && result.localityKind !== 'country';
-  const { category, hours, timeZone, lat, lng } = result;
+  const { category } = result;
+  const placeHours = { ...result, timeZone: result.timeZone ?? 'UTC' };
+  const status = useOpeningStatusLabel(placeHours);
   return (
     <ContentRow
-      label={[formatDisplayName(name), caption, showsDistance && distance]
+      label={[
+        formatDisplayName(name),
+        caption,
+        showsDistance && distance,
+        status && status.state + status.detail,
+      ]
         .filter(Boolean)
         .join(', ')}
       leading={
@@ -126,20 +134,21 @@ export function ResultRow({
           </AppText>
         )}
       </View>
-      <AppText
-        variant="caption"
-        color="onSurfaceVariant"
-        numberOfLines={2}
-        style={styles.caption}
-      >
-        {caption}
-        {timeZone !== null && (
-          <OpeningStatusText
-            place={{ hours, timeZone, lat, lng }}
-            prefix={caption && ' · '}
-          />
-        )}
-      </AppText>
+      {caption !== '' && (
+        <AppText
+          variant="caption"
+          color="onSurfaceVariant"
+          numberOfLines={1}
+          style={styles.caption}
+        >
+          {caption}
+        </AppText>
+      )}
+      {status && (
+        <AppText variant="caption" color="onSurfaceVariant" numberOfLines={1}>
+          <OpeningStatusText place={placeHours} />
+        </AppText>
+      )}
     </ContentRow>
   );
 }

@@ -84,7 +84,11 @@ async function findStreetMatches(
       ...(await findTypoMatches({ ...streetScope, kinds: ['street'] }, query)),
     );
   }
-  return rankMatches(matches).filter(({ score }, _, [best]) => score >= best.score - MAXIMUM_STREET_SCORE_GAP).slice(0, MAXIMUM_STREET_COUNT);
+  return rankMatches(matches)
+    .filter(
+      ({ score }, _, [best]) => score >= best.score - MAXIMUM_STREET_SCORE_GAP,
+    )
+    .slice(0, MAXIMUM_STREET_COUNT);
 }
 
 async function findHouseMatches(
@@ -105,7 +109,9 @@ async function findHouseMatches(
     },
   });
   // Nearly every street has the typed number, so it must not lift a street whose name matches in part.
-  const streetQuality = streetMatch.quality * (1 - PARTIAL_STREET_PENALTY * (1 - streetMatch.coverage));
+  const streetQuality =
+    streetMatch.quality *
+    (1 - PARTIAL_STREET_PENALTY * (1 - streetMatch.coverage));
   const matches = rows.flatMap(row => {
     const quality =
       streetQuality * matchHouseNumber(houseNumberWords, row.houseNumber);
@@ -136,15 +142,29 @@ async function findReadingMatches(
   { streetWords, houseNumberWords }: AddressReading,
 ): Promise<Match[]> {
   const streetMatches = await findStreetMatches(scope, streetWords);
-  const houseMatches = await Promise.all(streetMatches.map(match => findHouseMatches(scope, match, houseNumberWords)));
+  const houseMatches = await Promise.all(
+    streetMatches.map(match =>
+      findHouseMatches(scope, match, houseNumberWords),
+    ),
+  );
   const streetOnlyMatches = streetMatches
     .filter(({ target }) => target.kind === 'street')
-    .map(match => ({ ...match, score: match.score - match.quality * (1 - STREET_ONLY_FACTOR) }));
+    .map(match => ({
+      ...match,
+      score: match.score - match.quality * (1 - STREET_ONLY_FACTOR),
+    }));
   return [...houseMatches.flat(), ...streetOnlyMatches];
 }
 
 /** Addresses are not indexed: the street is found by name, and then its house numbers are compared. */
-export async function findAddressMatches(scope: SearchScope, query: ParsedQuery): Promise<Match[]> {
-  const matches = await Promise.all(listAddressReadings(query.words).map(reading => findReadingMatches(scope, reading)));
+export async function findAddressMatches(
+  scope: SearchScope,
+  query: ParsedQuery,
+): Promise<Match[]> {
+  const matches = await Promise.all(
+    listAddressReadings(query.words).map(reading =>
+      findReadingMatches(scope, reading),
+    ),
+  );
   return matches.flat();
 }

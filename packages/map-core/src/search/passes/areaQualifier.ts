@@ -1,5 +1,9 @@
 import { createBboxAround } from '../../geo';
-import { isCategoryQuery, parseQuery, type ParsedQuery } from '../query/parseQuery';
+import {
+  isCategoryQuery,
+  parseQuery,
+  type ParsedQuery,
+} from '../query/parseQuery';
 import { createPrefixExpression } from '../query/retrievalExpressions';
 import { matchAny } from '../query/termExpression';
 import { rankMatches } from '../ranking/score';
@@ -49,16 +53,27 @@ const AREA_RADII_M: Record<string, number> = {
   island: 30_000,
 };
 
-function createSplit(areaWords: string[], subjectWords: string[], isPartial: boolean): Split {
+function createSplit(
+  areaWords: string[],
+  subjectWords: string[],
+  isPartial: boolean,
+): Split {
   return {
     area: parseQuery(areaWords, isPartial),
-    subject: parseQuery(subjectWords.filter(word => !PREPOSITIONS.has(word)), isPartial),
+    subject: parseQuery(
+      subjectWords.filter(word => !PREPOSITIONS.has(word)),
+      isPartial,
+    ),
   };
 }
 
 function listSplits({ words, isPartial }: ParsedQuery): Split[] {
   const splits: Split[] = [];
-  for (let count = 1; count <= Math.min(MAXIMUM_AREA_WORD_COUNT, words.length - 1); count++) {
+  for (
+    let count = 1;
+    count <= Math.min(MAXIMUM_AREA_WORD_COUNT, words.length - 1);
+    count++
+  ) {
     splits.push(
       createSplit(words.slice(-count), words.slice(0, -count), isPartial),
       createSplit(words.slice(0, count), words.slice(count), isPartial),
@@ -111,13 +126,26 @@ export async function findQualifiedQueries(
     kinds: hasPreposition ? undefined : ['locality', 'street'],
     candidateLimit: AREA_CANDIDATE_LIMIT,
   };
-  const candidates = await findCandidates(areaScope, matchAny(splits.map(({ area }) => createPrefixExpression(area))));
+  const candidates = await findCandidates(
+    areaScope,
+    matchAny(splits.map(({ area }) => createPrefixExpression(area))),
+  );
   const matches = splits.flatMap(({ area, subject }) =>
     scoreCandidates(areaScope, area, candidates, 'strict')
-      .filter(({ quality, target }) => quality >= MINIMUM_AREA_QUALITY && canQualify(target, subject))
-      .map(match => ({ ...match, subject, score: match.score + AREA_WORD_BONUS * area.words.length })),
+      .filter(
+        ({ quality, target }) =>
+          quality >= MINIMUM_AREA_QUALITY && canQualify(target, subject),
+      )
+      .map(match => ({
+        ...match,
+        subject,
+        score: match.score + AREA_WORD_BONUS * area.words.length,
+      })),
   );
   return rankMatches(matches)
     .slice(0, MAXIMUM_AREA_COUNT)
-    .map(({ target, subject }) => ({ subject, scope: narrowScope(scope, target) }));
+    .map(({ target, subject }) => ({
+      subject,
+      scope: narrowScope(scope, target),
+    }));
 }

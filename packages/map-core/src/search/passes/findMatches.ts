@@ -39,27 +39,49 @@ async function findLiteralMatches(
   return matches.flat();
 }
 
-async function findQualifiedMatches(scope: SearchScope, query: ParsedQuery, depth = 1): Promise<Match[]> {
+async function findQualifiedMatches(
+  scope: SearchScope,
+  query: ParsedQuery,
+  depth = 1,
+): Promise<Match[]> {
   const qualifiedQueries = await findQualifiedQueries(scope, query);
   const matchLists = await Promise.all(
     qualifiedQueries.map(async ({ subject, scope: areaScope }) => {
       const matches = await findLiteralMatches(areaScope, subject);
-      const needsQualifier = depth < MAXIMUM_QUALIFIER_COUNT && getBestScore(matches) < CONCLUSIVE_LITERAL_SCORE;
-      return needsQualifier ? [...matches, ...(await findQualifiedMatches(areaScope, subject, depth + 1))] : matches;
+      const needsQualifier =
+        depth < MAXIMUM_QUALIFIER_COUNT &&
+        getBestScore(matches) < CONCLUSIVE_LITERAL_SCORE;
+      return needsQualifier
+        ? [
+            ...matches,
+            ...(await findQualifiedMatches(areaScope, subject, depth + 1)),
+          ]
+        : matches;
     }),
   );
   return matchLists.flatMap((matches, index) =>
-    matches.map(match => ({ ...match, score: match.score - QUALIFIER_PENALTY * (index + 1) })),
+    matches.map(match => ({
+      ...match,
+      score: match.score - QUALIFIER_PENALTY * (index + 1),
+    })),
   );
 }
 
-export async function findMatches(scope: SearchScope, query: ParsedQuery): Promise<Match[]> {
+export async function findMatches(
+  scope: SearchScope,
+  query: ParsedQuery,
+): Promise<Match[]> {
   const matches = await findLiteralMatches(scope, query);
   // Where there is no pizzeria, `pizza` must not be read as Pisa.
   if (isCategoryQuery(query)) {
-    return matches.filter(({ target, quality }) => target.kind !== 'locality' || quality === 1);
+    return matches.filter(
+      ({ target, quality }) => target.kind !== 'locality' || quality === 1,
+    );
   }
-  if (getBestScore(matches) >= CONCLUSIVE_LITERAL_SCORE || query.words.join('').length < MINIMUM_LOOSE_QUERY_LENGTH) {
+  if (
+    getBestScore(matches) >= CONCLUSIVE_LITERAL_SCORE ||
+    query.words.join('').length < MINIMUM_LOOSE_QUERY_LENGTH
+  ) {
     return matches;
   }
   const looserMatches = await Promise.all([
