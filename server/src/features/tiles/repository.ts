@@ -18,7 +18,7 @@ const MAXIMUM_TOLERANCE_RATIO = 0.03;
 /** Below this zoom level the error of the overview's coast is under a pixel. */
 const SEA_PATCH_MIN_ZOOM = 7;
 /** Exceeds the error of the overview's borders. */
-const REGION_MARGIN_DEGREES = 0.03;
+const REGION_MARGIN_DEGREES = 0.06;
 
 // The fragments below refer to `tile`: a row of `tiles` in renderTileBatch. Its bounds include the buffer.
 
