@@ -9,11 +9,21 @@ const { database } = context;
 const TBILISI = { lat: 41.6934, lng: 44.8015 };
 
 function listStreets(nameLocal: string) {
-  return database.selectFrom('streets').select(['wayRefs', 'names']).where('nameLocal', '=', nameLocal).orderBy('sourceRef').execute();
+  return database
+    .selectFrom('streets')
+    .select(['wayRefs', 'names'])
+    .where('nameLocal', '=', nameLocal)
+    .orderBy('sourceRef')
+    .execute();
 }
 
 async function listVisibleTbilisiRefs() {
-  const rows = await database.selectFrom('localities').select('sourceRef').where('nameLocal', '=', 'თბილისი').where('isSuperseded', '=', false).execute();
+  const rows = await database
+    .selectFrom('localities')
+    .select('sourceRef')
+    .where('nameLocal', '=', 'თბილისი')
+    .where('isSuperseded', '=', false)
+    .execute();
   return rows.map(row => row.sourceRef);
 }
 
@@ -27,9 +37,30 @@ test('merges connected ways of one name, and keeps a distant one apart', async (
   await importElements(
     context,
     new ExtractBuilder()
-      .addWay(1, [[0, 0], [300, 0]], tags)
-      .addWay(2, [[300, 0], [600, 0]], { ...tags, 'name:ru': 'Главная' })
-      .addWay(3, [[0, 2000], [300, 2000]], tags),
+      .addWay(
+        1,
+        [
+          [0, 0],
+          [300, 0],
+        ],
+        tags,
+      )
+      .addWay(
+        2,
+        [
+          [300, 0],
+          [600, 0],
+        ],
+        { ...tags, 'name:ru': 'Главная' },
+      )
+      .addWay(
+        3,
+        [
+          [0, 2000],
+          [300, 2000],
+        ],
+        tags,
+      ),
   );
   expect(await listStreets('Main')).toEqual([
     { wayRefs: ['way/1', 'way/2'], names: { ru: 'Главная' } },
@@ -39,15 +70,67 @@ test('merges connected ways of one name, and keeps a distant one apart', async (
 
 test('joins a street across two overlapping regions', async () => {
   const tags = { highway: 'primary', name: 'Long' };
-  const createExtract = () => new ExtractBuilder().addWay(11, [[3000, 0], [6000, 0]], tags);
-  await importElements(context, createExtract().addWay(10, [[0, 0], [3000, 0]], tags), 'west');
-  await importElements(context, createExtract().addWay(12, [[6000, 0], [9000, 0]], tags), 'east');
-  expect(await listStreets('Long')).toEqual([{ wayRefs: ['way/10', 'way/11', 'way/12'], names: {} }]);
+  const createExtract = () =>
+    new ExtractBuilder().addWay(
+      11,
+      [
+        [3000, 0],
+        [6000, 0],
+      ],
+      tags,
+    );
+  await importElements(
+    context,
+    createExtract().addWay(
+      10,
+      [
+        [0, 0],
+        [3000, 0],
+      ],
+      tags,
+    ),
+    'west',
+  );
+  await importElements(
+    context,
+    createExtract().addWay(
+      12,
+      [
+        [6000, 0],
+        [9000, 0],
+      ],
+      tags,
+    ),
+    'east',
+  );
+  expect(await listStreets('Long')).toEqual([
+    { wayRefs: ['way/10', 'way/11', 'way/12'], names: {} },
+  ]);
 });
 
 test('deletes a street that vanished', async () => {
-  await importElements(context, new ExtractBuilder().addWay(20, [[0, 0], [300, 0]], { highway: 'service', name: 'Gone' }));
-  await importElements(context, new ExtractBuilder().addWay(20, [[0, 0], [300, 0]], { highway: 'service' }));
+  await importElements(
+    context,
+    new ExtractBuilder().addWay(
+      20,
+      [
+        [0, 0],
+        [300, 0],
+      ],
+      { highway: 'service', name: 'Gone' },
+    ),
+  );
+  await importElements(
+    context,
+    new ExtractBuilder().addWay(
+      20,
+      [
+        [0, 0],
+        [300, 0],
+      ],
+      { highway: 'service' },
+    ),
+  );
   expect(await listStreets('Gone')).toEqual([]);
 });
 
@@ -55,9 +138,13 @@ test('stores the address of a building and of a shop in it once', async () => {
   const address = { 'addr:street': 'Main', 'addr:housenumber': '5' };
   await importElements(
     context,
-    new ExtractBuilder().addNode(1, [5, 5], { shop: 'books', ...address }).addWay(1, createSquare([0, 0], 20), { building: 'yes', ...address }),
+    new ExtractBuilder()
+      .addNode(1, [5, 5], { shop: 'books', ...address })
+      .addWay(1, createSquare([0, 0], 20), { building: 'yes', ...address }),
   );
-  expect(await database.selectFrom('addresses').select('sourceRef').execute()).toEqual([{ sourceRef: 'way/1' }]);
+  expect(
+    await database.selectFrom('addresses').select('sourceRef').execute(),
+  ).toEqual([{ sourceRef: 'way/1' }]);
 });
 
 test('gives a locality the bounds of its boundary', async () => {
@@ -65,32 +152,71 @@ test('gives a locality the bounds of its boundary', async () => {
     context,
     new ExtractBuilder()
       .addNode(1, [500, 500], { place: 'suburb', name: 'Harbour' })
-      .addWay(1, createSquare([0, 0], 1000), { boundary: 'administrative', place: 'suburb', name: 'Harbour' }),
+      .addWay(1, createSquare([0, 0], 1000), {
+        boundary: 'administrative',
+        place: 'suburb',
+        name: 'Harbour',
+      }),
   );
-  const localities = await database.selectFrom('localities').select(['sourceRef', 'kind', 'west', 'south']).where('nameLocal', '=', 'Harbour').execute();
-  expect(localities).toEqual([{ sourceRef: 'node/1', kind: 'district', west: 43.5, south: 42.6 }]);
+  const localities = await database
+    .selectFrom('localities')
+    .select(['sourceRef', 'kind', 'west', 'south'])
+    .where('nameLocal', '=', 'Harbour')
+    .execute();
+  expect(localities).toEqual([
+    { sourceRef: 'node/1', kind: 'district', west: 43.5, south: 42.6 },
+  ]);
 });
 
 test('hides a world city for as long as a region has it', async () => {
-  await importElements(context, new ExtractBuilder(TBILISI).addNode(90, [0, 0], { place: 'city', name: 'თბილისი' }), 'capital');
+  await importElements(
+    context,
+    new ExtractBuilder(TBILISI).addNode(90, [0, 0], {
+      place: 'city',
+      name: 'თბილისი',
+    }),
+    'capital',
+  );
   expect(await listVisibleTbilisiRefs()).toEqual(['node/90']);
 
-  await importElements(context, new ExtractBuilder(TBILISI).addNode(91, [0, 0], { amenity: 'cafe' }), 'capital');
+  await importElements(
+    context,
+    new ExtractBuilder(TBILISI).addNode(91, [0, 0], { amenity: 'cafe' }),
+    'capital',
+  );
   expect(await listVisibleTbilisiRefs()).toEqual(['geonames/611717']);
 });
 
 test('has world cities with their Russian names', async () => {
-  const city = await database.selectFrom('localities').select(['nameLocal', 'names']).where('sourceRef', '=', 'geonames/2867714').executeTakeFirst();
+  const city = await database
+    .selectFrom('localities')
+    .select(['nameLocal', 'names'])
+    .where('sourceRef', '=', 'geonames/2867714')
+    .executeTakeFirst();
   expect(city).toMatchObject({ nameLocal: 'Munich', names: { ru: 'Мюнхен' } });
 });
 
 test('lists a country with the bounds of its mainland and the requested language', async () => {
   const france = await findCountry('FR', 'de');
-  expect(france).toMatchObject({ names: { en: 'France', ru: 'Франция', de: 'Frankreich' }, hasData: false, regions: [] });
+  expect(france).toMatchObject({
+    names: { en: 'France', ru: 'Франция', de: 'Frankreich' },
+    hasData: false,
+    regions: [],
+  });
   expect(france.bbox.map(Math.round)).toEqual([-5, 42, 8, 51]);
 });
 
 test('tells where a country has data', async () => {
-  await importElements(context, new ExtractBuilder({ lat: 40.18, lng: 44.51 }).addNode(95, [0, 0], { amenity: 'cafe' }), 'yerevan');
-  expect(await findCountry('AM')).toMatchObject({ nameLocal: 'Հայաստան', hasData: true, regions: [{ center: { lat: 40.18, lng: 44.51 } }] });
+  await importElements(
+    context,
+    new ExtractBuilder({ lat: 40.18, lng: 44.51 }).addNode(95, [0, 0], {
+      amenity: 'cafe',
+    }),
+    'yerevan',
+  );
+  expect(await findCountry('AM')).toMatchObject({
+    nameLocal: 'Հայաստան',
+    hasData: true,
+    regions: [{ center: { lat: 40.18, lng: 44.51 } }],
+  });
 });

@@ -11,10 +11,19 @@ const { context, api } = await startTestServer();
 const { database } = context;
 
 function importExtract(name: string) {
-  return importOsm(context, { source: path.join(process.env.REAL_DATA_DIRECTORY!, 'osm', `${name}.osm.pbf`) });
+  return importOsm(context, {
+    source: path.join(
+      process.env.REAL_DATA_DIRECTORY!,
+      'osm',
+      `${name}.osm.pbf`,
+    ),
+  });
 }
 
-async function countRegionRows(table: 'places' | 'streetSegments', regionId: number) {
+async function countRegionRows(
+  table: 'places' | 'streetSegments',
+  regionId: number,
+) {
   const { rowCount } = await database
     .selectFrom(table)
     .select(sql<number>`count(*)`.as('rowCount'))
@@ -33,18 +42,32 @@ test.each([
   ['andorra', 'AD', 1276],
   ['helsinki', 'FI', 1121],
   ['bremen', 'DE', 10_388],
-])('imports %s beside the other extracts', async (name, countryCode, minimumPlaceCount) => {
-  const region = await importExtract(name);
-  expect(await countRegionRows('places', region.id)).toBeGreaterThanOrEqual(minimumPlaceCount);
-  expect(await countRegionRows('streetSegments', region.id)).toBeGreaterThan(100);
-  const { body } = await api.get('/countries');
-  expect(body.items.find((country: { code: string }) => country.code === countryCode).hasData).toBe(true);
-});
+])(
+  'imports %s beside the other extracts',
+  async (name, countryCode, minimumPlaceCount) => {
+    const region = await importExtract(name);
+    expect(await countRegionRows('places', region.id)).toBeGreaterThanOrEqual(
+      minimumPlaceCount,
+    );
+    expect(await countRegionRows('streetSegments', region.id)).toBeGreaterThan(
+      100,
+    );
+    const { body } = await api.get('/countries');
+    expect(
+      body.items.find(
+        (country: { code: string }) => country.code === countryCode,
+      ).hasData,
+    ).toBe(true);
+  },
+);
 
 describe('after all imports', () => {
   test('does not count the neighbours that an extract touches as having data', async () => {
     const { body } = await api.get('/countries');
-    const codes = body.items.flatMap((country: { code: string; hasData: boolean }) => (country.hasData ? [country.code] : []));
+    const codes = body.items.flatMap(
+      (country: { code: string; hasData: boolean }) =>
+        country.hasData ? [country.code] : [],
+    );
     expect(codes).toEqual(['AD', 'AM', 'DE', 'FI', 'GE', 'IL', 'MC', 'TH']);
   });
 
@@ -68,6 +91,8 @@ describe('after all imports', () => {
     const renderedBefore = await renderTiles(context, tiles);
     await importExtract('monaco');
     const renderedAfter = await renderTiles(context, tiles);
-    expect(renderedAfter.map(({ data }) => data.toString('base64'))).toEqual(renderedBefore.map(({ data }) => data.toString('base64')));
+    expect(renderedAfter.map(({ data }) => data.toString('base64'))).toEqual(
+      renderedBefore.map(({ data }) => data.toString('base64')),
+    );
   });
 });

@@ -33,19 +33,35 @@ export class ExtractBuilder implements OsmElements {
   }
 
   addWay(id: number, offsets: Offset[], tags: OsmTags = {}) {
-    this.ways.push({ id, nodeIds: offsets.map(offset => this.getVertexId(offset)), tags });
+    this.ways.push({
+      id,
+      nodeIds: offsets.map(offset => this.getVertexId(offset)),
+      tags,
+    });
     return this;
   }
 
-  addMultipolygon(id: number, { outer, inner = [] }: { outer: number[]; inner?: number[] }, tags: OsmTags) {
-    const members = Object.entries({ outer, inner }).flatMap(([role, wayIds]) => wayIds.map(wayId => ({ type: 'way' as const, id: wayId, role })));
-    this.relations.push({ id, members, tags: { type: 'multipolygon', ...tags } });
+  addMultipolygon(
+    id: number,
+    { outer, inner = [] }: { outer: number[]; inner?: number[] },
+    tags: OsmTags,
+  ) {
+    const members = Object.entries({ outer, inner }).flatMap(([role, wayIds]) =>
+      wayIds.map(wayId => ({ type: 'way' as const, id: wayId, role })),
+    );
+    this.relations.push({
+      id,
+      members,
+      tags: { type: 'multipolygon', ...tags },
+    });
     return this;
   }
 
   /** Removes a node that ways refer to, as clipping does. */
   removeVertex(offset: Offset) {
-    this.nodes = this.nodes.filter(node => node.id !== this.vertexIds.get(String(offset)));
+    this.nodes = this.nodes.filter(
+      node => node.id !== this.vertexIds.get(String(offset)),
+    );
     return this;
   }
 
