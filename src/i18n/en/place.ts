@@ -25,6 +25,7 @@ export const place = {
     opensTomorrow: ', opens tomorrow at {{time}}',
     opensOnWeekday: ', opens {{weekday}} at {{time}}',
     today: 'Today: {{hours}}',
+    everyDay: 'Every day: {{hours}}',
     allDay: '24 hours',
     from: 'from {{time}}',
     uncertain: 'Ask before you go',

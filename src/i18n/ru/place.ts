@@ -27,6 +27,7 @@ export const place = {
     opensTomorrow: ' до завтра, {{time}}',
     opensOnWeekday: ' до {{weekday}} {{time}}',
     today: 'Сегодня: {{hours}}',
+    everyDay: 'Ежедневно: {{hours}}',
     allDay: 'Круглосуточно',
     from: 'с {{time}}',
     uncertain: 'Лучше уточнить',

@@ -62,9 +62,9 @@ export function HoursRow({
     return periods.map(formatPeriod).join(separator) || t('hours.closed');
   }
 
-  const today = t('hours.today', {
-    hours: formatDay(week.days[0].periods, ', '),
-  });
+  const dayTexts = week.days.map(({ periods }) => formatDay(periods, ', ').toLowerCase());
+  const isSameEveryDay = new Set(dayTexts).size === 1 && week.days[0].periods.length > 0;
+  const summary = t(isSameEveryDay ? 'hours.everyDay' : 'hours.today', { hours: dayTexts[0] });
   const isInOtherTimeZone =
     week.utcOffsetMinutes !== -new Date(nowMs).getTimezoneOffset();
   const notes = [
@@ -76,7 +76,7 @@ export function HoursRow({
   return (
     <View style={styles.divider}>
       <ContentRow
-        label={[t('hours.title'), status && status.state + status.detail, today]
+        label={[t('hours.title'), status && status.state + status.detail, summary]
           .filter(Boolean)
           .join(', ')}
         leading={<IconTile name="time-outline" />}
@@ -91,7 +91,7 @@ export function HoursRow({
           <AppText variant="bodyStrong">{t('hours.title')}</AppText>
         )}
         <AppText variant="caption" color="onSurfaceVariant">
-          {today}
+          {summary}
         </AppText>
       </ContentRow>
       {isExpanded && (

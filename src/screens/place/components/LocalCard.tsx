@@ -1,4 +1,4 @@
-import { findTranslation } from '@okolo/map-core/names';
+import { detectScript, findTranslation, type Script } from '@okolo/map-core/names';
 import {
   formatLocalAddress,
   getCategoryLabel,
@@ -23,13 +23,13 @@ const NAME_FONT_SIZES = { minimum: 26, maximum: 48 };
 /** The width of the card's text on a small phone, in points, over the width of a wide letter in ems. */
 const LINE_CAPACITY = 380;
 const NAME_LINE_COUNT = 3;
+/** Scripts whose lines break without spaces. */
+const UNSPACED_SCRIPTS: Script[] = ['Thai', 'Laoo', 'Khmr', 'Mymr', 'Hani', 'Jpan'];
 
 /** The largest size at which the longest word fits on a line, and the whole name on a few. */
 function computeNameFontSize(name: string): number {
-  const lineLength = Math.max(
-    name.length / NAME_LINE_COUNT,
-    ...name.split(/[\s-]/).map(word => word.length),
-  );
+  const words = UNSPACED_SCRIPTS.includes(detectScript(name)) ? [] : name.split(/[\s\-–]/);
+  const lineLength = Math.max(name.length / NAME_LINE_COUNT, ...words.map(word => word.length));
   return Math.round(
     Math.max(
       NAME_FONT_SIZES.minimum,
