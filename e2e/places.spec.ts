@@ -1,5 +1,6 @@
 import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
+import { OfflineDriver } from './support/offlineDriver';
 import { openSamplePlace } from './support/samplePlaces';
 
 test('shares a place with both names, and says it to a local', async ({
@@ -55,6 +56,17 @@ test('keeps a place saved offline through a restart, and sends it on reconnectio
   await expect
     .poll(async () => (await user.callApi('GET', '/saved-places')).items)
     .toMatchObject([{ placeId: id }]);
+});
+
+test('shows a place from a downloaded area in airplane mode', async ({ app }) => {
+  await app.launchSignedIn();
+  await new OfflineDriver(app).downloadSampleTown();
+  await app.setAirplaneMode(true);
+
+  await openSamplePlace(app, 'museum', 'Museum of the Sea');
+
+  await expect(app.getText('sea-museum.example')).toBeVisible();
+  await expect(app.getText(/^Offline$/)).toBeVisible();
 });
 
 test('sets Home from search, and restores it with Undo', async ({ app }) => {

@@ -19,6 +19,9 @@ import { useNow } from '../../../hooks/useNow';
 import { defineStyles, spacing } from '../../../styles';
 import { capitalize } from '../languages';
 
+/** Spaced, and never the end of a line. */
+const RANGE_DASH = '\u00a0–\u2060\u00a0';
+
 /** The status and today's hours, which expand into the week. Hours that are not understood show as written. */
 export function HoursRow({
   place,
@@ -55,16 +58,21 @@ export function HoursRow({
     const time = formatMinuteOfDay(startMinute);
     return isOpenEnded
       ? t('hours.from', { time })
-      : `${time} – ${formatMinuteOfDay(endMinute)}`;
+      : `${time}${RANGE_DASH}${formatMinuteOfDay(endMinute)}`;
   }
 
   function formatDay(periods: OpeningPeriod[], separator: string): string {
     return periods.map(formatPeriod).join(separator) || t('hours.closed');
   }
 
-  const dayTexts = week.days.map(({ periods }) => formatDay(periods, ', ').toLowerCase());
-  const isSameEveryDay = new Set(dayTexts).size === 1 && week.days[0].periods.length > 0;
-  const summary = t(isSameEveryDay ? 'hours.everyDay' : 'hours.today', { hours: dayTexts[0] });
+  const dayTexts = week.days.map(({ periods }) =>
+    formatDay(periods, ', ').toLowerCase(),
+  );
+  const isSameEveryDay =
+    new Set(dayTexts).size === 1 && week.days[0].periods.length > 0;
+  const summary = t(isSameEveryDay ? 'hours.everyDay' : 'hours.today', {
+    hours: dayTexts[0],
+  });
   const isInOtherTimeZone =
     week.utcOffsetMinutes !== -new Date(nowMs).getTimezoneOffset();
   const notes = [
@@ -76,7 +84,11 @@ export function HoursRow({
   return (
     <View style={styles.divider}>
       <ContentRow
-        label={[t('hours.title'), status && status.state + status.detail, summary]
+        label={[
+          t('hours.title'),
+          status && status.state + status.detail,
+          summary,
+        ]
           .filter(Boolean)
           .join(', ')}
         leading={<IconTile name="time-outline" />}
@@ -137,6 +149,6 @@ const useStyles = defineStyles(({ colors }) => ({
     borderRadius: spacing.lg,
     backgroundColor: colors.surfaceVariant,
   },
-  day: { flexDirection: 'row', gap: spacing.md },
-  periods: { flex: 1, textAlign: 'right' },
+  day: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
+  periods: { flexGrow: 1, textAlign: 'right' },
 }));

@@ -1,4 +1,8 @@
-import { detectScript, findTranslation, type Script } from '@okolo/map-core/names';
+import {
+  detectScript,
+  findTranslation,
+  type Script,
+} from '@okolo/map-core/names';
 import {
   formatLocalAddress,
   getCategoryLabel,
@@ -24,12 +28,24 @@ const NAME_FONT_SIZES = { minimum: 26, maximum: 48 };
 const LINE_CAPACITY = 380;
 const NAME_LINE_COUNT = 3;
 /** Scripts whose lines break without spaces. */
-const UNSPACED_SCRIPTS: Script[] = ['Thai', 'Laoo', 'Khmr', 'Mymr', 'Hani', 'Jpan'];
+const UNSPACED_SCRIPTS: Script[] = [
+  'Thai',
+  'Laoo',
+  'Khmr',
+  'Mymr',
+  'Hani',
+  'Jpan',
+];
 
 /** The largest size at which the longest word fits on a line, and the whole name on a few. */
 function computeNameFontSize(name: string): number {
-  const words = UNSPACED_SCRIPTS.includes(detectScript(name)) ? [] : name.split(/[\s\-–]/);
-  const lineLength = Math.max(name.length / NAME_LINE_COUNT, ...words.map(word => word.length));
+  const words = UNSPACED_SCRIPTS.includes(detectScript(name))
+    ? []
+    : name.split(/[\s\-–]/);
+  const lineLength = Math.max(
+    name.length / NAME_LINE_COUNT,
+    ...words.map(word => word.length),
+  );
   return Math.round(
     Math.max(
       NAME_FONT_SIZES.minimum,
