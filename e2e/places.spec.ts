@@ -58,7 +58,9 @@ test('keeps a place saved offline through a restart, and sends it on reconnectio
     .toMatchObject([{ placeId: id }]);
 });
 
-test('shows a place from a downloaded area in airplane mode', async ({ app }) => {
+test('shows a place from a downloaded area in airplane mode', async ({
+  app,
+}) => {
   await app.launchSignedIn();
   await new OfflineDriver(app).downloadSampleTown();
   await app.setAirplaneMode(true);

@@ -36,6 +36,7 @@ export function listKnownNames(
     'en',
     INTERNATIONAL_NAME_KEY,
   ];
+  const collator = new Intl.Collator(language);
   const candidates = [
     ...(nameLocal === null
       ? []
@@ -44,7 +45,7 @@ export function listKnownNames(
     ...alternativeNames.map(name => ({ name, label: t('names.alternative') })),
     ...Object.keys(names)
       .map(describeTranslation)
-      .sort((left, right) => left.label.localeCompare(right.label, language)),
+      .sort((left, right) => collator.compare(left.label, right.label)),
   ];
   return candidates.filter(
     ({ name }, index) =>
