@@ -12,7 +12,7 @@ test('a filter leads from a pin to its preview card, the saved layer and the pla
   await page.getByRole('checkbox', { name: 'Cafe' }).click();
   await map.tapPin('Wave Cafe');
   await expect(app.getButton('Route')).toBeVisible();
-  await app.tapButton('Save');
+  await app.tapButton('Save place');
 
   await page.getByRole('checkbox', { name: 'Saved' }).click();
   await expect.poll(() => map.listPinTitles()).toEqual(['Wave Cafe']);
@@ -27,7 +27,7 @@ test('the nearby list keeps to the chosen radius', async ({ app, page }) => {
   await app.tapButton('Near you');
   await app.tapButton('Categories');
   await page.getByRole('checkbox', { name: 'Lighthouse' }).click();
-  await expect(app.getButton('Mziani Lighthouse')).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Mziani Lighthouse .* 1\.3 km$/ })).toBeVisible();
 
   await app.tapButton('Within 10 km');
   await page.getByRole('checkbox', { name: '1 km', exact: true }).click();

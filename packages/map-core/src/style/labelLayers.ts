@@ -55,7 +55,7 @@ function createTextPaint(
   return {
     'text-color': palette.label[color],
     'text-halo-color': color === 'water' ? palette.water : palette.halo,
-    'text-halo-width': 1.3,
+    'text-halo-width': 1.5,
     'text-halo-blur': 0.3,
   };
 }

@@ -185,18 +185,14 @@ function createPinLabelLayers(colorScheme: ColorScheme): Layer[] {
 
 function createRouteLayers(colorScheme: ColorScheme): Layer[] {
   const palette = MAP_PALETTES[colorScheme];
+  const casing = ROUTE_WIDTH.casing - ROUTE_WIDTH.line;
   const lines = [
-    [
-      'alternative-casing',
-      true,
-      palette.alternativeRouteCasing,
-      ROUTE_WIDTH.casing - 1,
-    ],
-    ['alternative', true, palette.alternativeRoute, ROUTE_WIDTH.line - 1],
-    ['casing', false, palette.routeCasing, ROUTE_WIDTH.casing],
-    ['line', false, palette.route, ROUTE_WIDTH.line],
-  ] as const;
-  return lines.map(([name, isAlternative, color, width]) => ({
+    { name: 'alternative-casing', isAlternative: true, color: palette.alternativeRouteCasing, extraWidth: casing - 1.5 },
+    { name: 'alternative', isAlternative: true, color: palette.alternativeRoute, extraWidth: -1 },
+    { name: 'casing', isAlternative: false, color: palette.routeCasing, extraWidth: casing },
+    { name: 'line', isAlternative: false, color: palette.route, extraWidth: 0 },
+  ];
+  return lines.map(({ name, isAlternative, color, extraWidth }) => ({
     id: `routes-${name}`,
     type: 'line',
     source: 'routes',
@@ -204,10 +200,11 @@ function createRouteLayers(colorScheme: ColorScheme): Layer[] {
     layout: { 'line-cap': 'round', 'line-join': 'round' },
     paint: {
       'line-color': color,
-      'line-width': interpolateByZoom(
-        { 10: width * 0.75, 15: width, 18: width * 1.9 },
-        1.4,
-      ),
+      'line-width': interpolateByZoom({
+        12: ROUTE_WIDTH.overviewLine + extraWidth,
+        15: ROUTE_WIDTH.line + extraWidth,
+        17: ROUTE_WIDTH.navigationLine + extraWidth,
+      }, 1.4),
     },
   }));
 }
