@@ -11,7 +11,7 @@ test('a filter leads from a pin to its preview card, the saved layer and the pla
 
   await page.getByRole('checkbox', { name: 'Cafe' }).click();
   await map.tapPin('Wave Cafe');
-  await expect(app.getButton('Route')).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Route · \d+.min/ })).toBeVisible();
   await app.tapButton('Save place');
 
   await page.getByRole('checkbox', { name: 'Saved' }).click();
@@ -39,7 +39,7 @@ test('the nearby list keeps to the chosen radius', async ({ app, page }) => {
 test('a long press names the point', async ({ app, page }) => {
   const map = new MapDriver(page);
   await app.launchSignedIn();
-  await expect.poll(async () => (await map.getCamera()).zoom).toBe(15.8);
+  await expect.poll(async () => (await map.getCamera()).zoom).toBe(16);
 
   await map.longPress(195, 400);
 

@@ -1,6 +1,6 @@
 import {
   findMissingData,
-  getCountryTarget,
+  getCountryTarget, getLocationTarget,
   listCountryRows,
   resolveCountry,
 } from './countryRules';
@@ -58,6 +58,14 @@ test("shows the phone's country when no country has data", () => {
 test('opens a country at its data, or whole without any', () => {
   expect(getCountryTarget(georgia).center).toEqual({ lat: 41.8, lng: 41.7 });
   expect(getCountryTarget(france).bbox).toEqual([-5, 42, 8, 51]);
+});
+
+test.each([
+  ['inside an import', { lat: 41.9, lng: 41.78 }, countries, 16],
+  ['outside every import', { lat: 48.85, lng: 2.35 }, countries, 8],
+  ['before the countries have loaded', { lat: 48.85, lng: 2.35 }, undefined, 16],
+])('chooses the zoom for a user %s', (_, location, loadedCountries, expectedZoom) => {
+  expect(getLocationTarget(location, loadedCountries).zoom).toBe(expectedZoom);
 });
 
 describe('findMissingData', () => {

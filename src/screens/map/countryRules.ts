@@ -1,12 +1,13 @@
 import {
   containsPoint,
   splitAtAntimeridian,
-  type Bbox,
+  type Bbox, type LatLng,
 } from '@okolo/map-core/geo';
 import { normalizeText } from '@okolo/map-core/search';
 import type { Country } from '../../api/countries';
 import type { CameraTarget, MapViewport } from '../../components/map';
 
+const STREET_ZOOM = 16;
 const REGION_ZOOM = 13.5;
 const COUNTRY_MAXIMUM_ZOOM = 9;
 /** Below this zoom the world overview is all that any country shows. */
@@ -37,6 +38,12 @@ export function getCountryTarget({ regions, bbox }: Country): CameraTarget {
   return regions.length > 0
     ? { center: regions[0].center, zoom: REGION_ZOOM, bearing: 0, pitch: 0 }
     : { bbox, maximumZoom: COUNTRY_MAXIMUM_ZOOM };
+}
+
+/** Outside every import the street level is blank, so the map shows the surrounding towns instead. */
+export function getLocationTarget(center: LatLng, countries: Country[] | undefined): CameraTarget {
+  const hasData = countries?.some(({ regions }) => regions.some(({ bbox }) => containsPoint(bbox, center))) ?? true;
+  return { center, zoom: hasData ? STREET_ZOOM : DETAIL_ZOOM };
 }
 
 function hasIntersection(first: Bbox, second: Bbox): boolean {

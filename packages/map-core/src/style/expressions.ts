@@ -3,6 +3,7 @@ import type {
   LayerSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
 import type { TileLayer } from '../tiles';
+import { MARKER_COLORS, type ColorScheme } from './markerColors';
 
 export type Expression = ExpressionSpecification;
 export type Layer = LayerSpecification;
@@ -48,3 +49,17 @@ export function interpolateByZoom(
     ]),
   ] as Expression;
 }
+
+/** One variant of the marker colour that the feature's `color` names. */
+export function matchMarkerColor(variant: ColorScheme | 'fill'): Expression {
+  return [
+    'match',
+    ['get', 'color'],
+    ...Object.entries(MARKER_COLORS).flatMap(([name, values]) => [
+      name,
+      values[variant],
+    ]),
+    MARKER_COLORS.slate[variant],
+  ] as unknown as Expression;
+}
+

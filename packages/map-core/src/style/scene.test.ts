@@ -7,7 +7,7 @@ import {
   findPressTarget,
   getCategoryMarker,
   getPinAppearance,
-  listRouteLabels,
+  listInseparablePins, listRouteLabels,
 } from '.';
 import { offsetPoint } from '../geo';
 
@@ -88,6 +88,12 @@ describe('findExpansionZoom', () => {
       findExpansionZoom([createPin('a', 0), createPin('b', 0)], 14),
     ).toBeNull();
   });
+});
+
+it('lists only the members that no zoom separates from the pin', () => {
+  const [cluster] = clusterPins([createPin('a', 0), createPin('b', 1), createPin('c', 30)], 15);
+
+  expect(listInseparablePins(cluster).map(pin => pin.id)).toEqual(['a', 'b']);
 });
 
 describe('getPinAppearance', () => {

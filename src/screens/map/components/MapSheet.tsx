@@ -5,6 +5,9 @@ import { defineStyles, floatingShadow, radius } from '../../../styles';
 
 export const SHEET_HANDLE_HEIGHT = 18;
 
+/** Without a threshold, the sheet takes the sideways drags of a chip row on Android. */
+const VERTICAL_DRAG_THRESHOLD: [number, number] = [-10, 10];
+
 function SheetHandle(): ReactElement {
   const styles = useStyles();
   return (
@@ -28,7 +31,8 @@ export function MapSheet(
       accessible={false}
       accessibilityRole="none"
       accessibilityLabel={null}
-      handleComponent={SheetHandle}
+      activeOffsetY={VERTICAL_DRAG_THRESHOLD}
+handleComponent={SheetHandle}
       backgroundComponent={SheetBackground}
       {...props}
     />

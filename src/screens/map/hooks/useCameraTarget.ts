@@ -1,24 +1,26 @@
 import { useMemo } from 'react';
+import { useCountries } from '../../../api/countries';
 import type { CameraTarget } from '../../../components/map';
 import { useCoarseLocation } from '../../../hooks/useUserLocation';
-import { getCountryTarget } from '../countryRules';
+import { getCountryTarget, getLocationTarget } from '../countryRules';
 import { useMapStore } from '../mapStore';
 import { useCountry } from './useCountry';
 
-const HOME_ZOOM = 15.8;
+
 
 /** Where the camera should be, or null while it is up to the user. */
 export function useCameraTarget(): CameraTarget | null {
   const goal = useMapStore(state => state.cameraGoal);
   const location = useCoarseLocation();
-  const country = useCountry();
+  const { data: countries } = useCountries();
+const country = useCountry();
 
   const homeTarget = useMemo(
     () =>
       location
-        ? { center: location, zoom: HOME_ZOOM }
+        ? getLocationTarget(location, countries)
         : country && getCountryTarget(country),
-    [location, country],
+    [location, country, countries],
   );
   if (goal === 'home') {
     return homeTarget ?? null;
