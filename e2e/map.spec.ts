@@ -11,7 +11,9 @@ test('a filter leads from a pin to its preview card, the saved layer and the pla
 
   await page.getByRole('checkbox', { name: 'Cafe' }).click();
   await map.tapPin('Wave Cafe');
-  await expect(page.getByRole('button', { name: /^Route · \d+.min/ })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: /^Route · \d+.min/ }),
+  ).toBeVisible();
   await app.tapButton('Save place');
 
   await page.getByRole('checkbox', { name: 'Saved' }).click();
@@ -27,7 +29,9 @@ test('the nearby list keeps to the chosen radius', async ({ app, page }) => {
   await app.tapButton('Near you');
   await app.tapButton('Categories');
   await page.getByRole('checkbox', { name: 'Lighthouse' }).click();
-  await expect(page.getByRole('button', { name: /^Mziani Lighthouse .* 1\.3 km$/ })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: /^Mziani Lighthouse .* 1\.3 km$/ }),
+  ).toBeVisible();
 
   await app.tapButton('Within 10 km');
   await page.getByRole('checkbox', { name: '1 km', exact: true }).click();

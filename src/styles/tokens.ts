@@ -108,7 +108,8 @@ export const MINIMUM_TOUCH_SIZE = 44;
 /** For what floats over the map or a list. */
 export const floatingShadow = {
   // The faint white ring is the edge on a dark map, where a shadow does not show.
-boxShadow: '0 0 0 1px rgba(255, 255, 255, 0.13), 0 2px 12px rgba(20, 20, 30, 0.16)',
+  boxShadow:
+    '0 0 0 1px rgba(255, 255, 255, 0.13), 0 2px 12px rgba(20, 20, 30, 0.16)',
 };
 
 export const fonts = {

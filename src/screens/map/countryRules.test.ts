@@ -1,6 +1,7 @@
 import {
   findMissingData,
-  getCountryTarget, getLocationTarget,
+  getCountryTarget,
+  getLocationTarget,
   listCountryRows,
   resolveCountry,
 } from './countryRules';
@@ -63,10 +64,20 @@ test('opens a country at its data, or whole without any', () => {
 test.each([
   ['inside an import', { lat: 41.9, lng: 41.78 }, countries, 16],
   ['outside every import', { lat: 48.85, lng: 2.35 }, countries, 8],
-  ['before the countries have loaded', { lat: 48.85, lng: 2.35 }, undefined, 16],
-])('chooses the zoom for a user %s', (_, location, loadedCountries, expectedZoom) => {
-  expect(getLocationTarget(location, loadedCountries).zoom).toBe(expectedZoom);
-});
+  [
+    'before the countries have loaded',
+    { lat: 48.85, lng: 2.35 },
+    undefined,
+    16,
+  ],
+])(
+  'chooses the zoom for a user %s',
+  (_, location, loadedCountries, expectedZoom) => {
+    expect(getLocationTarget(location, loadedCountries).zoom).toBe(
+      expectedZoom,
+    );
+  },
+);
 
 describe('findMissingData', () => {
   test("names the chosen country although a neighbour's data is in view", () => {

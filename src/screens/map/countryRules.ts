@@ -1,7 +1,8 @@
 import {
   containsPoint,
   splitAtAntimeridian,
-  type Bbox, type LatLng,
+  type Bbox,
+  type LatLng,
 } from '@okolo/map-core/geo';
 import { normalizeText } from '@okolo/map-core/search';
 import type { Country } from '../../api/countries';
@@ -41,8 +42,14 @@ export function getCountryTarget({ regions, bbox }: Country): CameraTarget {
 }
 
 /** Outside every import the street level is blank, so the map shows the surrounding towns instead. */
-export function getLocationTarget(center: LatLng, countries: Country[] | undefined): CameraTarget {
-  const hasData = countries?.some(({ regions }) => regions.some(({ bbox }) => containsPoint(bbox, center))) ?? true;
+export function getLocationTarget(
+  center: LatLng,
+  countries: Country[] | undefined,
+): CameraTarget {
+  const hasData =
+    countries?.some(({ regions }) =>
+      regions.some(({ bbox }) => containsPoint(bbox, center)),
+    ) ?? true;
   return { center, zoom: hasData ? STREET_ZOOM : DETAIL_ZOOM };
 }
 

@@ -62,4 +62,3 @@ export function matchMarkerColor(variant: ColorScheme | 'fill'): Expression {
     MARKER_COLORS.slate[variant],
   ] as unknown as Expression;
 }
-

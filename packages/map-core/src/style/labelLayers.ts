@@ -148,7 +148,7 @@ export function createLabelLayers(
         'text-field': createField('road'),
         'text-font': [regular],
         // MapLibre tests whether a label fits its street at the size for zoom 18.
-'text-size': interpolateByZoom({ 13: 10, 16: 11, 18: 11.5, 19: 14 }),
+        'text-size': interpolateByZoom({ 13: 10, 16: 11, 18: 11.5, 19: 14 }),
         'text-line-height': 1.1,
         'text-max-angle': 38,
         'text-padding': 2,

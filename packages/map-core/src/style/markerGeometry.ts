@@ -24,6 +24,11 @@ export const ORIGIN_IMAGE_SIZE = 26;
 export const PUCK_IMAGE_SIZE = 32;
 export const ARROW_IMAGE_SIZE = 60;
 export const PIN_LABEL = { fontSize: 11.5, maximumWidth: 104 };
-export const ROUTE_WIDTH = { overviewLine: 5, line: 7, navigationLine: 14, casing: 10.5 };
+export const ROUTE_WIDTH = {
+  overviewLine: 5,
+  line: 7,
+  navigationLine: 14,
+  casing: 10.5,
+};
 export const POLYGON_STYLE = { fillOpacity: 0.16, outlineWidth: 2 };
 export const ACCURACY_OPACITY = 0.14;

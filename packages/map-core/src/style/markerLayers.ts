@@ -3,7 +3,15 @@
 import { matchMarkerColor, type Expression, type Layer } from './expressions';
 import { FONT_STACKS } from './fonts';
 import { MARKER_COLORS, type ColorScheme } from './markerColors';
-import { BADGE, DISC, DROP, ICON_IMAGE_PIXELS, MARKER_IMAGE_SCALE, PILL, PIN_LABEL } from './markerGeometry';
+import {
+  BADGE,
+  DISC,
+  DROP,
+  ICON_IMAGE_PIXELS,
+  MARKER_IMAGE_SCALE,
+  PILL,
+  PIN_LABEL,
+} from './markerGeometry';
 import { formatTwoNames } from './nameField';
 import { MAP_PALETTES, MARKER_WHITE } from './palette';
 
@@ -25,7 +33,10 @@ function hasShape(shape: string): Expression {
 }
 
 /** A coloured body with a white icon whose centre is `elevation` points above the location. */
-export function createBodyLayers(source: string, shape: 'disc' | 'drop'): Layer[] {
+export function createBodyLayers(
+  source: string,
+  shape: 'disc' | 'drop',
+): Layer[] {
   const isDrop = shape === 'drop';
   const iconScale = (isDrop ? DROP : DISC).iconSize / ICON_IMAGE_PIXELS;
   const common = { type: 'symbol', source, filter: hasShape(shape) } as const;
@@ -184,4 +195,3 @@ export const WAYPOINT_LAYERS: Layer[] = [
   },
   ...createBodyLayers('waypoints', 'drop'),
 ];
-

@@ -7,7 +7,8 @@ import {
   findPressTarget,
   getCategoryMarker,
   getPinAppearance,
-  listInseparablePins, listRouteLabels,
+  listInseparablePins,
+  listRouteLabels,
 } from '.';
 import { offsetPoint } from '../geo';
 
@@ -91,7 +92,10 @@ describe('findExpansionZoom', () => {
 });
 
 it('lists only the members that no zoom separates from the pin', () => {
-  const [cluster] = clusterPins([createPin('a', 0), createPin('b', 1), createPin('c', 30)], 15);
+  const [cluster] = clusterPins(
+    [createPin('a', 0), createPin('b', 1), createPin('c', 30)],
+    15,
+  );
 
   expect(listInseparablePins(cluster).map(pin => pin.id)).toEqual(['a', 'b']);
 });

@@ -1,8 +1,19 @@
 import type { Layer } from './expressions';
 import type { ColorScheme } from './markerColors';
-import { createBadgeLayer, createBodyLayers, createPillLayer, createPinLabelLayers, USER_LAYERS, WAYPOINT_LAYERS } from './markerLayers';
+import {
+  createBadgeLayer,
+  createBodyLayers,
+  createPillLayer,
+  createPinLabelLayers,
+  USER_LAYERS,
+  WAYPOINT_LAYERS,
+} from './markerLayers';
 import type { SceneSourceId } from './sceneData';
-import { ACCURACY_LAYERS, createRouteLayers, POLYGON_LAYERS } from './shapeLayers';
+import {
+  ACCURACY_LAYERS,
+  createRouteLayers,
+  POLYGON_LAYERS,
+} from './shapeLayers';
 
 export interface SceneLayerGroup {
   sourceId: SceneSourceId;

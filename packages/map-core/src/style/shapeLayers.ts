@@ -9,9 +9,24 @@ export function createRouteLayers(colorScheme: ColorScheme): Layer[] {
   const palette = MAP_PALETTES[colorScheme];
   const casing = ROUTE_WIDTH.casing - ROUTE_WIDTH.line;
   const lines = [
-    { name: 'alternative-casing', isAlternative: true, color: palette.alternativeRouteCasing, extraWidth: casing - 1.5 },
-    { name: 'alternative', isAlternative: true, color: palette.alternativeRoute, extraWidth: -1 },
-    { name: 'casing', isAlternative: false, color: palette.routeCasing, extraWidth: casing },
+    {
+      name: 'alternative-casing',
+      isAlternative: true,
+      color: palette.alternativeRouteCasing,
+      extraWidth: casing - 1.5,
+    },
+    {
+      name: 'alternative',
+      isAlternative: true,
+      color: palette.alternativeRoute,
+      extraWidth: -1,
+    },
+    {
+      name: 'casing',
+      isAlternative: false,
+      color: palette.routeCasing,
+      extraWidth: casing,
+    },
     { name: 'line', isAlternative: false, color: palette.route, extraWidth: 0 },
   ];
   return lines.map(({ name, isAlternative, color, extraWidth }) => ({
@@ -22,11 +37,14 @@ export function createRouteLayers(colorScheme: ColorScheme): Layer[] {
     layout: { 'line-cap': 'round', 'line-join': 'round' },
     paint: {
       'line-color': color,
-      'line-width': interpolateByZoom({
-        12: ROUTE_WIDTH.overviewLine + extraWidth,
-        15: ROUTE_WIDTH.line + extraWidth,
-        17: ROUTE_WIDTH.navigationLine + extraWidth,
-      }, 1.4),
+      'line-width': interpolateByZoom(
+        {
+          12: ROUTE_WIDTH.overviewLine + extraWidth,
+          15: ROUTE_WIDTH.line + extraWidth,
+          17: ROUTE_WIDTH.navigationLine + extraWidth,
+        },
+        1.4,
+      ),
     },
   }));
 }
@@ -69,4 +87,3 @@ export const ACCURACY_LAYERS: Layer[] = [
     },
   },
 ];
-

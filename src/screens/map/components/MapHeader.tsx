@@ -2,15 +2,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePerson } from '../../../api/people';
 import { useAccount } from '../../../auth/sessionStore';
 import {
   AppText,
-  Avatar,
   Chip,
   ChipRow,
   Icon,
   Touchable,
 } from '../../../components/common';
+import { PersonAvatar } from '../../../components/social';
 import { useAppNavigation } from '../../../navigation/types';
 import { defineStyles, floatingShadow, radius, spacing } from '../../../styles';
 import { MAP_LAYERS } from '../layers';
@@ -23,7 +24,8 @@ function SearchBar(): ReactElement {
   const { t } = useTranslation('map');
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const { displayName } = useAccount();
+  const { username, displayName } = useAccount();
+  const avatarUrl = usePerson(username).data?.avatarUrl ?? null;
   return (
     <View style={styles.searchBar}>
       <Touchable
@@ -50,7 +52,7 @@ function SearchBar(): ReactElement {
         onPress={() => navigation.navigate('Tabs', { screen: 'Profile' })}
         style={styles.avatarButton}
       >
-        <Avatar name={displayName} size={36} />
+        <PersonAvatar person={{ displayName, avatarUrl }} size={36} />
       </Touchable>
     </View>
   );

@@ -32,7 +32,7 @@ export function MapSheet(
       accessibilityRole="none"
       accessibilityLabel={null}
       activeOffsetY={VERTICAL_DRAG_THRESHOLD}
-handleComponent={SheetHandle}
+      handleComponent={SheetHandle}
       backgroundComponent={SheetBackground}
       {...props}
     />

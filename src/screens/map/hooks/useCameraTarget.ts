@@ -6,14 +6,12 @@ import { getCountryTarget, getLocationTarget } from '../countryRules';
 import { useMapStore } from '../mapStore';
 import { useCountry } from './useCountry';
 
-
-
 /** Where the camera should be, or null while it is up to the user. */
 export function useCameraTarget(): CameraTarget | null {
   const goal = useMapStore(state => state.cameraGoal);
   const location = useCoarseLocation();
   const { data: countries } = useCountries();
-const country = useCountry();
+  const country = useCountry();
 
   const homeTarget = useMemo(
     () =>
