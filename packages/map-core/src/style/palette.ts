@@ -89,7 +89,7 @@ const LIGHT_PALETTE: MapPalette = {
     secondary: '#6B645B',
     district: '#6F6558',
     road: '#57514A',
-    water: '#2A6289',
+    water: '#255A80',
     park: '#356B3A',
     houseNumber: '#756C60',
   },

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../../../../components/common';
+import { RadiusSheet } from '../../../../components/place/RadiusSheet';
 import { useFormatters } from '../../../../hooks/useFormatters';
 import { SheetTitle } from '../../components/SheetTitle';
 import { useIsAroundUser } from '../../hooks/useNearbyCenter';
 import { useMapPreferenceStore } from '../../mapStore';
 import { CategoryFilterRow } from './CategoryFilterRow';
-import { RadiusSheet } from './RadiusSheet';
 
 export function NearbyHeader(): ReactElement {
   const { t } = useTranslation('map');
@@ -14,6 +14,12 @@ export function NearbyHeader(): ReactElement {
   const isAroundUser = useIsAroundUser();
   const radiusM = useMapPreferenceStore(preferences => preferences.radiusM);
   const [isRadiusOpen, setIsRadiusOpen] = useState(false);
+
+  function applyRadius(nextRadiusM: number): void {
+    useMapPreferenceStore.setState({ radiusM: nextRadiusM });
+    setIsRadiusOpen(false);
+  }
+
   return (
     <>
       <SheetTitle
@@ -26,7 +32,13 @@ export function NearbyHeader(): ReactElement {
         />
       </SheetTitle>
       <CategoryFilterRow />
-      {isRadiusOpen && <RadiusSheet onClose={() => setIsRadiusOpen(false)} />}
+      {isRadiusOpen && (
+        <RadiusSheet
+          title={t('radius.title')}
+          initialRadiusM={radiusM}
+          onClose={applyRadius}
+        />
+      )}
     </>
   );
 }
