@@ -128,20 +128,19 @@ describe('prompts', () => {
     ]);
   });
 
-  it('tells a pedestrian to turn only within 20 m of the corner', () => {
+  it('tells a pedestrian to turn only within 30 m of the corner', () => {
     const guidance = startTestGuidance(RIGHT_TURN, 'foot');
     guidance.travel(
       [
         [0, 0],
-        [0, 480],
+        [0, 470],
       ],
       1.4,
     );
     expect(guidance.listPrompts()).not.toContain('action 1');
     guidance.travel(
       [
-        [0, 480],
-        [0, 490],
+        [0, 470], [0, 480],
       ],
       1.4,
     );
@@ -221,6 +220,12 @@ describe('step advance', () => {
     expect(guidance.state.stepIndex).toBe(2);
   });
 
+  it('recovers when the locations lag 25 m behind through a hairpin', () => {
+    const guidance = startTestGuidance(createTestRoute([[0, 0], [0, 300], [14, 300], [14, 0]], { 1: { direction: 'uturn' } }));
+    guidance.travel([[-14, -25], [-14, 275], [0, 275], [0, 150]], 5, { accuracyM: 10 });
+    expect(guidance.state).toMatchObject({ status: 'onRoute', stepIndex: 2 });
+  });
+
   it('stays on the near leg of a hairpin that is closer to the far leg', () => {
     const guidance = startTestGuidance(
       createTestRoute(
@@ -239,6 +244,14 @@ describe('step advance', () => {
     ]);
     expect(guidance.state.offsetM).toBeCloseTo(280, -1);
   });
+});
+
+it('arrives when the user parks 30 m before the end', () => {
+  const guidance = startTestGuidance(RIGHT_TURN);
+  guidance.travel([[0, 0], [0, 500], [470, 500]], 2);
+  expect(guidance.state.status).toBe('onRoute');
+  guidance.travel([[470, 500], [471, 500]], 0.2);
+  expect(guidance.state.status).toBe('arrived');
 });
 
 describe('deviation', () => {

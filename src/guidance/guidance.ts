@@ -2,7 +2,7 @@
  * Guidance along one route, as pure functions from a state and a location to the next state and at
  * most one prompt. Time comes only from the locations' timestamps.
  */
-import type { LocationFix } from '../platform';
+import type { LocationFix } from '../platform/core';
 import { findTunnelExitM, type GuidanceRoute } from './guidanceRoute';
 import {
   createDeparturePrompt,
@@ -44,12 +44,15 @@ export interface GuidanceUpdate {
 }
 
 const BASE_DEVIATION_DISTANCE_M = 25;
-const DEVIATION_ACCURACY_FACTOR = 2;
+const DEVIATION_ACCURACY_FACTOR = 2.5;
 const DEVIATION_CONFIRMATION_S = 4;
 /** Limits what one location adds to `deviationS`, so that an outlier after a gap is not a deviation. */
 const MAX_DEVIATION_INCREMENT_S = 1.5;
 const JOIN_DISTANCE_M = 20;
 const STEP_ADVANCE_MARGIN_M = 4;
+const RESTING_SPEED_MPS = 0.3;
+const RESTING_ACCURACY_FACTOR = 3;
+const MAX_RESTING_MARGIN_M = 35;
 const TUNNEL_ENTRY_MARGIN_M = 60;
 const MIN_TUNNEL_SPEED_RATIO = 0.5;
 
@@ -80,7 +83,7 @@ export function startGuidance(
     hasJoinedRoute: false,
     promptHistory: EMPTY_PROMPT_HISTORY,
   };
-  return createUpdate(route, state, createDeparturePrompt(route, 0, speedMps));
+  return createUpdate(route, state, createDeparturePrompt(route, 0, state.match));
 }
 
 function isStepPassed(
@@ -89,12 +92,19 @@ function isStepPassed(
   offsetM: number,
 ): boolean {
   const { type } = steps[stepIndex].maneuver;
-  const isWaypoint = type === 'stop' || type === 'depart' || type === 'arrive';
+  const isWaypoint = type === 'stop' || type === 'depart';
   return (
     offsetM >=
     steps[stepIndex].offsetM +
       (isWaypoint ? -profile.arrivalRadiusM : STEP_ADVANCE_MARGIN_M)
   );
+}
+
+/** Only a measured offset completes a trip. A user who has come to rest near the end has arrived too. */
+function hasArrived({ steps, line, profile }: GuidanceRoute, { stepIndex, match, furthestOffsetM }: GuidanceState): boolean {
+  const restingMarginM = match.speedMps < RESTING_SPEED_MPS ? Math.min(match.accuracyM * RESTING_ACCURACY_FACTOR, MAX_RESTING_MARGIN_M) : 0;
+  const isNearEnd = line.lengthM - furthestOffsetM <= profile.arrivalRadiusM + restingMarginM;
+  return isNearEnd && !steps.slice(stepIndex).some(({ maneuver }) => maneuver.type === 'stop');
 }
 
 /** Moves to `state.offsetM`: passes the steps behind it, and selects the prompt that is due there. */
@@ -103,17 +113,16 @@ function advanceSteps(
   state: GuidanceState,
   elapsedS: number,
 ): GuidanceUpdate {
-  const { steps, line } = route;
-  const { offsetM } = state;
-  const { speedMps } = state.match;
+  const { steps } = route;
+  const { offsetM, match } = state;
   let { stepIndex } = state;
   let prompt: Prompt | null = null;
   while (
     stepIndex < steps.length - 1 &&
-    (offsetM >= line.lengthM || isStepPassed(route, stepIndex, offsetM))
+    isStepPassed(route, stepIndex, offsetM)
   ) {
     if (steps[stepIndex].maneuver.type === 'depart') {
-      prompt = createDeparturePrompt(route, stepIndex, speedMps);
+      prompt = createDeparturePrompt(route, stepIndex, match);
     }
     stepIndex++;
   }
@@ -122,16 +131,11 @@ function advanceSteps(
     ageS: state.promptHistory.ageS + elapsedS,
   };
   const nextState = { ...state, stepIndex, promptHistory };
-  // An extrapolated offset never completes a trip.
-  if (
-    stepIndex === steps.length - 1 &&
-    isStepPassed(route, stepIndex, state.furthestOffsetM)
-  ) {
+  if (hasArrived(route, nextState)) {
     return {
       state: { ...nextState, status: 'arrived' },
       prompt: {
-        kind: 'arrived',
-        stepIndex,
+        kind: 'arrived', stepIndex: steps.length - 1,
         distanceM: 0,
         followingStepIndexes: [],
       },
@@ -141,7 +145,7 @@ function advanceSteps(
     route,
     nextState,
     prompt ??
-      selectPrompt(route, promptHistory, { offsetM, stepIndex, speedMps }),
+      selectPrompt(route, promptHistory, { ...match, offsetM, stepIndex }),
   );
 }
 

@@ -4,6 +4,7 @@
  * closely for a prompt of its own is appended to the prompt before it.
  */
 import type { GuidanceRoute } from './guidanceRoute';
+import type { RouteMatch } from './routeMatcher';
 
 const STAGES = ['continue', 'early', 'approach', 'action'] as const;
 type Stage = (typeof STAGES)[number];
@@ -25,12 +26,12 @@ export interface PromptHistory {
   ageS: number;
 }
 
-export interface RoutePosition {
-  offsetM: number;
-  /** The upcoming maneuver. */
-  stepIndex: number;
-  speedMps: number;
-}
+type Motion = Pick<RouteMatch, 'speedMps' | 'accuracyM'>;
+
+export interface RoutePosition extends Motion {
+ offsetM: number;
+ /** The upcoming maneuver. */
+ stepIndex: number; }
 
 export const EMPTY_PROMPT_HISTORY: PromptHistory = {
   stepIndex: 0,
@@ -39,7 +40,10 @@ export const EMPTY_PROMPT_HISTORY: PromptHistory = {
   ageS: 0,
 };
 
-const ACTION_LEAD_S = 7;
+const ACTION_LEAD_S = 6;
+/** The user may be ahead of their location, so the prompt to act comes earlier by a multiple of its accuracy. */
+const ACCURACY_LEAD_FACTOR = 2.5;
+const MAX_ACCURACY_LEAD_M = 35;
 const APPROACH_LEAD_S = 25;
 const EARLY_LEAD_S = 70;
 const MIN_EARLY_SPEED_MPS = 19;
@@ -49,10 +53,7 @@ const MIN_REMINDER_LEAD_S = 2;
 const MAX_FOLLOWING_STEP_COUNT = 2;
 
 function computeActionDistanceM(
-  { profile }: GuidanceRoute,
-  speedMps: number,
-): number {
-  return Math.max(profile.minActionDistanceM, speedMps * ACTION_LEAD_S);
+  { profile }: GuidanceRoute, { speedMps, accuracyM }: Motion): number { return Math.max(profile.minActionDistanceM, speedMps * ACTION_LEAD_S) + Math.min(accuracyM * ACCURACY_LEAD_FACTOR, MAX_ACCURACY_LEAD_M);
 }
 
 /** A roundabout's prompt already names its exit. */
@@ -91,24 +92,19 @@ export function listFollowingStepIndexes(
 
 export function createDeparturePrompt(
   route: GuidanceRoute,
-  stepIndex: number,
-  speedMps: number,
-): Prompt {
+  stepIndex: number, motion: Motion): Prompt {
   const followingStepIndexes = listFollowingStepIndexes(
     route,
     stepIndex,
-    computeActionDistanceM(route, speedMps),
+    computeActionDistanceM(route, motion),
   );
   return { kind: 'depart', stepIndex, distanceM: 0, followingStepIndexes };
 }
 
 function findDueStage(
   route: GuidanceRoute,
-  distanceM: number,
-  speedMps: number,
-): Stage | null {
-  const { profile } = route;
-  if (distanceM <= computeActionDistanceM(route, speedMps)) {
+  distanceM: number, motion: Motion): Stage | null { const { profile } = route; const { speedMps } = motion;
+  if (distanceM <= computeActionDistanceM(route, motion)) {
     return 'action';
   }
   if (
@@ -131,7 +127,7 @@ export function selectPrompt(
   const { stepIndex, speedMps } = position;
   const step = route.steps[stepIndex];
   const distanceM = Math.max(0, step.offsetM - position.offsetM);
-  const stage = findDueStage(route, distanceM, speedMps);
+  const stage = findDueStage(route, distanceM, position);
   if (stage === null || stepIndex < history.stepIndex) {
     return null;
   }
@@ -141,7 +137,7 @@ export function selectPrompt(
   ) {
     return null;
   }
-  const actionDistanceM = computeActionDistanceM(route, speedMps);
+  const actionDistanceM = computeActionDistanceM(route, position);
   const isVoiceFree = history.ageS >= PROMPT_DURATION_S;
   if (stage !== 'action') {
     const endsBeforeAction =

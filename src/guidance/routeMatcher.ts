@@ -18,7 +18,7 @@ import {
   wrapDegrees,
   type LatLng,
 } from '@okolo/map-core/geo';
-import type { LocationFix } from '../platform';
+import type { LocationFix } from '../platform/core';
 import type { ModeProfile } from './modeProfiles';
 import {
   clamp,
@@ -31,6 +31,8 @@ export interface RouteMatch {
   offsetM: number;
   varianceM2: number;
   speedMps: number;
+  /** Of the last location. */
+  accuracyM: number;
 }
 
 export interface Prediction extends RouteMatch {
@@ -49,17 +51,19 @@ export interface MatchResult {
 export const INITIAL_MATCH: RouteMatch = {
   offsetM: 0,
   varianceM2: 20 ** 2,
-  speedMps: 0,
+  speedMps: 0, accuracyM: 10,
 };
 
 const WINDOW_MARGIN_M = 80;
 /** The route follows the centre line, so even an exact location is several metres from it. */
 const MIN_MEASUREMENT_ERROR_M = 8;
-const SPEED_ERROR_RATIO = 0.25;
-const MIN_SPEED_ERROR_MPS = 1;
+const SPEED_ERROR_RATIO = 0.2;
+const MIN_SPEED_ERROR_MPS = 0.5;
 const MIN_HEADING_SPEED_MPS = 1;
 /** The cost of a heading at 90° to a segment, in squared standard deviations. */
-const HEADING_PENALTY = 2;
+const HEADING_PENALTY = 5;
+const TOLERATED_HEADING_MISMATCH = 0.5;
+const CONTRADICTION_ERROR_M = 25;
 const OUTLIER_DEVIATION_COUNT = 3;
 const SPEED_SMOOTHING_S = 10;
 
@@ -87,16 +91,15 @@ function projectOntoSegment(
   };
 }
 
-function computeHeadingCost(
+/** 0 along `bearing` or without a heading, 1 across it and 2 against it. */
+function computeHeadingMismatch(
   { heading, speedMps }: LocationFix,
   bearing: number,
 ): number {
   if (heading === null || (speedMps ?? 0) < MIN_HEADING_SPEED_MPS) {
     return 0;
   }
-  return (
-    HEADING_PENALTY * (1 - Math.cos((heading - bearing) * RADIANS_PER_DEGREE))
-  );
+  return 1 - Math.cos((heading - bearing) * RADIANS_PER_DEGREE);
 }
 
 export function predictMatch(
@@ -114,9 +117,7 @@ export function predictMatch(
   return {
     offsetM: previous.offsetM + ((previous.speedMps + speedMps) / 2) * elapsedS,
     varianceM2: previous.varianceM2 + (speedErrorMps * elapsedS) ** 2,
-    speedMps,
-    elapsedS,
-    windowStartM: previous.offsetM - WINDOW_MARGIN_M,
+    speedMps, accuracyM: location.accuracyM, elapsedS, windowStartM: previous.offsetM - WINDOW_MARGIN_M,
     windowEndM:
       previous.offsetM + WINDOW_MARGIN_M + profile.maxSpeedMps * elapsedS,
   };
@@ -137,7 +138,7 @@ export function matchLocation(
     predicted.varianceM2 / (predicted.varianceM2 + measurementVarianceM2);
   const lastIndex = findSegmentIndex(line, windowEndM);
 
-  let best = { offsetM: predicted.offsetM, cost: Infinity };
+  let best = { offsetM: predicted.offsetM, headingMismatch: 0, cost: Infinity };
   let distanceToRouteM = Infinity;
   for (
     let index = findSegmentIndex(line, windowStartM);
@@ -166,12 +167,13 @@ export function matchLocation(
     const offsetM = clampToSegment(
       predicted.offsetM + gain * (measuredM - predicted.offsetM),
     );
-    const cost =
+    const headingMismatch = computeHeadingMismatch(location, bearing);
+const cost =
       ((offsetM - measuredM) ** 2 + acrossM ** 2) / measurementVarianceM2 +
       (offsetM - predicted.offsetM) ** 2 / predicted.varianceM2 +
-      computeHeadingCost(location, bearing);
+      HEADING_PENALTY * headingMismatch;
     if (cost < best.cost) {
-      best = { offsetM, cost };
+      best = { offsetM, headingMismatch, cost };
     }
   }
 
@@ -184,14 +186,16 @@ export function matchLocation(
     0,
     residualM - OUTLIER_DEVIATION_COUNT * measurementErrorM,
   );
-  const estimatedSpeedMps =
+  // A heading that the matched segment contradicts does the same, which frees an offset that is stuck before a hairpin.
+const contradictionM = Math.max(0, best.headingMismatch - TOLERATED_HEADING_MISMATCH) * CONTRADICTION_ERROR_M;
+const estimatedSpeedMps =
     predicted.speedMps +
     (best.offsetM - predicted.offsetM) /
       Math.max(predicted.elapsedS, SPEED_SMOOTHING_S);
   return {
     match: {
       offsetM: best.offsetM,
-      varianceM2: gain * measurementVarianceM2 + unexplainedM ** 2,
+      varianceM2: gain * measurementVarianceM2 + unexplainedM ** 2 + contradictionM ** 2, accuracyM: location.accuracyM,
       speedMps: location.speedMps ?? Math.max(estimatedSpeedMps, 0),
     },
     distanceToRouteM,

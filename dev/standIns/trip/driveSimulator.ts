@@ -5,7 +5,7 @@ import {
   getPointAtOffset,
   type RouteLine,
 } from '../../../src/guidance/routeLine';
-import type { LocationFix } from '../../../src/platform';
+import type { LocationFix } from '../../../src/platform/core';
 
 export interface NoiseModel {
   /** Standard deviation of the error on each axis. */

@@ -34,9 +34,8 @@ export function ModeSelector({ plan }: { plan: RoutePlan }): ReactElement {
             onPress={() => plan.selectMode(mode)}
             style={[styles.mode, isSelected && styles.selected]}
           >
-            <ModeIcon mode={mode} color={color} />
-            <AppText
-              variant="captionStrong"
+            <View style={styles.icon}><ModeIcon mode={mode} color={color} /></View>
+            {summary !== undefined && <AppText variant="captionStrong"
               color={color}
               isNumeric
               isCentered
@@ -44,7 +43,7 @@ export function ModeSelector({ plan }: { plan: RoutePlan }): ReactElement {
               maxFontSizeMultiplier={1.2}
             >
               {duration ?? '–'}
-            </AppText>
+            </AppText>}
           </Touchable>
         );
       })}
@@ -63,5 +62,6 @@ const useStyles = defineStyles(({ colors }) => ({
     borderRadius: radius.control,
     backgroundColor: colors.surfaceVariant,
   },
-  selected: { backgroundColor: colors.inverseSurface },
+  icon: { height: 22, justifyContent: 'center' },
+ selected: { backgroundColor: colors.inverseSurface },
 }));
