@@ -2,7 +2,9 @@ import { expect, test } from './support/fixtures';
 import { OfflineDriver } from './support/offlineDriver';
 import { TripDriver } from './support/tripDriver';
 
-test('reroutes offline, and sends the trip once when the connection returns', async ({ app }) => {
+test('reroutes offline, and sends the trip once when the connection returns', async ({
+  app,
+}) => {
   const user = await app.launchSignedIn();
   const trip = new TripDriver(app);
   await new OfflineDriver(app).downloadSampleTown();
@@ -16,7 +18,9 @@ test('reroutes offline, and sends the trip once when the connection returns', as
   await trip.drive(Infinity, 10);
 
   await expect(app.getText('Saved on this phone')).toBeVisible();
-  expect(await app.listDeviceEvents('speech')).toContainEqual(expect.stringMatching(/^Route updated\. /));
+  expect(await app.listDeviceEvents('speech')).toContainEqual(
+    expect.stringMatching(/^Route updated\. /),
+  );
 
   await app.restart();
   await app.setAirplaneMode(false);
@@ -26,7 +30,9 @@ test('reroutes offline, and sends the trip once when the connection returns', as
   expect((await user.callApi('GET', '/account')).points).toBe(15);
 });
 
-test('resumes a trip after a restart, and awards nothing for Stop', async ({ app }) => {
+test('resumes a trip after a restart, and awards nothing for Stop', async ({
+  app,
+}) => {
   const user = await app.launchSignedIn();
   const trip = new TripDriver(app);
   await trip.planRouteTo('Bus Station');
@@ -43,10 +49,19 @@ test('resumes a trip after a restart, and awards nothing for Stop', async ({ app
   expect(await trip.countBackgroundWatchers()).toBe(0);
   await expect
     .poll(async () => (await user.callApi('GET', '/trips')).items)
-    .toMatchObject([{ outcome: 'stopped', distanceM: expect.closeTo(1200, -2), awardedPoints: 0 }]);
+    .toMatchObject([
+      {
+        outcome: 'stopped',
+        distanceM: expect.closeTo(1200, -2),
+        awardedPoints: 0,
+      },
+    ]);
 });
 
-test('swaps the ends, and reorders a stop by dragging', async ({ app, page }) => {
+test('swaps the ends, and reorders a stop by dragging', async ({
+  app,
+  page,
+}) => {
   await app.launchSignedIn();
   const trip = new TripDriver(app);
   await trip.planRouteTo('Bus Station');

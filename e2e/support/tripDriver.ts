@@ -24,10 +24,8 @@ export class TripDriver {
 
   constructor(private readonly app: AppDriver) {}
 
-  /** Opens an empty planner from the trip history. */
-  async openPlanner() {
-    await this.app.openLink('okolo://trips');
-    await this.app.tapButton(this.app.translate('route:history.plan'));
+  openPlanner() {
+    return this.app.openLink('okolo://route');
   }
 
   /** Answers the open location picker. `query` can be coordinates. */

@@ -83,7 +83,11 @@ export function startGuidance(
     hasJoinedRoute: false,
     promptHistory: EMPTY_PROMPT_HISTORY,
   };
-  return createUpdate(route, state, createDeparturePrompt(route, 0, state.match));
+  return createUpdate(
+    route,
+    state,
+    createDeparturePrompt(route, 0, state.match),
+  );
 }
 
 function isStepPassed(
@@ -101,10 +105,23 @@ function isStepPassed(
 }
 
 /** Only a measured offset completes a trip. A user who has come to rest near the end has arrived too. */
-function hasArrived({ steps, line, profile }: GuidanceRoute, { stepIndex, match, furthestOffsetM }: GuidanceState): boolean {
-  const restingMarginM = match.speedMps < RESTING_SPEED_MPS ? Math.min(match.accuracyM * RESTING_ACCURACY_FACTOR, MAX_RESTING_MARGIN_M) : 0;
-  const isNearEnd = line.lengthM - furthestOffsetM <= profile.arrivalRadiusM + restingMarginM;
-  return isNearEnd && !steps.slice(stepIndex).some(({ maneuver }) => maneuver.type === 'stop');
+function hasArrived(
+  { steps, line, profile }: GuidanceRoute,
+  { stepIndex, match, furthestOffsetM }: GuidanceState,
+): boolean {
+  const restingMarginM =
+    match.speedMps < RESTING_SPEED_MPS
+      ? Math.min(
+          match.accuracyM * RESTING_ACCURACY_FACTOR,
+          MAX_RESTING_MARGIN_M,
+        )
+      : 0;
+  const isNearEnd =
+    line.lengthM - furthestOffsetM <= profile.arrivalRadiusM + restingMarginM;
+  return (
+    isNearEnd &&
+    !steps.slice(stepIndex).some(({ maneuver }) => maneuver.type === 'stop')
+  );
 }
 
 /** Moves to `state.offsetM`: passes the steps behind it, and selects the prompt that is due there. */
@@ -135,7 +152,8 @@ function advanceSteps(
     return {
       state: { ...nextState, status: 'arrived' },
       prompt: {
-        kind: 'arrived', stepIndex: steps.length - 1,
+        kind: 'arrived',
+        stepIndex: steps.length - 1,
         distanceM: 0,
         followingStepIndexes: [],
       },
@@ -226,7 +244,7 @@ export function extrapolateGuidance(
   if (
     exitM === null ||
     state.status !== 'onRoute' ||
-    state.match.speedMps === 0
+    state.match.speedMps < RESTING_SPEED_MPS
   ) {
     return { state, prompt: null };
   }

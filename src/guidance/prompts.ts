@@ -29,9 +29,10 @@ export interface PromptHistory {
 type Motion = Pick<RouteMatch, 'speedMps' | 'accuracyM'>;
 
 export interface RoutePosition extends Motion {
- offsetM: number;
- /** The upcoming maneuver. */
- stepIndex: number; }
+  offsetM: number;
+  /** The upcoming maneuver. */
+  stepIndex: number;
+}
 
 export const EMPTY_PROMPT_HISTORY: PromptHistory = {
   stepIndex: 0,
@@ -53,7 +54,13 @@ const MIN_REMINDER_LEAD_S = 2;
 const MAX_FOLLOWING_STEP_COUNT = 2;
 
 function computeActionDistanceM(
-  { profile }: GuidanceRoute, { speedMps, accuracyM }: Motion): number { return Math.max(profile.minActionDistanceM, speedMps * ACTION_LEAD_S) + Math.min(accuracyM * ACCURACY_LEAD_FACTOR, MAX_ACCURACY_LEAD_M);
+  { profile }: GuidanceRoute,
+  { speedMps, accuracyM }: Motion,
+): number {
+  return (
+    Math.max(profile.minActionDistanceM, speedMps * ACTION_LEAD_S) +
+    Math.min(accuracyM * ACCURACY_LEAD_FACTOR, MAX_ACCURACY_LEAD_M)
+  );
 }
 
 /** A roundabout's prompt already names its exit. */
@@ -92,7 +99,9 @@ export function listFollowingStepIndexes(
 
 export function createDeparturePrompt(
   route: GuidanceRoute,
-  stepIndex: number, motion: Motion): Prompt {
+  stepIndex: number,
+  motion: Motion,
+): Prompt {
   const followingStepIndexes = listFollowingStepIndexes(
     route,
     stepIndex,
@@ -103,7 +112,11 @@ export function createDeparturePrompt(
 
 function findDueStage(
   route: GuidanceRoute,
-  distanceM: number, motion: Motion): Stage | null { const { profile } = route; const { speedMps } = motion;
+  distanceM: number,
+  motion: Motion,
+): Stage | null {
+  const { profile } = route;
+  const { speedMps } = motion;
   if (distanceM <= computeActionDistanceM(route, motion)) {
     return 'action';
   }

@@ -51,7 +51,8 @@ export interface MatchResult {
 export const INITIAL_MATCH: RouteMatch = {
   offsetM: 0,
   varianceM2: 20 ** 2,
-  speedMps: 0, accuracyM: 10,
+  speedMps: 0,
+  accuracyM: 10,
 };
 
 const WINDOW_MARGIN_M = 80;
@@ -117,7 +118,10 @@ export function predictMatch(
   return {
     offsetM: previous.offsetM + ((previous.speedMps + speedMps) / 2) * elapsedS,
     varianceM2: previous.varianceM2 + (speedErrorMps * elapsedS) ** 2,
-    speedMps, accuracyM: location.accuracyM, elapsedS, windowStartM: previous.offsetM - WINDOW_MARGIN_M,
+    speedMps,
+    accuracyM: location.accuracyM,
+    elapsedS,
+    windowStartM: previous.offsetM - WINDOW_MARGIN_M,
     windowEndM:
       previous.offsetM + WINDOW_MARGIN_M + profile.maxSpeedMps * elapsedS,
   };
@@ -168,7 +172,7 @@ export function matchLocation(
       predicted.offsetM + gain * (measuredM - predicted.offsetM),
     );
     const headingMismatch = computeHeadingMismatch(location, bearing);
-const cost =
+    const cost =
       ((offsetM - measuredM) ** 2 + acrossM ** 2) / measurementVarianceM2 +
       (offsetM - predicted.offsetM) ** 2 / predicted.varianceM2 +
       HEADING_PENALTY * headingMismatch;
@@ -187,15 +191,19 @@ const cost =
     residualM - OUTLIER_DEVIATION_COUNT * measurementErrorM,
   );
   // A heading that the matched segment contradicts does the same, which frees an offset that is stuck before a hairpin.
-const contradictionM = Math.max(0, best.headingMismatch - TOLERATED_HEADING_MISMATCH) * CONTRADICTION_ERROR_M;
-const estimatedSpeedMps =
+  const contradictionM =
+    Math.max(0, best.headingMismatch - TOLERATED_HEADING_MISMATCH) *
+    CONTRADICTION_ERROR_M;
+  const estimatedSpeedMps =
     predicted.speedMps +
     (best.offsetM - predicted.offsetM) /
       Math.max(predicted.elapsedS, SPEED_SMOOTHING_S);
   return {
     match: {
       offsetM: best.offsetM,
-      varianceM2: gain * measurementVarianceM2 + unexplainedM ** 2 + contradictionM ** 2, accuracyM: location.accuracyM,
+      varianceM2:
+        gain * measurementVarianceM2 + unexplainedM ** 2 + contradictionM ** 2,
+      accuracyM: location.accuracyM,
       speedMps: location.speedMps ?? Math.max(estimatedSpeedMps, 0),
     },
     distanceToRouteM,

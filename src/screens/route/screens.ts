@@ -20,7 +20,7 @@ export type RouteParamList = {
 };
 
 export const routeScreens: ScreenRegistry<RouteParamList> = {
-  RoutePlanner: { component: RoutePlannerScreen },
+  RoutePlanner: { component: RoutePlannerScreen, path: 'route' },
   Navigation: {
     component: NavigationScreen,
     options: { gestureEnabled: false, animation: 'fade' },

@@ -34,16 +34,21 @@ export function ModeSelector({ plan }: { plan: RoutePlan }): ReactElement {
             onPress={() => plan.selectMode(mode)}
             style={[styles.mode, isSelected && styles.selected]}
           >
-            <View style={styles.icon}><ModeIcon mode={mode} color={color} /></View>
-            {summary !== undefined && <AppText variant="captionStrong"
-              color={color}
-              isNumeric
-              isCentered
-              numberOfLines={2}
-              maxFontSizeMultiplier={1.2}
-            >
-              {duration ?? '–'}
-            </AppText>}
+            <View style={styles.icon}>
+              <ModeIcon mode={mode} color={color} />
+            </View>
+            {summary !== undefined && (
+              <AppText
+                variant="captionStrong"
+                color={color}
+                isNumeric
+                isCentered
+                numberOfLines={2}
+                maxFontSizeMultiplier={1.2}
+              >
+                {duration ?? '–'}
+              </AppText>
+            )}
           </Touchable>
         );
       })}
@@ -63,5 +68,5 @@ const useStyles = defineStyles(({ colors }) => ({
     backgroundColor: colors.surfaceVariant,
   },
   icon: { height: 22, justifyContent: 'center' },
- selected: { backgroundColor: colors.inverseSurface },
+  selected: { backgroundColor: colors.inverseSurface },
 }));
