@@ -4,6 +4,7 @@ import { isConnectionError } from '../../api/apiError';
 import { usePlace } from '../../api/places';
 import { AppText, isAccessError, QueryView } from '../../components/common';
 import { Screen } from '../../components/layout';
+import { PlacePhotos } from '../../components/social';
 import type { ScreenProps } from '../../navigation/types';
 import { AboutSection } from './components/AboutSection';
 import { DetailsSection } from './components/DetailsSection';
@@ -12,6 +13,7 @@ import { PlaceActions } from './components/PlaceActions';
 import { PlaceHeading } from './components/PlaceHeading';
 import { PlaceLayout } from './components/PlaceLayout';
 import { PlaceSkeleton } from './components/PlaceSkeleton';
+import { ReportButton } from './components/ReportButton';
 
 export function PlaceScreen({ route }: ScreenProps<'Place'>): ReactElement {
   const { t } = useTranslation('place');
@@ -35,9 +37,11 @@ export function PlaceScreen({ route }: ScreenProps<'Place'>): ReactElement {
         isOffline={isOffline || isConnectionError(query.error)}
       />
       <PlaceActions place={place} />
+      <PlacePhotos place={place} />
       <DetailsSection place={place} />
       <AboutSection place={place} />
       <NamesSection place={place} />
+      {!place.isRetired && <ReportButton placeId={place.id} />}
       <AppText variant="caption" color="onSurfaceVariant" isCentered>
         {t('source')}
       </AppText>
