@@ -1,6 +1,8 @@
 import { getLatestCode } from './support/devServer';
 import { expect, test } from './support/fixtures';
 
+test.use({ hasBaseMap: false });
+
 test('signs in by phone after an incorrect code', async ({ app, page }) => {
   await app.launch();
   await page.getByRole('radio', { name: 'Phone' }).click();

@@ -1,6 +1,8 @@
 import { getLatestCode } from '../support/devServer';
 import { test } from '../support/fixtures';
 
+test.use({ hasBaseMap: false });
+
 test('sign-in', async ({ app }) => {
   const address = `ana.${Date.now() % 100_000}@example.com`;
   await app.launch();

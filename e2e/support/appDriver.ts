@@ -10,6 +10,8 @@ import { API_URL } from './environment';
 export interface AppOptions {
   language: 'en' | 'ru';
   fontScale: number;
+  /** False serves empty tiles. Pins still work, and software rendering takes far less time. */
+  hasBaseMap: boolean;
 }
 
 const ACCESSIBILITY_RULES = [
@@ -89,6 +91,14 @@ export class AppDriver {
       },
       [values, this.options.fontScale] as const,
     );
+    if (!this.options.hasBaseMap) {
+      await this.page.route(`${API_URL}/tiles/**`, route =>
+        route.fulfill({
+          status: 204,
+          headers: { 'Access-Control-Allow-Origin': '*' },
+        }),
+      );
+    }
     await this.page.goto('/phone.html');
   }
 

@@ -13,7 +13,8 @@ interface AppFixtures {
 export const test = baseTest.extend<AppOptions & AppFixtures>({
   language: ['en', { option: true }],
   fontScale: [1, { option: true }],
-  app: async ({ page, language, fontScale }, provide, testInfo) => {
+  hasBaseMap: [true, { option: true }],
+  app: async ({ page, language, fontScale, hasBaseMap }, provide, testInfo) => {
     const pageErrors: string[] = [];
     page.on('pageerror', error =>
       pageErrors.push(error.stack ?? error.message),
@@ -24,13 +25,21 @@ export const test = baseTest.extend<AppOptions & AppFixtures>({
         /^(Type|Reference)?Error\b/.test(message.text()) &&
         console.error(message.text()),
     );
-    await provide(new AppDriver(page, { language, fontScale }, testInfo));
+    await provide(
+      new AppDriver(page, { language, fontScale, hasBaseMap }, testInfo),
+    );
     await callApi('PUT', '/dev/clock', { offsetMs: 0 });
     expect(pageErrors).toEqual([]);
   },
-  secondApp: async ({ browser, language, fontScale }, provide, testInfo) => {
+  secondApp: async (
+    { browser, language, fontScale, hasBaseMap },
+    provide,
+    testInfo,
+  ) => {
     const page = await browser.newPage();
-    await provide(new AppDriver(page, { language, fontScale }, testInfo));
+    await provide(
+      new AppDriver(page, { language, fontScale, hasBaseMap }, testInfo),
+    );
     await page.close();
   },
 });

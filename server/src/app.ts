@@ -28,7 +28,8 @@ export function createApp(context: AppContext): Express {
     await consumeRateLimit(context, requestRateLimit, getClientKey(request));
     next();
   });
-  app.use(compression({ threshold: '4kb', level: 1 }));
+  // A smaller response fits TCP's initial window, so compressing it saves no round trip.
+  app.use(compression({ threshold: '14kb', level: 1 }));
   app.use(express.json({ limit: MAXIMUM_JSON_SIZE }));
   app.use(createRouter(context, routes));
   app.use(request => {

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { createServer, type RequestListener, type Server } from 'node:http';
+import type { AddressInfo } from 'node:net';
 import type { AppContext } from './context';
 import { features, jobs } from './features';
 import { deleteExpiredIdempotencyKeysJob } from './http/idempotency';
@@ -42,7 +43,8 @@ export async function runServer(
     deleteExpiredIdempotencyKeysJob,
   ]);
   const httpServer = await startHttpServer(context, app);
-  context.logger.info({ port: context.config.PORT }, 'server listening');
+  const { port } = httpServer.address() as AddressInfo;
+  context.logger.info({ port }, 'server listening');
 
   await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
   context.logger.info('server stopping');

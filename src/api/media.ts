@@ -2,7 +2,12 @@ import { useQuery } from '@tanstack/react-query';
 import type { AxiosProgressEvent } from 'axios';
 import { useSessionStore } from '../auth/sessionStore';
 import { runWithChildController } from '../offline/abort';
-import { usePlatform } from '../platform';
+import {
+  getLocalMedia,
+  hasMediaFile,
+  type StoredMedia,
+} from '../offline/mediaFiles';
+import { usePlatform, type PlatformAdapters } from '../platform';
 import type { LocalMedia, MediaAdapters } from '../platform/media';
 import { ApiError } from './apiError';
 import { api, httpClient, type Schema } from './httpClient';
@@ -62,6 +67,26 @@ export async function uploadMedia(
       clearTimeout(stallTimer);
     }
   });
+}
+
+export async function uploadStoredMedia(
+  platform: PlatformAdapters,
+  file: StoredMedia,
+  options?: UploadOptions,
+): Promise<Media> {
+  // The networking layer reports a missing file as a connection failure, which would be retried forever.
+  if (!(await hasMediaFile(platform.fileStore, file))) {
+    throw new ApiError(
+      422,
+      'media_unavailable',
+      `stored file ${file.path} is missing`,
+    );
+  }
+  return uploadMedia(
+    platform,
+    getLocalMedia(platform.fileStore, file),
+    options,
+  );
 }
 
 /** The absolute address of public media, such as an avatar. */

@@ -1,21 +1,16 @@
 // Every new post goes through the outbox, online too, so there is one path that survives a lost
 // connection or a killed app. Finished uploads are recorded in the payload and not repeated.
 import { create } from 'zustand';
-import {
-  deleteMediaFiles,
-  getLocalMedia,
-  hasMediaFile,
-  type StoredMedia,
-} from '../offline/mediaFiles';
+import { deleteMediaFiles, type StoredMedia } from '../offline/mediaFiles';
 import type {
   OutboxDependencies,
   OutboxHandler,
   OutboxItem,
   OutboxSendContext,
 } from '../offline/outbox';
-import { ApiError, hasErrorCode } from './apiError';
+import { hasErrorCode } from './apiError';
 import type { Schema } from './httpClient';
-import { uploadMedia } from './media';
+import { uploadStoredMedia } from './media';
 import { refreshPostLists } from './postCache';
 import { usePostDraftStore, type PostDraft } from './postDraft';
 
@@ -49,27 +44,15 @@ async function uploadFiles(
   uploadControllers.set(id, controller);
   try {
     for (const file of files.slice(mediaIds.length)) {
-      // The networking layer reports a missing file as a connection failure, which would be retried forever.
-      if (!(await hasMediaFile(platform.fileStore, file))) {
-        throw new ApiError(
-          422,
-          'media_unavailable',
-          `draft file ${file.path} is missing`,
-        );
-      }
       const uploadedCount = mediaIds.length;
-      const media = await uploadMedia(
-        platform,
-        getLocalMedia(platform.fileStore, file),
-        {
-          signal: controller.signal,
-          onProgress: fraction =>
-            usePostProgressStore.setState({
-              itemId: id,
-              progress: (uploadedCount + fraction) / files.length,
-            }),
-        },
-      );
+      const media = await uploadStoredMedia(platform, file, {
+        signal: controller.signal,
+        onProgress: fraction =>
+          usePostProgressStore.setState({
+            itemId: id,
+            progress: (uploadedCount + fraction) / files.length,
+          }),
+      });
       mediaIds = [...mediaIds, media.id];
       await savePayload({ ...payload, mediaIds });
     }

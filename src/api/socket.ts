@@ -16,6 +16,8 @@ const MAXIMUM_RECONNECTION_DELAY_MS = 30_000;
 /** What the server emits. `connect` follows every reconnection too: use it to fetch what was missed. */
 export interface ServerEvents {
   connect: void;
+  'message:new': Schema<'Message'>;
+  'thread:read': { conversationId: string; userId: string; sequence: number };
   'notification:new': Pick<Schema<'Notification'>, 'kind' | 'subject'>;
 }
 

@@ -2,6 +2,7 @@ import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useAccountSynchronization } from '../api/account';
 import { useSavedPlaceSynchronization } from '../api/savedPlaces';
+import { useMessageEvents } from '../api/messages';
 import { useTripServices } from '../guidance/useTripServices';
 import { useIsForeground } from '../hooks/useIsForeground';
 import { useForegroundLocationTracking } from '../hooks/useUserLocation';
@@ -19,5 +20,6 @@ export function SessionServices(): null {
   useSavedPlaceSynchronization();
   useTripServices();
   useSocialServices();
+  useMessageEvents();
   return null;
 }

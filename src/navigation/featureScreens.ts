@@ -13,6 +13,16 @@ import {
 } from '../screens/offline/screens';
 import { feedScreens, type FeedParamList } from '../screens/feed/screens';
 import { peopleScreens, type PeopleParamList } from '../screens/people/screens';
+import {
+  messagesScreens,
+  type MessagesParamList,
+} from '../screens/messages/screens';
+import { adminScreens, type AdminParamList } from '../screens/admin/screens';
+import {
+  businessScreens,
+  type BusinessParamList,
+} from '../screens/business/screens';
+import { marketScreens, type MarketParamList } from '../screens/market/screens';
 
 export type FeatureParamList = ProfileParamList &
   PlaceParamList &
@@ -21,7 +31,11 @@ export type FeatureParamList = ProfileParamList &
   RouteParamList &
   OfflineParamList &
   FeedParamList &
-  PeopleParamList;
+  PeopleParamList &
+  MessagesParamList &
+  AdminParamList &
+  BusinessParamList &
+  MarketParamList;
 
 export const featureScreens: ScreenRegistry<FeatureParamList> = {
   ...profileScreens,
@@ -32,4 +46,8 @@ export const featureScreens: ScreenRegistry<FeatureParamList> = {
   ...offlineScreens,
   ...feedScreens,
   ...peopleScreens,
+  ...messagesScreens,
+  ...adminScreens,
+  ...businessScreens,
+  ...marketScreens,
 };

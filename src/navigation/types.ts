@@ -11,6 +11,8 @@ import type { FeatureParamList } from './featureScreens';
 export type TabParamList = {
   Map: undefined;
   Feed: undefined;
+  Explore: undefined;
+  Messages: undefined;
   Profile: undefined;
 };
 

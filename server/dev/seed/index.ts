@@ -5,6 +5,10 @@ import { seedExtract, seedTown } from './town';
 import { seedSavedPlaces } from './savedPlaces';
 import { seedTrips } from './trips';
 import { seedSocial } from './social';
+import { seedMessages } from './messages';
+import { seedPages } from './pages';
+import { seedBusiness } from './business';
+import { seedMarket } from './market';
 
 type SeedStep = (context: AppContext) => Promise<void>;
 
@@ -15,6 +19,10 @@ const SEED_STEPS: Record<string, SeedStep> = {
   savedPlaces: seedSavedPlaces,
   trips: seedTrips,
   social: seedSocial,
+  messages: seedMessages,
+  pages: seedPages,
+  business: seedBusiness,
+  market: seedMarket,
 };
 
 export async function seedDatabase(context: AppContext): Promise<void> {

@@ -19,6 +19,13 @@ import { peopleFeature } from './people';
 import { postsFeature } from './posts';
 import { notificationsFeature } from './notifications';
 import { reportsFeature } from './reports';
+import { messagesFeature } from './messages';
+import { pagesFeature } from './pages';
+import { businessesFeature } from './businesses';
+import { claimsFeature } from './claims';
+import { staysFeature } from './stays';
+import { jobsFeature } from './jobs';
+import { listingsFeature } from './listings';
 
 export const features: Feature[] = [
   accountsFeature,
@@ -39,6 +46,13 @@ export const features: Feature[] = [
   postsFeature,
   notificationsFeature,
   reportsFeature,
+  messagesFeature,
+  pagesFeature,
+  businessesFeature,
+  claimsFeature,
+  staysFeature,
+  jobsFeature,
+  listingsFeature,
 ];
 
 export const routes: Route[] = features.flatMap(feature => feature.routes);

@@ -107,7 +107,7 @@ const useStyles = defineStyles(({ colors }) => ({
     borderColor: colors.inverseSurface,
     backgroundColor: colors.inverseSurface,
   },
-  label: { fontSize: 14 },
+  label: { flexShrink: 1, fontSize: 14 },
   row: { flexGrow: 0, flexShrink: 0 },
   rowContent: {
     gap: spacing.sm,

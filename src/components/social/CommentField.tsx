@@ -6,17 +6,10 @@ import {
   type Ref,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { StyleSheet, View, type TextInput } from 'react-native';
 import { useCreateComment } from '../../api/comments';
-import {
-  defineStyles,
-  fonts,
-  MINIMUM_TOUCH_SIZE,
-  radius,
-  spacing,
-  useTheme,
-} from '../../styles';
-import { AppText, FormError, Icon, IconButton } from '../common';
+import { spacing } from '../../styles';
+import { AppText, FormError, Icon, IconButton, SendField } from '../common';
 import { updateCommentDraft, useCommentDraft } from './commentDrafts';
 
 const MAXIMUM_COMMENT_LENGTH = 1000;
@@ -34,8 +27,6 @@ export function CommentField({
   ref?: Ref<CommentFieldHandle>;
 }): ReactElement {
   const { t } = useTranslation('feed');
-  const styles = useStyles();
-  const { colors, scheme } = useTheme();
   const inputRef = useRef<TextInput>(null);
   const { text, parent, idempotencyKey } = useCommentDraft(postId);
   const createComment = useCreateComment(postId);
@@ -79,38 +70,24 @@ export function CommentField({
           />
         </View>
       )}
-      <View style={styles.row}>
-        <TextInput
-          ref={inputRef}
-          aria-label={t('comments.field')}
-          placeholder={t('comments.field')}
-          placeholderTextColor={colors.onSurfaceVariant}
-          selectionColor={colors.primary}
-          keyboardAppearance={scheme}
-          multiline
-          maxLength={MAXIMUM_COMMENT_LENGTH}
-          maxFontSizeMultiplier={1.8}
-          value={text}
-          onChangeText={newText =>
-            createComment.isPending ||
-            updateCommentDraft(postId, { text: newText })
-          }
-          style={styles.input}
-        />
-        <IconButton
-          icon="arrow-up"
-          color="onPrimary"
-          label={t('comments.send')}
-          isDisabled={!text.trim() || createComment.isPending}
-          onPress={sendComment}
-          style={styles.sendButton}
-        />
-      </View>
+      <SendField
+        ref={inputRef}
+        label={t('comments.field')}
+        sendLabel={t('comments.send')}
+        maxLength={MAXIMUM_COMMENT_LENGTH}
+        value={text}
+        isPending={createComment.isPending}
+        onChangeText={newText =>
+          createComment.isPending ||
+          updateCommentDraft(postId, { text: newText })
+        }
+        onSend={sendComment}
+      />
     </View>
   );
 }
 
-const useStyles = defineStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   field: { gap: spacing.xs },
   reply: {
     flexDirection: 'row',
@@ -119,19 +96,4 @@ const useStyles = defineStyles(({ colors }) => ({
     marginVertical: -spacing.xs,
   },
   replyText: { flex: 1 },
-  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
-  input: {
-    flex: 1,
-    minHeight: MINIMUM_TOUCH_SIZE,
-    maxHeight: 120,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.md,
-    paddingBottom: spacing.md,
-    borderRadius: radius.card,
-    fontFamily: fonts.regular,
-    fontSize: 16,
-    color: colors.onSurface,
-    backgroundColor: colors.surfaceVariant,
-  },
-  sendButton: { backgroundColor: colors.primary },
-}));
+});

@@ -14,6 +14,10 @@ export const profile = {
   signOut: {
     action: 'Sign out',
     title: 'Sign out?',
+    unsent_one:
+      "{{count}} item hasn't been sent yet. It will be lost if you sign out now.",
+    unsent_other:
+      "{{count}} items haven't been sent yet. They will be lost if you sign out now.",
     message: 'You can come back any time with a new code.',
   },
 };

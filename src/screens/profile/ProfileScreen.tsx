@@ -10,7 +10,13 @@ import { spacing } from '../../styles';
 import { SignOutRow } from './components/SignOutRow';
 
 export function ProfileScreen(): ReactElement {
-  const { t } = useTranslation(['profile', 'common']);
+  const { t } = useTranslation([
+    'profile',
+    'common',
+    'place',
+    'offline',
+    'route',
+  ]);
   const navigation = useAppNavigation();
   const account = useAccount();
   const { formatNumber } = useFormatters();
@@ -39,6 +45,21 @@ export function ProfileScreen(): ReactElement {
           </AppText>
         </Card>
         <View>
+          <ListRow
+            icon="bookmark-outline"
+            title={t('place:saved.title')}
+            onPress={() => navigation.navigate('SavedPlaces')}
+          />
+          <ListRow
+            icon="cloud-download-outline"
+            title={t('offline:title')}
+            onPress={() => navigation.navigate('OfflineMaps')}
+          />
+          <ListRow
+            icon="trail-sign-outline"
+            title={t('route:history.title')}
+            onPress={() => navigation.navigate('TripHistory')}
+          />
           <ListRow
             icon="settings-outline"
             title={t('settings.title')}

@@ -20,6 +20,7 @@ import {
   type InterfaceLanguage,
 } from '../../i18n';
 import { CONSENT_ICONS } from '../auth/consentIcons';
+import { NameLanguageRow } from '../place/components/NameLanguageRow';
 
 const THEMES = ['system', 'light', 'dark'] as const;
 const UNIT_SYSTEMS = ['metric', 'imperial'] as const;
@@ -54,6 +55,7 @@ export function SettingsScreen(): ReactElement {
             value={language}
             onChange={changeLanguage}
           />
+          <NameLanguageRow />
           <ChoiceRow
             icon="contrast-outline"
             title={t('settings.theme')}

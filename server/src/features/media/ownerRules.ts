@@ -1,5 +1,6 @@
 import type { AppContext } from '../../context';
 import type { DB } from '../../database/generated/schema';
+import { canViewMessageMedia } from '../messages/mediaAccessService';
 import { canViewPostMedia } from '../posts/moderationService';
 import type { MediaOwnerKind, MediaViewer } from './schemas';
 
@@ -16,5 +17,6 @@ interface MediaOwnerRule {
 
 export const MEDIA_OWNER_RULES: Record<MediaOwnerKind, MediaOwnerRule> = {
   avatar: { table: 'users', canView: async () => true },
+  message: { table: 'messages', canView: canViewMessageMedia },
   post: { table: 'posts', canView: canViewPostMedia },
 };

@@ -1,0 +1,5 @@
+export const explore = {
+  nearMe: 'Near me',
+  mapArea: 'Map area',
+  chooseArea: 'Where to look',
+};

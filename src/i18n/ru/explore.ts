@@ -1,0 +1,5 @@
+export const explore = {
+  nearMe: 'Рядом',
+  mapArea: 'По карте',
+  chooseArea: 'Где искать',
+};

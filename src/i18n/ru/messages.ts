@@ -1,0 +1,43 @@
+export const messages = {
+  newMessage: 'Новое сообщение',
+  message: 'Сообщение',
+  deletedAccount: 'Удалённый аккаунт',
+  photo: 'Фото',
+  place: 'Место',
+  ownPreview: 'Вы: {{text}}',
+  unreadCount_one: '{{count}} непрочитанное',
+  unreadCount_few: '{{count}} непрочитанных',
+  unreadCount_many: '{{count}} непрочитанных',
+  unreadCount_other: '{{count}} непрочитанного',
+  list: {
+    emptyTitle: 'Сообщений пока нет',
+    emptyMessage: 'Напишите другу, соседу или продавцу.',
+  },
+  recipient: {
+    search: 'Имя или имя пользователя',
+    emptyTitle: 'Никого не нашли',
+    emptyMessage: 'Ищите по имени или имени пользователя.',
+  },
+  thread: {
+    emptyTitle: 'Поздоровайтесь',
+    emptyMessage: 'Этот чат видите только вы двое.',
+    today: 'Сегодня',
+    send: 'Отправить',
+    attach: 'Прикрепить',
+    choosePhoto: 'Выбрать фото',
+    takePhoto: 'Сделать снимок',
+    sharePlace: 'Поделиться местом',
+    openProfile: 'Открыть профиль',
+    block: 'Заблокировать',
+    sendAgain: 'Отправить снова',
+    status: {
+      pending: 'Отправляется',
+      failed: 'Не отправлено',
+      sent: 'Отправлено',
+      read: 'Прочитано',
+    },
+  },
+  errors: {
+    recipient_unavailable: 'Этот аккаунт не может получать сообщения.',
+  },
+};

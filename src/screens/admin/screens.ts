@@ -1,0 +1,5 @@
+import type { ScreenRegistry } from '../../navigation/screenRegistry';
+
+export type AdminParamList = {};
+
+export const adminScreens: ScreenRegistry<AdminParamList> = {};

@@ -1,0 +1,5 @@
+import type { ScreenRegistry } from '../../navigation/screenRegistry';
+
+export type BusinessParamList = {};
+
+export const businessScreens: ScreenRegistry<BusinessParamList> = {};

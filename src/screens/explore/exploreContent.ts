@@ -1,0 +1,20 @@
+import type { ParseKeys } from 'i18next';
+import type { ComponentType } from 'react';
+import type { IconName } from '../../components/common';
+import type { AppNavigation } from '../../navigation/types';
+import type { AccentName } from '../../styles';
+
+export interface ExploreShortcut {
+  labelKey: ParseKeys<'explore'>;
+  icon: IconName;
+  accent: AccentName;
+  openScreen(navigation: AppNavigation): void;
+}
+
+/** Shown above the shortcuts. Each renders null when it has nothing to say. */
+export const EXPLORE_BANNERS: ComponentType[] = [];
+
+export const EXPLORE_SHORTCUTS: ExploreShortcut[] = [];
+
+/** Previews of what is around `useExploreCenter()`. Each has the screen margin, and renders null without content. */
+export const EXPLORE_SECTIONS: ComponentType[] = [];
