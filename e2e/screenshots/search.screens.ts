@@ -1,5 +1,6 @@
 import { test } from '../support/fixtures';
 import { MapDriver } from '../support/mapDriver';
+import { OfflineDriver } from '../support/offlineDriver';
 import {
   dragResultMap,
   getResultRows,
@@ -45,4 +46,14 @@ test('location picker', async ({ app }) => {
   await app.tapButton(app.translate('search:picker.chooseOnMap'));
   await new MapDriver(app.page).waitUntilIdle();
   await app.captureScreen('search-picker-map');
+});
+
+test('search in a downloaded area', async ({ app }) => {
+  await app.launchSignedIn();
+  await new OfflineDriver(app).downloadSampleTown();
+  await app.setAirplaneMode(true);
+  await app.restart();
+  await openSearch(app, 'rustaveli 6');
+  await getResultRows(app).first().waitFor();
+  await app.captureScreen('search-offline');
 });

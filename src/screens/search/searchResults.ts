@@ -1,5 +1,6 @@
 import { computeBbox, computeDistanceM } from '@okolo/map-core/geo';
-import type { SearchResult } from '@okolo/map-core/search';
+import type { DisplayName } from '@okolo/map-core/names';
+import { matchesAllWords, type SearchResult } from '@okolo/map-core/search';
 import type { CameraTarget } from '@okolo/map-core/style';
 
 const FRAMED_RESULT_COUNT = 10;
@@ -33,4 +34,16 @@ export function getResultsCamera(results: SearchResult[]): CameraTarget | null {
     bbox: best.bbox ?? computeBbox(neighbours),
     maximumZoom: CLOSE_ZOOM,
   };
+}
+
+/** The translation that explains a result whose displayed names do not match `query`. */
+export function findOtherMatchingName(
+  { names }: SearchResult,
+  { primary, secondary }: DisplayName,
+  query: string,
+): string | undefined {
+  if (query === '' || matchesAllWords(`${primary} ${secondary ?? ''}`, query)) {
+    return undefined;
+  }
+  return Object.values(names).find(name => matchesAllWords(name, query));
 }

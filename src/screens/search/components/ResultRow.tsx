@@ -16,6 +16,7 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { useCoarseLocation } from '../../../hooks/useUserLocation';
 import { spacing } from '../../../styles';
 import { useResultName } from '../hooks/useResultName';
+import { findOtherMatchingName } from '../searchResults';
 import { HighlightedName } from './HighlightedName';
 
 /** Beyond this distance a result also states its settlement. */
@@ -73,6 +74,7 @@ export function ResultRow({
   const { formatDistance } = useFormatters();
   const userLocation = useCoarseLocation();
   const name = useResultName()(result);
+  const otherName = findOtherMatchingName(result, name, query);
   const caption = useResultCaption(result);
   const distance = formatDistance(
     userLocation ? computeDistanceM(userLocation, result) : result.distanceM,
@@ -122,6 +124,14 @@ export function ResultRow({
               color="onSurfaceVariant"
             />
           )}
+          {otherName !== undefined && (
+            <HighlightedName
+              name={otherName}
+              query={query}
+              variant="caption"
+              color="onSurfaceVariant"
+            />
+          )}
         </View>
         {showsDistance && (
           <AppText
@@ -144,11 +154,7 @@ export function ResultRow({
           {caption}
         </AppText>
       )}
-      {status && (
-        <AppText variant="caption" color="onSurfaceVariant" numberOfLines={1}>
-          <OpeningStatusText place={placeHours} />
-        </AppText>
-      )}
+      <OpeningStatusText place={placeHours} />
     </ContentRow>
   );
 }
