@@ -116,22 +116,6 @@ export function ResultRow({
             query={query}
             variant="bodyStrong"
           />
-          {name.secondary !== null && (
-            <HighlightedName
-              name={name.secondary}
-              query={query}
-              variant="caption"
-              color="onSurfaceVariant"
-            />
-          )}
-          {otherName !== undefined && (
-            <HighlightedName
-              name={otherName}
-              query={query}
-              variant="caption"
-              color="onSurfaceVariant"
-            />
-          )}
         </View>
         {showsDistance && (
           <AppText
@@ -144,6 +128,22 @@ export function ResultRow({
           </AppText>
         )}
       </View>
+      {name.secondary !== null && (
+        <HighlightedName
+          name={name.secondary}
+          query={query}
+          variant="caption"
+          color="onSurfaceVariant"
+        />
+      )}
+      {otherName !== undefined && (
+        <HighlightedName
+          name={otherName}
+          query={query}
+          variant="caption"
+          color="onSurfaceVariant"
+        />
+      )}
       {caption !== '' && (
         <AppText
           variant="caption"
