@@ -23,6 +23,7 @@ import { useNameLanguage } from '../../config/settings';
 import { useMapTileSource } from '../../offline/useMapTileSource';
 import { usePlatform } from '../../platform';
 import { defineStyles, useTheme } from '../../styles';
+import { createLayoutHandler } from '../../utils/createLayoutHandler';
 import { FollowArrow } from './FollowArrow';
 import { MapAttribution } from './MapAttribution';
 import {
@@ -118,9 +119,7 @@ export function ThemedMap({
   return (
     <View
       style={[styles.map, !isInteractive && styles.inert, style]}
-      onLayout={({ nativeEvent: { layout } }) =>
-        layout.width > 0 && layout.height > 0 && setSize(layout)
-      }
+      onLayout={createLayoutHandler(setSize)}
     >
       {camera && (
         <MapView

@@ -10,7 +10,7 @@ export const map = {
   sheet: { expand: 'Показать список', collapse: 'Скрыть список' },
   locationOff: {
     title: 'Включить геолокацию',
-    message: 'Чтобы видеть места рядом и строить маршруты.',
+    message: 'Чтобы видеть места рядом.',
   },
   noData: {
     country: '{{country}}: карты пока нет',
@@ -19,7 +19,7 @@ export const map = {
   },
   nearby: {
     aroundUser: 'Рядом',
-    aroundCenter: 'В этом районе',
+    aroundCenter: 'Здесь',
     emptyTitle: 'В радиусе {{radius}} ничего нет',
     widen: 'Искать в радиусе {{radius}}',
     showEverything: 'Показать все места',

@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { createLayoutHandler } from '../../utils/createLayoutHandler';
 import { BrowseSheet } from './components/BrowseSheet';
 import { LayerContentLoader } from './components/LayerContentLoader';
 import { MapCanvas } from './components/MapCanvas';
@@ -26,9 +27,7 @@ export function MapScreen(): ReactElement {
   return (
     <View
       style={styles.screen}
-      onLayout={({ nativeEvent: { layout } }) =>
-        layout.height > 0 && setHeight(layout.height)
-      }
+      onLayout={createLayoutHandler(layout => setHeight(layout.height))}
     >
       <LayerContentLoader />
       <MapCanvas />

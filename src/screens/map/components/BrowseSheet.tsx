@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SkeletonList } from '../../../components/common';
 import { spacing } from '../../../styles';
+import { createLayoutHandler } from '../../../utils/createLayoutHandler';
 import type { MapLayer } from '../layers/types';
 import { useMapStore } from '../mapStore';
 import { MapSheet, SHEET_HANDLE_HEIGHT } from './MapSheet';
@@ -69,7 +70,9 @@ export function BrowseSheet({
       <View aria-hidden={hasSelection} style={styles.content}>
         <View
           style={styles.header}
-          onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}
+          onLayout={createLayoutHandler(({ height }) =>
+            setHeaderHeight(height),
+          )}
         >
           <Header />
         </View>

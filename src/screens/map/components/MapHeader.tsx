@@ -14,6 +14,7 @@ import {
 import { PersonAvatar } from '../../../components/social';
 import { useAppNavigation } from '../../../navigation/types';
 import { defineStyles, floatingShadow, radius, spacing } from '../../../styles';
+import { createLayoutHandler } from '../../../utils/createLayoutHandler';
 import { MAP_LAYERS } from '../layers';
 import { selectLayer, useMapStore } from '../mapStore';
 import { MapNotices } from './MapNotices';
@@ -85,9 +86,9 @@ export function MapHeader(): ReactElement {
     <View style={[styles.header, { paddingTop: insets.top + spacing.sm }]}>
       <View
         style={styles.passThrough}
-        onLayout={({ nativeEvent: { layout } }) =>
-          useMapStore.setState({ headerHeight: layout.y + layout.height })
-        }
+        onLayout={createLayoutHandler(({ y, height }) =>
+          useMapStore.setState({ headerHeight: y + height }),
+        )}
       >
         <SearchBar />
         <LayerChips />

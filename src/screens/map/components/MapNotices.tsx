@@ -12,7 +12,7 @@ import { useMissingData } from '../hooks/useMissingData';
 import { setCameraGoal, useMapStore } from '../mapStore';
 import { CountryFlag } from './CountryFlag';
 
-function LocationBanner(): ReactElement {
+function LocationBanner({ isCompact }: { isCompact: boolean }): ReactElement {
   const { t } = useTranslation('map');
   const styles = useStyles();
   const { turnOnLocation } = useLocationAccess();
@@ -21,7 +21,7 @@ function LocationBanner(): ReactElement {
       icon="navigate"
       tone="primary"
       title={t('locationOff.title')}
-      message={t('locationOff.message')}
+      message={isCompact ? undefined : t('locationOff.message')}
       onPress={async () => (await turnOnLocation()) && setCameraGoal('home')}
       style={styles.banner}
     />
@@ -86,7 +86,9 @@ export function MapNotices(): ReactElement {
   );
   return (
     <View style={styles.notices}>
-      {hasRoom && isLocationOff && <LocationBanner />}
+      {hasRoom && isLocationOff && (
+        <LocationBanner isCompact={missingData !== null} />
+      )}
       {hasRoom && missingData && (
         <MissingDataBanner missingData={missingData} />
       )}

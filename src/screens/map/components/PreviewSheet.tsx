@@ -3,6 +3,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, type ReactElement } from 'react';
 import { BackHandler, Platform } from 'react-native';
 import { SkeletonList } from '../../../components/common';
+import { createLayoutHandler } from '../../../utils/createLayoutHandler';
 import { useSelectedLayer } from '../layers';
 import { clearSelection, useMapStore, type Selection } from '../mapStore';
 import { MapSheet, SHEET_HANDLE_HEIGHT } from './MapSheet';
@@ -46,12 +47,11 @@ export function PreviewSheet({
   return (
     <MapSheet enablePanDownToClose onClose={clearSelection}>
       <BottomSheetView
-        onLayout={event =>
+        onLayout={createLayoutHandler(({ height }) =>
           useMapStore.setState({
-            previewSheetHeight:
-              SHEET_HANDLE_HEIGHT + event.nativeEvent.layout.height,
-          })
-        }
+            previewSheetHeight: SHEET_HANDLE_HEIGHT + height,
+          }),
+        )}
       >
         <SelectionCard selection={selection} />
       </BottomSheetView>

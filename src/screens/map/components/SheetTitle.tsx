@@ -25,7 +25,7 @@ export function SheetTitle({
         onPress={() => snapToIndex(isExpanded ? 0 : 1)}
         style={styles.toggle}
       >
-        <AppText variant="title" numberOfLines={1} style={styles.title}>
+        <AppText variant="title" numberOfLines={2} style={styles.title}>
           {title}
         </AppText>
         <Icon
