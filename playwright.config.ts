@@ -40,7 +40,8 @@ export default defineConfig<AppOptions>({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: CHROMIUM_PATH,
-      args: ['--use-angle=swiftshader', '--enable-unsafe-swiftshader'],
+      // Only WebGL goes through SwiftShader, because software compositing is several times cheaper.
+      args: ['--disable-gpu', '--enable-unsafe-swiftshader'],
     },
   },
   projects: [
