@@ -5,6 +5,7 @@ import { createBrowserMapAdapters } from './map';
 import { createMediaStandIns } from './media';
 import { createOfflineStandIns } from './offline';
 import { createTripStandIns } from './trip';
+import { createRemindersStandIns } from './reminders';
 
 export function createStandIns(
   device: SimulatedDevice,
@@ -18,5 +19,6 @@ export function createStandIns(
     ...createBrowserMapAdapters(path => fileStore.readBytes(path)),
     ...createTripStandIns(),
     ...createMediaStandIns(),
+    ...createRemindersStandIns(device),
   };
 }

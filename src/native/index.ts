@@ -5,6 +5,7 @@ import { createMapAdapters } from './map';
 import { createNativeMediaAdapters } from './media';
 import { createNativeOfflineAdapters } from './offline';
 import { createNativeTripAdapters } from './trip';
+import { createNativeRemindersAdapters } from './reminders';
 
 export function createNativeAdapters(): PlatformAdapters {
   return {
@@ -13,5 +14,6 @@ export function createNativeAdapters(): PlatformAdapters {
     ...createNativeOfflineAdapters(),
     ...createNativeTripAdapters(),
     ...createNativeMediaAdapters(),
+    ...createNativeRemindersAdapters(),
   };
 }

@@ -23,6 +23,16 @@ import {
   type BusinessParamList,
 } from '../screens/business/screens';
 import { marketScreens, type MarketParamList } from '../screens/market/screens';
+import { pointsScreens, type PointsParamList } from '../screens/points/screens';
+import { eventsScreens, type EventsParamList } from '../screens/events/screens';
+import {
+  communitiesScreens,
+  type CommunitiesParamList,
+} from '../screens/communities/screens';
+import {
+  coursesScreens,
+  type CoursesParamList,
+} from '../screens/courses/screens';
 
 export type FeatureParamList = ProfileParamList &
   PlaceParamList &
@@ -35,7 +45,11 @@ export type FeatureParamList = ProfileParamList &
   MessagesParamList &
   AdminParamList &
   BusinessParamList &
-  MarketParamList;
+  MarketParamList &
+  PointsParamList &
+  EventsParamList &
+  CommunitiesParamList &
+  CoursesParamList;
 
 export const featureScreens: ScreenRegistry<FeatureParamList> = {
   ...profileScreens,
@@ -50,4 +64,8 @@ export const featureScreens: ScreenRegistry<FeatureParamList> = {
   ...adminScreens,
   ...businessScreens,
   ...marketScreens,
+  ...pointsScreens,
+  ...eventsScreens,
+  ...communitiesScreens,
+  ...coursesScreens,
 };

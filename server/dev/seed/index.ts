@@ -9,6 +9,9 @@ import { seedMessages } from './messages';
 import { seedPages } from './pages';
 import { seedBusiness } from './business';
 import { seedMarket } from './market';
+import { seedPoints } from './points';
+import { seedEvents } from './events';
+import { seedCommunities } from './communities';
 
 type SeedStep = (context: AppContext) => Promise<void>;
 
@@ -23,6 +26,9 @@ const SEED_STEPS: Record<string, SeedStep> = {
   pages: seedPages,
   business: seedBusiness,
   market: seedMarket,
+  points: seedPoints,
+  events: seedEvents,
+  communities: seedCommunities,
 };
 
 export async function seedDatabase(context: AppContext): Promise<void> {

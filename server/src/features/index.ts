@@ -26,6 +26,10 @@ import { claimsFeature } from './claims';
 import { staysFeature } from './stays';
 import { jobsFeature } from './jobs';
 import { listingsFeature } from './listings';
+import { suggestionsFeature } from './suggestions';
+import { eventsFeature } from './events';
+import { communitiesFeature } from './communities';
+import { coursesFeature } from './courses';
 
 export const features: Feature[] = [
   accountsFeature,
@@ -53,6 +57,10 @@ export const features: Feature[] = [
   staysFeature,
   jobsFeature,
   listingsFeature,
+  suggestionsFeature,
+  eventsFeature,
+  communitiesFeature,
+  coursesFeature,
 ];
 
 export const routes: Route[] = features.flatMap(feature => feature.routes);

@@ -14,3 +14,7 @@ export { people } from './people';
 export { admin } from './admin';
 export { business } from './business';
 export { market } from './market';
+export { points } from './points';
+export { events } from './events';
+export { communities } from './communities';
+export { courses } from './courses';

@@ -1,0 +1,5 @@
+import type { RemindersAdapters } from '../../platform/reminders';
+
+export function createNativeRemindersAdapters(): RemindersAdapters {
+  return {};
+}

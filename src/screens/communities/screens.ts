@@ -1,0 +1,5 @@
+import type { ScreenRegistry } from '../../navigation/screenRegistry';
+
+export type CommunitiesParamList = {};
+
+export const communitiesScreens: ScreenRegistry<CommunitiesParamList> = {};

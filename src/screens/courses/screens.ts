@@ -1,0 +1,5 @@
+import type { ScreenRegistry } from '../../navigation/screenRegistry';
+
+export type CoursesParamList = {};
+
+export const coursesScreens: ScreenRegistry<CoursesParamList> = {};

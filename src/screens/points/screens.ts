@@ -1,0 +1,5 @@
+import type { ScreenRegistry } from '../../navigation/screenRegistry';
+
+export type PointsParamList = {};
+
+export const pointsScreens: ScreenRegistry<PointsParamList> = {};
