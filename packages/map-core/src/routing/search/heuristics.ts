@@ -15,6 +15,7 @@ export type Heuristic = (graph: CellGraph) => CostEstimator;
 // Keeps the flat-earth distance below the distance on the sphere.
 const DISTANCE_SAFETY_FACTOR = 0.995;
 const CELL_HEIGHT_UNITS = 4400;
+const ACTIVE_COLUMN_COUNT = 8;
 
 export function createStraightLineHeuristic(
   goals: Goal[],
@@ -52,31 +53,35 @@ export function createStraightLineHeuristic(
   };
 }
 
-/** Every graph must have landmarks, and the goals must be in one component. */
-export function createLandmarkHeuristic(goals: Goal[]): Heuristic {
-  const { columnCount, costPerUnit } = goals[0].graph.landmarks!;
-  // Subtracting 1 covers the rounding of the potentials.
-  const goalPotentials = new Int32Array(columnCount).map((_, column) =>
-    goals.reduce(
-      (minimum, { graph, vertex, remainingCost }) =>
-        Math.min(
-          minimum,
-          graph.landmarks!.potentials[vertex * columnCount + column] +
-            Math.floor(remainingCost / costPerUnit) -
-            1,
-        ),
-      Infinity,
-    ),
-  );
+/**
+ * Every graph must have landmarks. Only the columns with the highest bounds at `origin` are read,
+ * since the others seldom win anywhere on the way.
+ */
+export function createLandmarkHeuristic(origin: CellVertex, goals: Goal[]): Heuristic {
+  const { columnCount, costPerUnit } = origin.graph.landmarks!;
+  const getPotential = ({ graph, vertex }: CellVertex, column: number): number =>
+    graph.landmarks!.potentials[vertex * columnCount + column];
+  const rankedColumns: { column: number; goalPotential: number; bound: number }[] = [];
+  for (let column = 0; column < columnCount; column++) {
+    let goalPotential = Infinity;
+    for (const goal of goals) {
+      // Subtracting 1 covers the rounding of the potentials.
+      goalPotential = Math.min(goalPotential, getPotential(goal, column) + Math.floor(goal.remainingCost / costPerUnit) - 1);
+    }
+    rankedColumns.push({ column, goalPotential, bound: goalPotential - getPotential(origin, column) });
+  }
+  rankedColumns.sort((first, second) => second.bound - first.bound);
+  const active = rankedColumns.slice(0, ACTIVE_COLUMN_COUNT);
+  const columns = new Int32Array(active.map(({ column }) => column));
+  const goalPotentials = new Int32Array(active.map(({ goalPotential }) => goalPotential));
+
   return graph => {
     const { potentials } = graph.landmarks!;
     return vertex => {
       const rowStart = vertex * columnCount;
       let bound = 0;
-      for (let column = 0; column < columnCount; column++) {
-        const difference =
-          goalPotentials[column] - potentials[rowStart + column];
-        bound = difference > bound ? difference : bound;
+      for (let index = 0; index < columns.length; index++) {
+        bound = Math.max(bound, goalPotentials[index] - potentials[rowStart + columns[index]]);
       }
       return bound * costPerUnit;
     };

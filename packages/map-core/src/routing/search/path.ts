@@ -135,7 +135,7 @@ export async function findPath(
     })),
     goals,
     heuristic: goals[0].graph.landmarks
-      ? createLandmarkHeuristic(goals)
+      ? createLandmarkHeuristic(departures[0], goals)
       : createStraightLineHeuristic(goals, roadGraph.model),
     costLimit: directPath ? computePathCost(directPath) : undefined,
     surcharges,

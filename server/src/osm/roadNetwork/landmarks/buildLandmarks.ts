@@ -1,9 +1,8 @@
 /**
  * Computes the landmark tables of one mode; see `landmarkTable.ts` in map-core.
  *
- * Every sizeable component of the network gets its own landmarks, spread around its rim. A landmark
- * is a group of vertices, so that it stays useful when some of them lie on a one-way stub. No path
- * joins two components, so one search serves the n-th landmark of all of them.
+ * Every sizeable component of the network gets its own landmarks, spread as far apart as possible.
+ * No path joins two components, so one search serves the n-th landmark of all of them.
  */
 import {
   buildCellGraph,
@@ -20,20 +19,20 @@ import {
   createFlatGraph,
   findComponentRoots,
   listArcs,
-  UNREACHED,
+  UNREACHED, type Arcs, type FlatGraph
 } from './flatGraph';
 
 const LANDMARK_COUNTS: Record<TravelMode, number> = {
-  car: 12,
-  motorbike: 12,
-  bicycle: 8,
-  foot: 8,
+  car: 24,
+  motorbike: 24,
+  bicycle: 12,
+  foot: 12,
 };
-const VERTICES_PER_LANDMARK = 60;
+const HUB_POSITIONS = [0.3, 0.5, 0.7];
 /** A search exhausts a smaller component quickly without landmarks. */
 const MINIMUM_COMPONENT_SIZE = 100;
 const MAXIMUM_VALUE = 0xffff;
-/** Leaves room for landmarks that lie further out than the first. Larger costs saturate, which only weakens the bound. */
+/** The table's range relative to the longest round trip from a hub. Larger costs saturate, which only weakens the bound. */
 const RANGE_FACTOR = 2;
 
 /** `lat, lng` pairs by vertex. */
@@ -53,119 +52,84 @@ function listVertexCoordinates(
   return coordinates;
 }
 
-/** Divides a component into equal sectors around its centre, and takes the outermost vertices of each. */
-function selectLandmarks(
-  vertices: Int32Array,
-  coordinates: Int32Array,
-  landmarkCount: number,
-): number[][] {
-  const [centreLat, centreLng] = [0, 1].map(
-    axis =>
-      vertices.reduce(
-        (sum, vertex) => sum + coordinates[2 * vertex + axis],
-        0,
-      ) / vertices.length,
-  );
-  const lngScale = getLngScale(centreLat);
-  const sectors = Array.from(
-    { length: landmarkCount },
-    () => [] as { vertex: number; radius: number }[],
-  );
-  for (const vertex of vertices) {
-    const north = coordinates[2 * vertex] - centreLat;
-    const east = (coordinates[2 * vertex + 1] - centreLng) * lngScale;
-    const sector =
-      Math.floor(
-        (Math.atan2(east, north) / (2 * Math.PI) + 0.5) * landmarkCount,
-      ) % landmarkCount;
-    sectors[sector].push({
-      vertex,
-      radius: Math.round(Math.sqrt(east * east + north * north)),
-    });
+/** The vertices of each component that is large enough to need landmarks. */
+function listLargeComponents(arcs: Arcs, vertexCount: number): Int32Array[] {
+  const [starts, members] = groupIndexesByValue(findComponentRoots(arcs, vertexCount), vertexCount);
+  const components: Int32Array[] = [];
+  for (let root = 0; root < vertexCount; root++) {
+    if (starts[root + 1] - starts[root] >= MINIMUM_COMPONENT_SIZE) {
+      components.push(members.subarray(starts[root], starts[root + 1]));
+    }
   }
-  return sectors.map(sector => {
-    const radii = Int32Array.from(sector, ({ radius }) => radius).sort();
-    const minimumRadius =
-      radii[
-        radii.length -
-          Math.min(VERTICES_PER_LANDMARK, Math.ceil(radii.length / 20))
-      ];
-    return sector
-      .filter(({ radius }) => radius >= minimumRadius)
-      .map(({ vertex }) => vertex);
-  });
+  return components;
+}
+
+/** Farthest-point sampling: each landmark is the candidate that lies furthest from those before it. */
+function selectLandmarks(candidates: Int32Array, coordinates: Int32Array, landmarkCount: number): number[] {
+  const lngScale = getLngScale(coordinates[2 * candidates[0]]);
+  const squaredDistances = new Float64Array(candidates.length).fill(Infinity);
+  const findFurthest = (latest: number): number => {
+    let furthest = 0;
+    for (let index = 0; index < candidates.length; index++) {
+      const north = coordinates[2 * candidates[index]] - coordinates[2 * latest];
+      const east = (coordinates[2 * candidates[index] + 1] - coordinates[2 * latest + 1]) * lngScale;
+      squaredDistances[index] = Math.min(squaredDistances[index], north * north + east * east);
+      furthest = squaredDistances[index] > squaredDistances[furthest] ? index : furthest;
+    }
+    return candidates[furthest];
+  };
+  const landmarks = [findFurthest(candidates[0])];
+  squaredDistances.fill(Infinity);
+  while (landmarks.length < landmarkCount) {
+    landmarks.push(findFurthest(landmarks[landmarks.length - 1]));
+  }
+  return landmarks;
+}
+
+/** By vertex, the cost of the round trip from a hub of its component, or at least UNREACHED. */
+function computeRoundTripCosts(forward: FlatGraph, backward: FlatGraph, components: Int32Array[]): Int32Array {
+  // Several hubs, since any one vertex may lie on a one-way stub.
+  const hubs = components.flatMap(vertices =>
+    HUB_POSITIONS.map(position => vertices[Math.floor(position * vertices.length)]),
+  );
+  const costsTo = computeCosts(backward, hubs);
+  return computeCosts(forward, hubs).map((costFrom, vertex) => costFrom + costsTo[vertex]);
 }
 
 /** Returns the encoded table of each of `cells`, in their order. */
-export function buildLandmarks(
-  cells: RoadCell[],
-  mode: TravelMode,
-): Uint8Array[] {
+export function buildLandmarks(cells: RoadCell[], mode: TravelMode): Uint8Array[] {
   const graphs = cells.map(cell => buildCellGraph(cell, getCostModel(mode)));
-  const vertexCount = graphs.reduce(
-    (count, graph) => count + graph.vertexCount,
-    0,
-  );
+  const vertexCount = graphs.reduce((count, graph) => count + graph.vertexCount, 0);
   const arcs = listArcs(graphs);
-  const coordinates = listVertexCoordinates(graphs, vertexCount);
+  const forward = createFlatGraph(arcs, vertexCount);
+  const backward = createFlatGraph({ ...arcs, tails: arcs.heads, heads: arcs.tails }, vertexCount);
+  const components = listLargeComponents(arcs, vertexCount);
 
-  const landmarks = Array.from(
-    { length: LANDMARK_COUNTS[mode] },
-    () => [] as number[],
+  // A landmark is useful only if it can be both reached and left.
+  const roundTripCosts = computeRoundTripCosts(forward, backward, components);
+  const coordinates = listVertexCoordinates(graphs, vertexCount);
+  const landmarkCount = LANDMARK_COUNTS[mode];
+  const landmarks = components.map(vertices =>
+    selectLandmarks(vertices.filter(vertex => roundTripCosts[vertex] < UNREACHED), coordinates, landmarkCount),
   );
-  // Small components share the value 0.
-  const components = new Uint16Array(vertexCount);
-  const [starts, members] = groupIndexesByValue(
-    findComponentRoots(arcs, vertexCount),
-    vertexCount,
-  );
-  for (let root = 0, componentCount = 0; root < vertexCount; root++) {
-    if (starts[root + 1] - starts[root] >= MINIMUM_COMPONENT_SIZE) {
-      const vertices = members.subarray(starts[root], starts[root + 1]);
-      const component = 1 + (componentCount++ % MAXIMUM_VALUE);
-      vertices.forEach(vertex => (components[vertex] = component));
-      selectLandmarks(vertices, coordinates, landmarks.length).forEach(
-        (group, index) => landmarks[index].push(...group),
-      );
+
+  const range = RANGE_FACTOR * roundTripCosts.reduce((maximum, cost) => (cost < UNREACHED ? Math.max(maximum, cost) : maximum), 1);
+  const costPerUnit = Math.ceil(range / MAXIMUM_VALUE);
+  const columnCount = 2 * landmarkCount;
+  const potentials = new Uint16Array(vertexCount * columnCount);
+  for (let index = 0; index < landmarkCount; index++) {
+    const sources = landmarks.map(componentLandmarks => componentLandmarks[index]);
+    const costsFrom = computeCosts(forward, sources);
+    const costsTo = computeCosts(backward, sources);
+    for (let vertex = 0, offset = 2 * index; vertex < vertexCount; vertex++, offset += columnCount) {
+      potentials[offset] = Math.min(MAXIMUM_VALUE, costsFrom[vertex] / costPerUnit);
+      potentials[offset + 1] = Math.max(0, MAXIMUM_VALUE - costsTo[vertex] / costPerUnit);
     }
   }
 
-  const forward = createFlatGraph(arcs, vertexCount);
-  const backward = createFlatGraph(
-    { ...arcs, tails: arcs.heads, heads: arcs.tails },
-    vertexCount,
-  );
-  const rimCosts = computeCosts(
-    forward,
-    landmarks.slice(0, landmarks.length / 2).flat(),
-  );
-  const range =
-    RANGE_FACTOR *
-    rimCosts.reduce(
-      (maximum, cost) => (cost < UNREACHED ? Math.max(maximum, cost) : maximum),
-      1,
-    );
-  const costPerUnit = Math.ceil(range / MAXIMUM_VALUE);
-  const columnCount = 2 * landmarks.length;
-  const potentials = new Uint16Array(vertexCount * columnCount);
-  landmarks.forEach((group, index) => {
-    const costsFrom = computeCosts(forward, group);
-    const costsTo = computeCosts(backward, group);
-    for (
-      let vertex = 0, offset = 2 * index;
-      vertex < vertexCount;
-      vertex++, offset += columnCount
-    ) {
-      potentials[offset] = Math.min(
-        MAXIMUM_VALUE,
-        costsFrom[vertex] / costPerUnit,
-      );
-      potentials[offset + 1] = Math.max(
-        0,
-        MAXIMUM_VALUE - costsTo[vertex] / costPerUnit,
-      );
-    }
-  });
+  // Small components share the id 0. Sharing an id costs time, but never a route.
+  const componentIds = new Uint16Array(vertexCount);
+  components.forEach((vertices, index) => vertices.forEach(vertex => (componentIds[vertex] = 1 + (index % MAXIMUM_VALUE))));
 
   let end = 0;
   return graphs.map(graph => {
@@ -174,7 +138,7 @@ export function buildLandmarks(
     return encodeLandmarkTable({
       columnCount,
       costPerUnit,
-      components: components.subarray(start, end),
+      components: componentIds.subarray(start, end),
       potentials: potentials.subarray(start * columnCount, end * columnCount),
     });
   });
