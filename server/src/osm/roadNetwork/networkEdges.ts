@@ -1,16 +1,22 @@
 import type { LatLng } from '@okolo/map-core/geo';
 import type { OsmTags, OsmWay } from '@okolo/map-core/osm';
-import type { ByDirection, CellEdge, RoadSigns } from '@okolo/map-core/routing';
+import {
+  RoadClass,
+  type ByDirection,
+  type CellEdge,
+  type RoadSigns,
+} from '@okolo/map-core/routing';
 import { computeLengthM } from './edgeGeometry';
 import { findHighway } from './profiles/highways';
 import { computeControls } from './profiles/nodeProfile';
-import { computeWayRoads } from './profiles/wayProfile';
+import { createWayProfiler } from './profiles/wayProfile';
 import type { RoadSource } from './roadSource';
 import {
   extractDestinations,
   extractExitNumber,
   extractLabel,
   extractLanes,
+  hasSigns,
 } from './signs';
 import {
   createSurroundingsLookup,
@@ -42,6 +48,7 @@ function isLocated({ lat }: LatLng): boolean {
 
 function profileWays(ways: OsmWay[]): ProfiledWay[] {
   const getSurroundings = createSurroundingsLookup(ways);
+  const computeWayRoads = createWayProfiler();
   return ways.flatMap(way => {
     const points = way.nodeIds.map((_, index) => getWayPoint(way, index));
     const located = points.filter(isLocated);
@@ -54,7 +61,8 @@ function profileWays(ways: OsmWay[]): ProfiledWay[] {
     const roads = computeWayRoads(way.tags, highway, {
       isUrban,
       isLeftHandTraffic,
-      lengthM: computeLengthM(located),
+      ferryLengthM:
+        highway.roadClass === RoadClass.Ferry ? computeLengthM(located) : 0,
     });
     return roads ? [{ way, points, surroundings, roads }] : [];
   });
@@ -101,6 +109,7 @@ function splitWay(
 ): NetworkEdge[] {
   const { way, points, roads, surroundings } = profiled;
   const label = extractLabel(way.tags, surroundings.countryCode);
+  const isSigned = hasSigns(way.tags);
   const lastIndex = points.length - 1;
   const edges: NetworkEdge[] = [];
   let start = 0;
@@ -136,10 +145,12 @@ function splitWay(
           endControls,
           startTags && computeControls(startTags, roads[0].roadClass, 1),
         ],
-        signs: [
-          getSigns(profiled, 0, start === 0, end === lastIndex, startTags),
-          getSigns(profiled, 1, end === lastIndex, start === 0, endTags),
-        ],
+        signs: isSigned
+          ? [
+              getSigns(profiled, 0, start === 0, end === lastIndex, startTags),
+              getSigns(profiled, 1, end === lastIndex, start === 0, endTags),
+            ]
+          : [undefined, undefined],
       });
     }
     start = end;

@@ -1,5 +1,4 @@
-import type { Tile } from '@okolo/map-core/geo';
-import type { TravelMode } from '@okolo/map-core/routing';
+import { getCellTile, type TravelMode } from '@okolo/map-core/routing';
 import type { Database } from '../../database/connection';
 import type { CellRange } from './roadSource';
 
@@ -10,10 +9,7 @@ export interface RoadRegion extends CellRange {
   revision: number;
 }
 
-interface CellBytes {
-  tile: Tile;
-  bytes: Uint8Array;
-}
+type BytesByCellId = Map<number, Uint8Array>;
 
 export async function incrementRevision(database: Database): Promise<number> {
   const { revision } = await database
@@ -84,22 +80,22 @@ export async function deleteCells(
 }
 
 function* splitIntoBatches(
-  cells: CellBytes[],
+  bytesByCellId: BytesByCellId,
 ): Generator<{ x: number; y: number; buffer: Buffer }[]> {
-  for (let start = 0; start < cells.length; start += ROWS_PER_STATEMENT) {
-    yield cells
+  const entries = [...bytesByCellId];
+  for (let start = 0; start < entries.length; start += ROWS_PER_STATEMENT) {
+    yield entries
       .slice(start, start + ROWS_PER_STATEMENT)
-      .map(({ tile: { x, y }, bytes }) => ({
-        x,
-        y,
-        buffer: Buffer.from(bytes),
-      }));
+      .map(([cellId, bytes]) => {
+        const { x, y } = getCellTile(cellId);
+        return { x, y, buffer: Buffer.from(bytes) };
+      });
   }
 }
 
 export async function insertCells(
   database: Database,
-  cells: CellBytes[],
+  cells: BytesByCellId,
 ): Promise<void> {
   for (const batch of splitIntoBatches(cells)) {
     await database
@@ -112,7 +108,7 @@ export async function insertCells(
 export async function insertLandmarks(
   database: Database,
   mode: TravelMode,
-  tables: CellBytes[],
+  tables: BytesByCellId,
 ): Promise<void> {
   for (const batch of splitIntoBatches(tables)) {
     await database

@@ -1,13 +1,10 @@
-import {
-  getCellTile,
-  RoadCell,
-  splitSections,
-  TRAVEL_MODES,
-} from '@okolo/map-core/routing';
+import { TRAVEL_MODES } from '@okolo/map-core/routing';
+import { Piscina } from 'piscina';
+import { getBuildPath } from '../../paths';
 import type { Database } from '../../database/connection';
 import type { ImportStage } from '../importStage';
 import { buildCells } from './buildCells';
-import { buildLandmarks } from './landmarks/buildLandmarks';
+import type { LandmarkTask } from './landmarks/landmarks.worker';
 import { findHighway } from './profiles/highways';
 import { isRoadNode } from './profiles/nodeProfile';
 import * as repository from './roadNetworkRepository';
@@ -19,6 +16,9 @@ import {
   type CellRange,
   type RoadSource,
 } from './roadSource';
+
+/** Each thread holds the whole graph of one mode. */
+const LANDMARK_THREAD_COUNT = 2;
 
 function doRangesOverlap(first: CellRange, second: CellRange): boolean {
   return (
@@ -43,29 +43,18 @@ function findLinkedRegions(
   return regions.filter(region => linked.has(region));
 }
 
-async function writeCells(
-  database: Database,
-  source: RoadSource,
-): Promise<void> {
-  const cells = [...buildCells(source)];
-  await repository.insertCells(
-    database,
-    cells.map(([id, graph]) => ({ tile: getCellTile(id), bytes: graph })),
-  );
-  const roadCells = cells.map(
-    ([id, graph]) => new RoadCell(id, splitSections(graph)),
-  );
-  for (const mode of TRAVEL_MODES) {
-    const tables = buildLandmarks(roadCells, mode);
-    await repository.insertLandmarks(
-      database,
-      mode,
-      cells.map(([id], index) => ({
-        tile: getCellTile(id),
-        bytes: tables[index],
-      })),
-    );
-  }
+/** Returns the tables by cell id, in the order of TRAVEL_MODES. */
+function computeLandmarks(
+  cells: Map<number, Uint8Array>,
+): Promise<Map<number, Uint8Array>[]> {
+  const workers = new Piscina<LandmarkTask, Map<number, Uint8Array>>({
+    filename: getBuildPath('src/osm/roadNetwork/landmarks/landmarks.worker.js'),
+    minThreads: LANDMARK_THREAD_COUNT,
+    maxThreads: LANDMARK_THREAD_COUNT,
+  });
+  return Promise.all(
+    TRAVEL_MODES.map(mode => workers.run({ cells, mode })),
+  ).finally(() => workers.destroy());
 }
 
 /**
@@ -96,17 +85,28 @@ async function replaceRegionRoads(
       ),
     );
   }
-  if (range) {
-    await repository.insertRoadRegion(
-      database,
-      { ...range, regionId, revision },
-      encodeSourceBatches(source),
-    );
+  const cells = buildCells(mergeSources([...sources, source]));
+
+  const writeRoads = async (): Promise<void> => {
+    for (const staleRange of [...ownRanges, ...linkedRegions]) {
+      await repository.deleteCells(database, staleRange);
+    }
+    await repository.insertCells(database, cells);
+    if (range) {
+      await repository.insertRoadRegion(
+        database,
+        { ...range, regionId, revision },
+        encodeSourceBatches(source),
+      );
+    }
+  };
+  const [tablesByMode] = await Promise.all([
+    computeLandmarks(cells),
+    writeRoads(),
+  ]);
+  for (const [index, mode] of TRAVEL_MODES.entries()) {
+    await repository.insertLandmarks(database, mode, tablesByMode[index]);
   }
-  for (const staleRange of [...ownRanges, ...linkedRegions]) {
-    await repository.deleteCells(database, staleRange);
-  }
-  await writeCells(database, mergeSources([...sources, source]));
 }
 
 export function createRoadNetworkStage(): ImportStage {

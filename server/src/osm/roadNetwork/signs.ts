@@ -6,7 +6,7 @@ import type {
   TurnDirection,
 } from '@okolo/map-core/routing';
 import { getFirstValue, splitValues } from '../tagValues';
-import { DIRECTION_NAMES } from './profiles/access';
+import { DIRECTION_NAMES, isLink } from './profiles/access';
 
 const MAXIMUM_DESTINATION_COUNT = 3;
 const DESTINATION_LANGUAGE_PREFIX = 'destination:lang:';
@@ -30,6 +30,15 @@ export function extractLabel(
     name: nameLocal === null ? undefined : { nameLocal, names, countryCode },
     ref: splitValues(tags.ref)[0],
   };
+}
+
+export function hasSigns(tags: OsmTags): boolean {
+  return (
+    isLink(tags) ||
+    Object.keys(tags).some(
+      key => key.startsWith('destination') || key.startsWith('turn:lanes'),
+    )
+  );
 }
 
 /** A key without a direction describes a way in the direction in which it is drawn. */
@@ -97,8 +106,6 @@ export function extractExitNumber(
   tags: OsmTags,
   startTags: OsmTags | undefined,
 ): string | undefined {
-  const isExitRamp =
-    startTags?.highway === 'motorway_junction' &&
-    tags.highway?.endsWith('_link');
+  const isExitRamp = startTags?.highway === 'motorway_junction' && isLink(tags);
   return isExitRamp ? (tags['junction:ref'] ?? startTags.ref) : undefined;
 }

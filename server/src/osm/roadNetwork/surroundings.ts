@@ -78,11 +78,10 @@ export function createSurroundingsLookup(
         (sum, offset) => sum + (lengthsM.get(getBin(point) + offset) ?? 0),
         0,
       ) / 1000;
-    const countryCode = findCountryCode({ lat, lng });
     return {
-      countryCode,
+      countryCode: findCountryCode({ lat, lng }),
       isLeftHandTraffic:
-        countryCode !== null && driveSide(countryCode) === 'left',
+        driveSide([lng, lat]) === 'left',
       isUrban:
         lengthKm / (NEIGHBOURING_BINS.length * binAreaKm2) >=
         URBAN_DENSITY_KM_PER_KM2,

@@ -122,9 +122,15 @@ function encodeRoadRow({
 
 function encodeRoads(edges: CellEdge[]): Sections<'edgeRoads' | 'roads'> {
   const rowIndexes = new Map<string, number>();
-  const edgeRoads = edges.map(({ roads }) =>
-    internKey(rowIndexes, encodeRoadRow(roads[0]) + encodeRoadRow(roads[1])),
-  );
+  // Many edges share one object, which is then encoded once.
+  const indexesByObject = new Map<CellEdge['roads'], number>();
+  const edgeRoads = edges.map(({ roads }) => {
+    const index =
+      indexesByObject.get(roads) ??
+      internKey(rowIndexes, encodeRoadRow(roads[0]) + encodeRoadRow(roads[1]));
+    indexesByObject.set(roads, index);
+    return index;
+  });
   return {
     edgeRoads: encodeVarints(edgeRoads),
     roads: Array.from([...rowIndexes.keys()].join(''), byte =>
@@ -139,7 +145,10 @@ function encodeLabels(edges: CellEdge[]): Sections<'edgeLabels' | 'text'> {
   const edgeLabels = new ByteWriter();
   let previousIndex = 0;
   edges.forEach(({ label, signs }, edgeIndex) => {
-    const index = internKey(labelIndexes, JSON.stringify(label));
+    const index =
+      edges[edgeIndex - 1]?.label === label
+        ? previousIndex
+        : internKey(labelIndexes, JSON.stringify(label));
     text.labels[index] = label;
     edgeLabels.writeSigned(index - previousIndex);
     previousIndex = index;

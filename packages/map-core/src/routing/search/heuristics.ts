@@ -57,23 +57,43 @@ export function createStraightLineHeuristic(
  * Every graph must have landmarks. Only the columns with the highest bounds at `origin` are read,
  * since the others seldom win anywhere on the way.
  */
-export function createLandmarkHeuristic(origin: CellVertex, goals: Goal[]): Heuristic {
+export function createLandmarkHeuristic(
+  origin: CellVertex,
+  goals: Goal[],
+): Heuristic {
   const { columnCount, costPerUnit } = origin.graph.landmarks!;
-  const getPotential = ({ graph, vertex }: CellVertex, column: number): number =>
-    graph.landmarks!.potentials[vertex * columnCount + column];
-  const rankedColumns: { column: number; goalPotential: number; bound: number }[] = [];
+  const getPotential = (
+    { graph, vertex }: CellVertex,
+    column: number,
+  ): number => graph.landmarks!.potentials[vertex * columnCount + column];
+  const rankedColumns: {
+    column: number;
+    goalPotential: number;
+    bound: number;
+  }[] = [];
   for (let column = 0; column < columnCount; column++) {
     let goalPotential = Infinity;
     for (const goal of goals) {
       // Subtracting 1 covers the rounding of the potentials.
-      goalPotential = Math.min(goalPotential, getPotential(goal, column) + Math.floor(goal.remainingCost / costPerUnit) - 1);
+      goalPotential = Math.min(
+        goalPotential,
+        getPotential(goal, column) +
+          Math.floor(goal.remainingCost / costPerUnit) -
+          1,
+      );
     }
-    rankedColumns.push({ column, goalPotential, bound: goalPotential - getPotential(origin, column) });
+    rankedColumns.push({
+      column,
+      goalPotential,
+      bound: goalPotential - getPotential(origin, column),
+    });
   }
   rankedColumns.sort((first, second) => second.bound - first.bound);
   const active = rankedColumns.slice(0, ACTIVE_COLUMN_COUNT);
   const columns = new Int32Array(active.map(({ column }) => column));
-  const goalPotentials = new Int32Array(active.map(({ goalPotential }) => goalPotential));
+  const goalPotentials = new Int32Array(
+    active.map(({ goalPotential }) => goalPotential),
+  );
 
   return graph => {
     const { potentials } = graph.landmarks!;
@@ -81,7 +101,10 @@ export function createLandmarkHeuristic(origin: CellVertex, goals: Goal[]): Heur
       const rowStart = vertex * columnCount;
       let bound = 0;
       for (let index = 0; index < columns.length; index++) {
-        bound = Math.max(bound, goalPotentials[index] - potentials[rowStart + columns[index]]);
+        bound = Math.max(
+          bound,
+          goalPotentials[index] - potentials[rowStart + columns[index]],
+        );
       }
       return bound * costPerUnit;
     };

@@ -9,6 +9,8 @@ import { UNITS_PER_DEGREE } from '../polyline';
 import type { Departure, EdgePosition } from '../search/path';
 import type { RouteWaypoint } from '../types';
 
+/** The grid ends here. Nearer to a pole, a small radius would span thousands of cells. */
+const MAXIMUM_LAT = 85;
 /** Within this distance of a junction, a waypoint is on all of its roads. */
 const JUNCTION_RADIUS_M = 1.5;
 /** Added to the distance of roads that pass by a point without serving it. */
@@ -67,6 +69,9 @@ export async function findSnaps(
   waypoint: RouteWaypoint,
   radiusM: number,
 ): Promise<Snap[]> {
+  if (Math.abs(waypoint.lat) > MAXIMUM_LAT) {
+    return [];
+  }
   const snaps: Snap[] = [];
   for (const tile of listTilesInBbox(
     createBboxAround(waypoint, radiusM),

@@ -19,7 +19,9 @@ import {
   createFlatGraph,
   findComponentRoots,
   listArcs,
-  UNREACHED, type Arcs, type FlatGraph
+  UNREACHED,
+  type Arcs,
+  type FlatGraph,
 } from './flatGraph';
 
 const LANDMARK_COUNTS: Record<TravelMode, number> = {
@@ -54,7 +56,10 @@ function listVertexCoordinates(
 
 /** The vertices of each component that is large enough to need landmarks. */
 function listLargeComponents(arcs: Arcs, vertexCount: number): Int32Array[] {
-  const [starts, members] = groupIndexesByValue(findComponentRoots(arcs, vertexCount), vertexCount);
+  const [starts, members] = groupIndexesByValue(
+    findComponentRoots(arcs, vertexCount),
+    vertexCount,
+  );
   const components: Int32Array[] = [];
   for (let root = 0; root < vertexCount; root++) {
     if (starts[root + 1] - starts[root] >= MINIMUM_COMPONENT_SIZE) {
@@ -65,16 +70,27 @@ function listLargeComponents(arcs: Arcs, vertexCount: number): Int32Array[] {
 }
 
 /** Farthest-point sampling: each landmark is the candidate that lies furthest from those before it. */
-function selectLandmarks(candidates: Int32Array, coordinates: Int32Array, landmarkCount: number): number[] {
+function selectLandmarks(
+  candidates: Int32Array,
+  coordinates: Int32Array,
+  landmarkCount: number,
+): number[] {
   const lngScale = getLngScale(coordinates[2 * candidates[0]]);
   const squaredDistances = new Float64Array(candidates.length).fill(Infinity);
   const findFurthest = (latest: number): number => {
     let furthest = 0;
     for (let index = 0; index < candidates.length; index++) {
-      const north = coordinates[2 * candidates[index]] - coordinates[2 * latest];
-      const east = (coordinates[2 * candidates[index] + 1] - coordinates[2 * latest + 1]) * lngScale;
-      squaredDistances[index] = Math.min(squaredDistances[index], north * north + east * east);
-      furthest = squaredDistances[index] > squaredDistances[furthest] ? index : furthest;
+      const north =
+        coordinates[2 * candidates[index]] - coordinates[2 * latest];
+      const east =
+        (coordinates[2 * candidates[index] + 1] - coordinates[2 * latest + 1]) *
+        lngScale;
+      squaredDistances[index] = Math.min(
+        squaredDistances[index],
+        north * north + east * east,
+      );
+      furthest =
+        squaredDistances[index] > squaredDistances[furthest] ? index : furthest;
     }
     return candidates[furthest];
   };
@@ -87,22 +103,39 @@ function selectLandmarks(candidates: Int32Array, coordinates: Int32Array, landma
 }
 
 /** By vertex, the cost of the round trip from a hub of its component, or at least UNREACHED. */
-function computeRoundTripCosts(forward: FlatGraph, backward: FlatGraph, components: Int32Array[]): Int32Array {
+function computeRoundTripCosts(
+  forward: FlatGraph,
+  backward: FlatGraph,
+  components: Int32Array[],
+): Int32Array {
   // Several hubs, since any one vertex may lie on a one-way stub.
   const hubs = components.flatMap(vertices =>
-    HUB_POSITIONS.map(position => vertices[Math.floor(position * vertices.length)]),
+    HUB_POSITIONS.map(
+      position => vertices[Math.floor(position * vertices.length)],
+    ),
   );
   const costsTo = computeCosts(backward, hubs);
-  return computeCosts(forward, hubs).map((costFrom, vertex) => costFrom + costsTo[vertex]);
+  return computeCosts(forward, hubs).map(
+    (costFrom, vertex) => costFrom + costsTo[vertex],
+  );
 }
 
 /** Returns the encoded table of each of `cells`, in their order. */
-export function buildLandmarks(cells: RoadCell[], mode: TravelMode): Uint8Array[] {
+export function buildLandmarks(
+  cells: RoadCell[],
+  mode: TravelMode,
+): Uint8Array[] {
   const graphs = cells.map(cell => buildCellGraph(cell, getCostModel(mode)));
-  const vertexCount = graphs.reduce((count, graph) => count + graph.vertexCount, 0);
+  const vertexCount = graphs.reduce(
+    (count, graph) => count + graph.vertexCount,
+    0,
+  );
   const arcs = listArcs(graphs);
   const forward = createFlatGraph(arcs, vertexCount);
-  const backward = createFlatGraph({ ...arcs, tails: arcs.heads, heads: arcs.tails }, vertexCount);
+  const backward = createFlatGraph(
+    { ...arcs, tails: arcs.heads, heads: arcs.tails },
+    vertexCount,
+  );
   const components = listLargeComponents(arcs, vertexCount);
 
   // A landmark is useful only if it can be both reached and left.
@@ -110,26 +143,51 @@ export function buildLandmarks(cells: RoadCell[], mode: TravelMode): Uint8Array[
   const coordinates = listVertexCoordinates(graphs, vertexCount);
   const landmarkCount = LANDMARK_COUNTS[mode];
   const landmarks = components.map(vertices =>
-    selectLandmarks(vertices.filter(vertex => roundTripCosts[vertex] < UNREACHED), coordinates, landmarkCount),
+    selectLandmarks(
+      vertices.filter(vertex => roundTripCosts[vertex] < UNREACHED),
+      coordinates,
+      landmarkCount,
+    ),
   );
 
-  const range = RANGE_FACTOR * roundTripCosts.reduce((maximum, cost) => (cost < UNREACHED ? Math.max(maximum, cost) : maximum), 1);
+  const range =
+    RANGE_FACTOR *
+    roundTripCosts.reduce(
+      (maximum, cost) => (cost < UNREACHED ? Math.max(maximum, cost) : maximum),
+      1,
+    );
   const costPerUnit = Math.ceil(range / MAXIMUM_VALUE);
   const columnCount = 2 * landmarkCount;
   const potentials = new Uint16Array(vertexCount * columnCount);
   for (let index = 0; index < landmarkCount; index++) {
-    const sources = landmarks.map(componentLandmarks => componentLandmarks[index]);
+    const sources = landmarks.map(
+      componentLandmarks => componentLandmarks[index],
+    );
     const costsFrom = computeCosts(forward, sources);
     const costsTo = computeCosts(backward, sources);
-    for (let vertex = 0, offset = 2 * index; vertex < vertexCount; vertex++, offset += columnCount) {
-      potentials[offset] = Math.min(MAXIMUM_VALUE, costsFrom[vertex] / costPerUnit);
-      potentials[offset + 1] = Math.max(0, MAXIMUM_VALUE - costsTo[vertex] / costPerUnit);
+    for (
+      let vertex = 0, offset = 2 * index;
+      vertex < vertexCount;
+      vertex++, offset += columnCount
+    ) {
+      potentials[offset] = Math.min(
+        MAXIMUM_VALUE,
+        costsFrom[vertex] / costPerUnit,
+      );
+      potentials[offset + 1] = Math.max(
+        0,
+        MAXIMUM_VALUE - costsTo[vertex] / costPerUnit,
+      );
     }
   }
 
   // Small components share the id 0. Sharing an id costs time, but never a route.
   const componentIds = new Uint16Array(vertexCount);
-  components.forEach((vertices, index) => vertices.forEach(vertex => (componentIds[vertex] = 1 + (index % MAXIMUM_VALUE))));
+  components.forEach((vertices, index) =>
+    vertices.forEach(
+      vertex => (componentIds[vertex] = 1 + (index % MAXIMUM_VALUE)),
+    ),
+  );
 
   let end = 0;
   return graphs.map(graph => {

@@ -78,6 +78,30 @@ const ALPINE_SCALES = [
 
 export const DIRECTION_NAMES = ['forward', 'backward'];
 
+/** Every key of a way that this module reads. */
+export const ACCESS_KEYS = [
+  ...[
+    'access',
+    'area',
+    'conveying',
+    'ferry',
+    'motorroad',
+    'oneway',
+    'sac_scale',
+    'service',
+    'smoothness',
+  ],
+  ...Object.values(MODE_KEYS)
+    .flat()
+    .flatMap(key => [
+      key,
+      `${key}:forward`,
+      `${key}:backward`,
+      `oneway:${key}`,
+    ]),
+  ...CYCLEWAY_KEYS.flatMap(key => [key, `${key}:oneway`]),
+];
+
 /** The most permissive of a tag's values, or undefined when none is known. */
 export function parseAccess(value: string | undefined): number | undefined {
   if (value === undefined) {
@@ -195,6 +219,10 @@ export function getOpenDirections(tags: OsmTags, mode: TravelMode): boolean[] {
     ONE_WAY_DIRECTIONS.get(tags.oneway ?? (isImplied ? 'yes' : 'no')) ??
     BOTH_DIRECTIONS
   );
+}
+
+export function isLink(tags: OsmTags): boolean {
+  return tags.highway?.endsWith('_link') ?? false;
 }
 
 export function isRoundabout(tags: OsmTags): boolean {

@@ -10,8 +10,10 @@ import {
   type TravelMode,
 } from '@okolo/map-core/routing';
 import {
+  ACCESS_KEYS,
   getOpenDirections,
   getWayAccess,
+  isLink,
   isRoundabout,
   listCyclewayValues,
 } from './access';
@@ -50,8 +52,8 @@ const CLOSED: ModeTravel = { access: Access.None, speedKmh: 0, costFactor: 1 };
 export interface WaySurroundings {
   isUrban: boolean;
   isLeftHandTraffic: boolean;
-  /** Needed for the speed of a ferry. */
-  lengthM: number;
+  /** 0 for a road. */
+  ferryLengthM: number;
 }
 
 interface Way extends WaySurroundings {
@@ -154,7 +156,7 @@ function getPace(way: Way, mode: TravelMode, speedLimitKmh: number): Pace {
     const durationS = parseDurationS(way.tags.duration);
     return {
       speedKmh: durationS
-        ? (3.6 * way.lengthM) / durationS
+        ? (3.6 * way.ferryLengthM) / durationS
         : way.highway.ruralKmh,
       costFactor: 1,
     };
@@ -207,7 +209,7 @@ function getFlags({ tags, highway, surface, isLeftHandTraffic }: Way): number {
     (surface.isUnpaved ? RoadFlag.Unpaved : 0) |
     (tags.highway === 'steps' ? RoadFlag.Steps : 0) |
     (isRoundabout(tags) ? RoadFlag.Roundabout : 0) |
-    (tags.highway?.endsWith('_link') ? RoadFlag.Link : 0) |
+    (isLink(tags) ? RoadFlag.Link : 0) |
     (tags.tunnel === 'yes' || tags.tunnel === 'avalanche_protector'
       ? RoadFlag.Tunnel
       : 0) |
@@ -216,16 +218,16 @@ function getFlags({ tags, highway, surface, isLeftHandTraffic }: Way): number {
 }
 
 /** Applies the four profiles to a way. Null when no mode may use it. */
-export function computeWayRoads(
+function computeWayRoads(
   tags: OsmTags,
   highway: Highway,
   surroundings: WaySurroundings,
 ): ByDirection<DirectedRoad> | null {
   const way: Way = {
-    ...surroundings,
     tags,
     highway,
     surface: getSurface(tags),
+    ...surroundings,
   };
   const flags = getFlags(way);
   const [forward, backward] = [0, 1].map((direction): DirectedRoad => {
@@ -251,5 +253,46 @@ export function closeRoad(
     travelByMode: road.travelByMode.map((travel, index) =>
       isClosed(TRAVEL_MODES[index]) ? CLOSED : travel,
     ),
+  };
+}
+
+/** The only keys that the profiles see. Names and descriptions would make nearly every way unique. */
+const PROFILE_KEYS = new Set([
+  ...ACCESS_KEYS,
+  ...[
+    'highway',
+    'route',
+    'junction',
+    'tunnel',
+    'toll',
+    'toll:motorcar',
+    'duration',
+  ],
+  ...[
+    'maxspeed',
+    'maxspeed:forward',
+    'maxspeed:backward',
+    'surface',
+    'tracktype',
+  ],
+  ...['bicycle_road', 'cyclestreet', 'sidewalk', 'sidewalk:both'],
+]);
+
+/** `computeWayRoads` with a cache, since a few thousand combinations of tags describe a whole city. */
+export function createWayProfiler(): typeof computeWayRoads {
+  const roadsByKey = new Map<string, ByDirection<DirectedRoad> | null>();
+  return (tags, highway, surroundings) => {
+    const profileTags: OsmTags = {};
+    let key = `${surroundings.isUrban} ${surroundings.isLeftHandTraffic} ${surroundings.ferryLengthM}`;
+    for (const tagKey in tags) {
+      if (PROFILE_KEYS.has(tagKey)) {
+        profileTags[tagKey] = tags[tagKey];
+        key += `\0${tagKey}\0${tags[tagKey]}`;
+      }
+    }
+    if (!roadsByKey.has(key)) {
+      roadsByKey.set(key, computeWayRoads(profileTags, highway, surroundings));
+    }
+    return roadsByKey.get(key) ?? null;
   };
 }
