@@ -321,6 +321,25 @@ describe('on a motorway', () => {
 });
 
 testMap(
+  'names a sidewalk after the street beside it',
+  {
+    grid: `
+      a-----------b
+      c-----------d
+      |
+      |
+      |
+      f`,
+    columnM: 6,
+    ways: { ab: { name: 'Main' }, fc: { highway: 'footway', footway: 'sidewalk' }, cd: { highway: 'footway', footway: 'sidewalk' } },
+  },
+  async map => {
+    expect(await map.getSteps('foot', 'cd')).toEqual(['depart Main', 'arrive Main']);
+    expect(await map.getSteps('foot', 'cf')).toEqual(['depart', 'arrive']);
+  },
+);
+
+testMap(
   'announces a ferry',
   {
     grid: 'a--b------c--d',

@@ -5,15 +5,8 @@ import {
   type LatLng,
 } from '@okolo/map-core/geo';
 import type { OsmRelation, OsmTags, OsmWay } from '@okolo/map-core/osm';
-import {
-  getCellId,
-  ROUTING_CELL_ZOOM,
-  TRAVEL_MODES,
-  type CellSource,
-} from '@okolo/map-core/routing';
+import { ROUTING_CELL_ZOOM } from '@okolo/map-core/routing';
 import fc from 'fast-check';
-import { buildCells } from '../../src/osm/roadNetwork/buildCells';
-import runLandmarkTask from '../../src/osm/roadNetwork/landmarks/landmarks.worker';
 import type { RoadSource } from '../../src/osm/roadNetwork/roadSource';
 import { GEORGIA } from './asciiMap';
 
@@ -132,23 +125,3 @@ export const townArbitrary = fc
     } satisfies RoadSource,
   }));
 
-export function createCellSources(source: RoadSource): {
-  offline: CellSource;
-  online: CellSource;
-} {
-  const cells = buildCells(source);
-  const landmarks = new Map(
-    TRAVEL_MODES.map(mode => [mode, runLandmarkTask({ cells, mode })]),
-  );
-  const offline: CellSource = {
-    loadCell: async tile => cells.get(getCellId(tile)) ?? null,
-  };
-  return {
-    offline,
-    online: {
-      ...offline,
-      loadLandmarks: async (tile, mode) =>
-        landmarks.get(mode)!.get(getCellId(tile))!,
-    },
-  };
-}

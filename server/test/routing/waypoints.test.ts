@@ -88,6 +88,19 @@ describe('snapping', () => {
   });
 });
 
+testMap(
+  'gives a route without length between equal points at a junction',
+  {
+    grid: `
+      a--b--c
+         d`,
+    ways: { abc: {}, bd: {} },
+  },
+  async map => {
+    expect((await map.getRoute('car', 'bb')).distanceM).toBe(0);
+  },
+);
+
 describe('a failure', () => {
   const islands = {
     grid: 'a--b          c--d                       1',

@@ -23,7 +23,14 @@ import {
   type RouteSummaries,
 } from './types';
 
-const PHONE_MEMORY_LIMIT_BYTES = 64 * 2 ** 20;
+export interface MemoryLimits {
+  /** For the cells that are kept between requests. */
+  cacheBytes: number;
+  /** For the cells and labels of one request. Beyond it the result is `route_too_long`. */
+  requestBytes: number;
+}
+
+const PHONE_MEMORY_LIMITS: MemoryLimits = { cacheBytes: 32 * 2 ** 20, requestBytes: 100 * 2 ** 20 };
 
 function explainMissingPath(
   roadGraph: RoadGraph,
@@ -98,12 +105,11 @@ async function findRoutes(
 export class Router {
   private readonly cache: CellCache;
 
-  /** `memoryLimitBytes` bounds both the cached cells and the cells that one request may hold. */
   constructor(
     source: CellSource,
-    private readonly memoryLimitBytes = PHONE_MEMORY_LIMIT_BYTES,
+    private readonly limits = PHONE_MEMORY_LIMITS,
   ) {
-    this.cache = new CellCache(source, memoryLimitBytes);
+    this.cache = new CellCache(source, limits.cacheBytes);
   }
 
   async computeRoutes(
@@ -113,7 +119,7 @@ export class Router {
     const model = getCostModel(request.mode, request.avoid);
     try {
       const routes = await findRoutes(
-        new RoadGraph(this.cache, model, this.memoryLimitBytes, signal),
+        new RoadGraph(this.cache, model, this.limits.requestBytes, signal),
         request,
       );
       return { routes, failure: null };

@@ -1,7 +1,7 @@
 export * from './cellGrid';
 export { decodePolyline, encodePolyline, UNITS_PER_DEGREE } from './polyline';
 export { createLocalRouter, ROAD_CELLS_TABLE } from './localRouter';
-export { Router } from './Router';
+export { Router, type MemoryLimits } from './Router';
 export { collectSummaries } from './summaries';
 export * from './types';
 

@@ -1,6 +1,5 @@
 import type { Tile } from '@okolo/map-core/geo';
 import type { TravelMode } from '@okolo/map-core/routing';
-import type { Pool } from 'pg';
 import type { Database } from '../../database/connection';
 
 /** Read in one statement, so `bytes` belongs to `revision`. */
@@ -9,13 +8,9 @@ export interface VersionedBytes {
   bytes: Buffer | null;
 }
 
-/** Runs for every route, so it is a prepared statement, which Kysely cannot send. */
-export async function getRevision(pool: Pool): Promise<number> {
-  const { rows } = await pool.query<{ revision: number }>({
-    name: 'road_revision',
-    text: 'select revision from road_network',
-  });
-  return rows[0].revision;
+export async function getRevision(database: Database): Promise<number> {
+  const { revision } = await database.selectFrom('roadNetwork').select('revision').executeTakeFirstOrThrow();
+  return revision;
 }
 
 export function findCell(

@@ -1,5 +1,6 @@
 import {
   Router,
+  type MemoryLimits,
   type RouteRequest,
   type RouteResult,
 } from '@okolo/map-core/routing';
@@ -11,7 +12,7 @@ import { findCell, findLandmarks, type VersionedBytes } from './repository';
 export interface RouteWorkerData {
   databaseUrl: string;
   logLevel: string;
-  memoryLimitBytes: number;
+  memoryLimits: MemoryLimits;
 }
 
 export interface RouteTask {
@@ -21,7 +22,7 @@ export interface RouteTask {
 
 class StaleRevisionError extends Error {}
 
-const { databaseUrl, logLevel, memoryLimitBytes } =
+const { databaseUrl, logLevel, memoryLimits } =
   Piscina.workerData as RouteWorkerData;
 const { database } = connectDatabase(databaseUrl, createLogger(logLevel));
 let current: { revision: number; router: Router } | null = null;
@@ -40,11 +41,11 @@ function createRouter(revision: number): Router {
       loadLandmarks: async (tile, mode) =>
         unwrapBytes(await findLandmarks(database, tile, mode))!,
     },
-    memoryLimitBytes,
+    memoryLimits,
   );
 }
 
-/** Resolves to null when an import has replaced `revision`. */
+/** Resolves to null when the database no longer holds `revision`. */
 export default async function runRouteTask({
   revision,
   request,

@@ -18,11 +18,9 @@ import {
   extractLanes,
   hasSigns,
 } from './signs';
-import {
-  createSurroundingsLookup,
-  getWayPoint,
-  type Surroundings,
-} from './surroundings';
+import { createSidepathStreetLookup } from './sidepathNames';
+import { createSurroundingsLookup, type Surroundings } from './surroundings';
+import { isLocated, listWayPoints } from './wayPoints';
 
 /** A stretch of a way between two junctions or controls, before it is cut into cells. */
 export interface NetworkEdge extends Pick<
@@ -36,21 +34,18 @@ export interface NetworkEdge extends Pick<
   original?: NetworkEdge;
 }
 
-interface ProfiledWay extends Pick<CellEdge, 'roads'> {
+interface ProfiledWay extends Pick<CellEdge, 'roads' | 'label'> {
   way: OsmWay;
   points: LatLng[];
   surroundings: Surroundings;
 }
 
-function isLocated({ lat }: LatLng): boolean {
-  return !Number.isNaN(lat);
-}
-
 function profileWays(ways: OsmWay[]): ProfiledWay[] {
   const getSurroundings = createSurroundingsLookup(ways);
+  const findStreetBeside = createSidepathStreetLookup(ways);
   const computeWayRoads = createWayProfiler();
   return ways.flatMap(way => {
-    const points = way.nodeIds.map((_, index) => getWayPoint(way, index));
+    const points = listWayPoints(way);
     const located = points.filter(isLocated);
     const highway = findHighway(way.tags);
     if (!highway || located.length < 2) {
@@ -64,7 +59,9 @@ function profileWays(ways: OsmWay[]): ProfiledWay[] {
       ferryLengthM:
         highway.roadClass === RoadClass.Ferry ? computeLengthM(located) : 0,
     });
-    return roads ? [{ way, points, surroundings, roads }] : [];
+    if (!roads) { return []; }
+    const label = extractLabel(findStreetBeside(way) ?? way.tags, surroundings.countryCode);
+    return [{ way, points, surroundings, roads, label }];
   });
 }
 
@@ -107,8 +104,7 @@ function splitWay(
   sharedNodeIds: Set<number>,
   tagsByNodeId: Map<number, OsmTags>,
 ): NetworkEdge[] {
-  const { way, points, roads, surroundings } = profiled;
-  const label = extractLabel(way.tags, surroundings.countryCode);
+  const { way, points, roads, label } = profiled;
   const isSigned = hasSigns(way.tags);
   const lastIndex = points.length - 1;
   const edges: NetworkEdge[] = [];

@@ -2,17 +2,18 @@ import { TRAVEL_MODES } from '@okolo/map-core/routing';
 import { Piscina } from 'piscina';
 import { getBuildPath } from '../../paths';
 import type { Database } from '../../database/connection';
+import { runAfterCommit } from '../../database/transaction';
+import { expireCachedRevision } from '../../features/routing/revision';
 import type { ImportStage } from '../importStage';
 import { buildCells } from './buildCells';
 import type { LandmarkTask } from './landmarks/landmarks.worker';
-import { findHighway } from './profiles/highways';
-import { isRoadNode } from './profiles/nodeProfile';
 import * as repository from './roadNetworkRepository';
 import {
   computeCellRange,
   decodeSourceBatch,
   encodeSourceBatches,
   mergeSources,
+  RoadSourceCollector,
   type CellRange,
   type RoadSource,
 } from './roadSource';
@@ -110,25 +111,15 @@ async function replaceRegionRoads(
 }
 
 export function createRoadNetworkStage(): ImportStage {
-  const source: RoadSource = { nodes: [], ways: [], restrictions: [] };
+  const source = new RoadSourceCollector();
   return {
     name: 'road network',
-    addNode(node) {
-      if (isRoadNode(node.tags)) {
-        source.nodes.push(node);
-      }
+    addNode: node => source.addNode(node),
+    addWay: way => source.addWay(way),
+    addRelation: relation => source.addRelation(relation),
+    async write(context, region) {
+      await replaceRegionRoads(context.database, region.id, source);
+      await runAfterCommit(context, () => expireCachedRevision(context));
     },
-    addWay(way) {
-      if (findHighway(way.tags)) {
-        source.ways.push(way);
-      }
-    },
-    addRelation(relation) {
-      if (relation.tags.type?.startsWith('restriction')) {
-        source.restrictions.push(relation);
-      }
-    },
-    write: ({ database }, region) =>
-      replaceRegionRoads(database, region.id, source),
   };
 }

@@ -3,7 +3,9 @@ import type { OsmNode, OsmRelation, OsmWay } from '@okolo/map-core/osm';
 import { ROUTING_CELL_ZOOM } from '@okolo/map-core/routing';
 import { deserialize, serialize } from 'node:v8';
 import { deflateSync, inflateSync } from 'node:zlib';
-import { getWayPoint } from './surroundings';
+import { findHighway } from './profiles/highways';
+import { isRoadNode } from './profiles/nodeProfile';
+import { getWayPoint, listLocatedPoints } from './wayPoints';
 
 const ELEMENTS_PER_BATCH = 20_000;
 
@@ -20,6 +22,31 @@ export interface RoadSource {
   nodes: OsmNode[];
   ways: OsmWay[];
   restrictions: OsmRelation[];
+}
+
+/** Keeps the elements that routing needs. */
+export class RoadSourceCollector implements RoadSource {
+  readonly nodes: OsmNode[] = [];
+  readonly ways: OsmWay[] = [];
+  readonly restrictions: OsmRelation[] = [];
+
+  addNode(node: OsmNode): void {
+    if (isRoadNode(node.tags)) {
+      this.nodes.push(node);
+    }
+  }
+
+  addWay(way: OsmWay): void {
+    if (findHighway(way.tags)) {
+      this.ways.push(way);
+    }
+  }
+
+  addRelation(relation: OsmRelation): void {
+    if (relation.tags.type?.startsWith('restriction')) {
+      this.restrictions.push(relation);
+    }
+  }
 }
 
 export function* encodeSourceBatches({
@@ -47,9 +74,7 @@ export function decodeSourceBatch(bytes: Buffer): RoadSource {
 /** Null when no node of any way has a location. */
 export function computeCellRange(ways: OsmWay[]): CellRange | null {
   const corners: LatLng[] = ways.flatMap(way => {
-    const points = way.nodeIds
-      .map((_, index) => getWayPoint(way, index))
-      .filter(({ lat }) => !Number.isNaN(lat));
+    const points = listLocatedPoints(way);
     const [west, south, east, north] = computeBbox(points);
     return points.length > 0
       ? [

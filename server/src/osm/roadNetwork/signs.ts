@@ -72,6 +72,8 @@ export function extractDestinations(
   );
   return splitValues(value)
     .slice(0, MAXIMUM_DESTINATION_COUNT)
+// A sign writes a district of the town before it as `-Centrum`.
+.map(destination => destination.replace(/^-/, ''))
     .map((nameLocal, index) => {
       const nameTags = translationKeys.map(key => [
         key.replace(DESTINATION_LANGUAGE_PREFIX, 'name:'),

@@ -9,6 +9,7 @@ import { RoadClass } from '@okolo/map-core/routing';
 import { driveSide } from '@rapideditor/country-coder';
 import { findCountryCode } from '../countryCode';
 import { findHighway } from './profiles/highways';
+import { getWayPoint } from './wayPoints';
 
 /** About 550 m from south to north. */
 const BIN_SIZE_DEGREES = 0.005;
@@ -25,10 +26,6 @@ export interface Surroundings {
   countryCode: string | null;
   isLeftHandTraffic: boolean;
   isUrban: boolean;
-}
-
-export function getWayPoint({ coordinates }: OsmWay, index: number): LatLng {
-  return { lat: coordinates[2 * index + 1], lng: coordinates[2 * index] };
 }
 
 function getBin({ lat, lng }: LatLng): number {

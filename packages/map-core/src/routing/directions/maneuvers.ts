@@ -1,6 +1,7 @@
 import { RoadClass, RoadFlag } from '../cell/format';
 import type { CostModel } from '../graph/costModel';
 import type { ManeuverType } from '../types';
+import { getRoundaboutDegrees } from './bearings';
 import { classifyJunction, type Instruction } from './classifyJunction';
 import {
   describeJunction,
@@ -50,9 +51,7 @@ function leadsToHighway(segments: Segment[], linkIndex: number): boolean {
 function planRoundabout(
   segments: Segment[],
   startIndex: number,
-  endIndex: number,
-  model: CostModel,
-): PlannedManeuver[] {
+  endIndex: number, model: CostModel, coordinates: number[]): PlannedManeuver[] {
   const isEntered = startIndex > 0;
   const isLeft = endIndex < segments.length;
   let roundaboutExit: number | null = null;
@@ -71,7 +70,7 @@ function planRoundabout(
   if (isEntered) {
     const direction = isLeft
       ? getTurnDirection(
-          getDegreesBetween(segments[startIndex - 1], segments[endIndex]),
+          getRoundaboutDegrees(coordinates, segments[startIndex].startIndex, segments[endIndex].startIndex),
         )
       : 'straight';
     maneuvers.push({
@@ -146,10 +145,7 @@ function combineTurns(
 }
 
 /** The maneuvers between the departure and the arrival of one leg. */
-export function planManeuvers(
-  segments: Segment[],
-  model: CostModel,
-): PlannedManeuver[] {
+export function planManeuvers(segments: Segment[], model: CostModel, coordinates: number[]): PlannedManeuver[] {
   const maneuvers: PlannedManeuver[] = [];
   for (let index = 0; index < segments.length; index++) {
     // A pedestrian walks around a roundabout in either direction, so exits cannot be counted.
@@ -158,7 +154,7 @@ export function planManeuvers(
       while (index < segments.length && isOnRoundabout(segments[index])) {
         index++;
       }
-      maneuvers.push(...planRoundabout(segments, startIndex, index, model));
+      maneuvers.push(...planRoundabout(segments, startIndex, index, model, coordinates));
       continue;
     }
     const instruction =

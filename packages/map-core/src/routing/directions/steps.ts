@@ -1,10 +1,9 @@
-import { computeBearing, type LatLng } from '../../geo';
 import { RoadFlag, type RoadLabel, type RoadSigns } from '../cell/format';
 import type { CostModel } from '../graph/costModel';
-import { UNITS_PER_DEGREE } from '../polyline';
 import type { Path } from '../search/path';
 import type { Snap } from '../snapping/snap';
 import type { RouteStep, Side, TurnDirection } from '../types';
+import { getBearingAt } from './bearings';
 import { isLabelled } from './junction';
 import { listLanes } from './lanes';
 import { planManeuvers, type PlannedManeuver } from './maneuvers';
@@ -43,18 +42,6 @@ function findTarget(segments: Segment[]): {
   return { label: {}, signs };
 }
 
-/** The bearing of the line from point `index` to the next, or of the last line at the end. */
-function getBearingAt(coordinates: number[], index: number): number {
-  const offset = Math.min(2 * index, coordinates.length - 4);
-  const getPoint = (start: number): LatLng => ({
-    lat: coordinates[start] / UNITS_PER_DEGREE,
-    lng: coordinates[start + 1] / UNITS_PER_DEGREE,
-  });
-  return (
-    Math.round(computeBearing(getPoint(offset), getPoint(offset + 2))) % 360
-  );
-}
-
 function getDrivingSide({ flags }: Segment): Side {
   return flags & RoadFlag.LeftHandTraffic ? 'left' : 'right';
 }
@@ -82,7 +69,7 @@ function createArrivalStep(
     maneuver: {
       type: isLast ? 'arrive' : 'stop',
       direction: getArrivalSide(destination, segment),
-      bearing: getBearingAt(coordinates, Math.max(0, segment.endIndex - 1)),
+      bearing: getBearingAt(coordinates, segment.endIndex - 1),
       roundaboutExit: null,
     },
     geometryIndex: segment.endIndex,
@@ -115,7 +102,7 @@ export function buildSteps(
     targetIndex: 0,
     roundaboutExit: null,
   };
-  const maneuvers = [departure, ...planManeuvers(segments, model)];
+  const maneuvers = [departure, ...planManeuvers(segments, model, coordinates)];
   const getEndIndex = (index: number): number =>
     index + 1 < maneuvers.length
       ? maneuvers[index + 1].segmentIndex

@@ -43,7 +43,7 @@ export function getGraphSizeBytes(graph: CellGraph): number {
     arcCosts,
     arcDelays,
   ].reduce(
-    (sum, array) => sum + array.byteLength,
+    (sum, array) => sum + array.buffer.byteLength,
     landmarks?.potentials.buffer.byteLength ?? 0,
   );
 }
@@ -65,7 +65,8 @@ export class CellCache {
     return entry.sections && entry.linkedCellIds;
   }
 
-  async loadGraph(cellId: number, model: CostModel): Promise<CellGraph | null> {
+  /** `yieldIfDue` is awaited between the two long computations. */
+async loadGraph(cellId: number, model: CostModel, yieldIfDue?: () => Promise<void>): Promise<CellGraph | null> {
     const entry = await this.loadEntry(cellId);
     if (!entry.sections) {
       return null;
@@ -76,6 +77,7 @@ export class CellCache {
         model.mode,
       );
       entry.cell ??= new RoadCell(cellId, entry.sections);
+      await yieldIfDue?.();
       const graph = buildCellGraph(
         entry.cell,
         model,

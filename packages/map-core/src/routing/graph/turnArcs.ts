@@ -77,20 +77,19 @@ function summariseJunctions(
     const end = firstExits[node + 1];
     let roadCount = 0;
     let topRoadClass: number = RoadClass.Ferry;
-    maximumArcCount += (end - index) * (end - index);
+    let usableEdgeCount = 0;
     for (; index < end; index++) {
       const exit = exits[index];
       const row = 2 * edgeRoads[exit >> 1];
       if (roadClasses[row] < topRoadClass) {
         topRoadClass = roadClasses[row];
       }
-      if (
-        (vertices[exit] >= 0 || vertices[exit ^ 1] >= 0) &&
-        !(flags[row] & RoadFlag.Copy)
-      ) {
-        roadCount++;
-      }
+      if (vertices[exit] >= 0 || vertices[exit ^ 1] >= 0) {
+usableEdgeCount++;
+roadCount += flags[row] & RoadFlag.Copy ? 0 : 1;
+}
     }
+    maximumArcCount += usableEdgeCount * usableEdgeCount;
     roadCounts[node] = roadCount;
     topRoadClasses[node] = topRoadClass;
   }
@@ -198,8 +197,8 @@ export function buildArcs(
   }
   return {
     firstArcs,
-    arcTargets: arcTargets.slice(0, arcCount),
-    arcCosts: arcCosts.slice(0, arcCount),
-    arcDelays: arcDelays.slice(0, arcCount),
+    arcTargets: arcTargets.subarray(0, arcCount),
+    arcCosts: arcCosts.subarray(0, arcCount),
+    arcDelays: arcDelays.subarray(0, arcCount),
   };
 }

@@ -12,7 +12,7 @@ import type { RouteWaypoint } from '../types';
 /** The grid ends here. Nearer to a pole, a small radius would span thousands of cells. */
 const MAXIMUM_LAT = 85;
 /** Within this distance of a junction, a waypoint is on all of its roads. */
-const JUNCTION_RADIUS_M = 1.5;
+const JUNCTION_RADIUS_M = 5;
 /** Added to the distance of roads that pass by a point without serving it. */
 const INDIRECT_ROAD_OFFSETS_M = [
   [RoadFlag.Tunnel, 40],
@@ -111,23 +111,14 @@ export async function findSnaps(
     .sort((first, second) => first.scoreM - second.scoreM);
 }
 
-/** The directed edges that leave the junction at which `snap` lies, or null when it lies between junctions. */
-function listJunctionExits({
-  graph: { cell },
-  edge,
-  fraction,
-}: Snap): number[] | null {
-  if (
-    (Math.min(fraction, 1 - fraction) * cell.lengthsDm[edge]) / 10 >
-    JUNCTION_RADIUS_M
-  ) {
-    return null;
+/** The other directed edges that leave the junction at which `snap` lies. Empty between junctions. */
+function listJunctionExits({ graph: { cell }, edge, fraction }: Snap): number[] {
+  if ((Math.min(fraction, 1 - fraction) * cell.lengthsDm[edge]) / 10 > JUNCTION_RADIUS_M) {
+    return [];
   }
   const node = cell.startNodes[2 * edge + Math.round(fraction)];
-  const exits = Array.from(
-    cell.exits.subarray(cell.firstExits[node], cell.firstExits[node + 1]),
-  );
-  return exits.length > 2 ? exits : null;
+  const exits = Array.from(cell.exits.subarray(cell.firstExits[node], cell.firstExits[node + 1]));
+  return exits.length > 2 ? exits.filter(exit => cell.getOriginal(exit) >> 1 !== edge) : [];
 }
 
 function listPositions(
@@ -176,40 +167,25 @@ export function listDepartures(
 ): Departure[] {
   const { graph } = snap;
   // With a heading the traveller is on one road, and the turn restrictions from that road apply.
-  const exits = heading === undefined ? listJunctionExits(snap) : null;
-  const positions = exits
-    ? listPositions(
-        graph,
-        exits.filter(exit => !graph.cell.originalsByCopy.has(exit >> 1)),
-        () => 0,
-      )
-    : [];
-  return (
-    positions.length > 0 ? positions : listPositionsAlong(snap, [snap.edge])
-  ).map(position =>
+  const exits = heading === undefined ? listJunctionExits(snap).filter(exit => exit === graph.cell.getOriginal(exit)) : [];
+  return [...listPositionsAlong(snap, [snap.edge]), ...listPositions(graph, exits, () => 0)].map(position =>
     createDeparture(
       position,
-      heading !== undefined &&
-        getHeadingError(snap, graph.directedEdges[position.vertex], heading) >
-          90,
+      heading !== undefined && getHeadingError(snap, graph.directedEdges[position.vertex], heading) > 90,
       model,
     ),
   );
 }
 
 export function listArrivals(snap: Snap): EdgePosition[] {
-  const entries = listJunctionExits(snap)?.map(exit => exit ^ 1) ?? [];
-  const positions = listPositions(snap.graph, entries, () => 1);
-  if (positions.length > 0) {
-    return positions;
-  }
   const edges = [snap.edge];
   snap.graph.cell.originalsByCopy.forEach((original, copy) => {
     if (original === snap.edge) {
       edges.push(copy);
     }
   });
-  return listPositionsAlong(snap, edges);
+  const entries = listJunctionExits(snap).map(exit => exit ^ 1);
+  return [...listPositionsAlong(snap, edges), ...listPositions(snap.graph, entries, () => 1)];
 }
 
 /** The ways to leave a stop: onwards, or back along the same road. */

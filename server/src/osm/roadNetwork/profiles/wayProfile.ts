@@ -30,7 +30,7 @@ const MOTORBIKE_UNPAVED_COST_FACTOR = 1.5;
 
 const BICYCLE_KMH = 18;
 const BICYCLE_AMONG_PEDESTRIANS_KMH = 13;
-const PUSHING = { speedKmh: 5, costFactor: 1.5 };
+const PUSHING = { speedKmh: 5, costFactor: 2.5 };
 /** The share of a road's extra cost for cyclists that remains beside each kind of cycleway. */
 const CYCLEWAY_RELIEF = new Map(
   Object.entries({
