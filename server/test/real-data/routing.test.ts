@@ -8,17 +8,26 @@ import { TrafficRuleChecker } from './trafficRuleChecker';
 const PAIR_COUNT = 200;
 
 describe.each(['andorra', 'helsinki', 'bremen'])('routes in %s', async name => {
-  const source = await readRoadSource(path.join(process.env.REAL_DATA_DIRECTORY!, 'osm', `${name}.osm.pbf`));
+  const source = await readRoadSource(
+    path.join(process.env.REAL_DATA_DIRECTORY!, 'osm', `${name}.osm.pbf`),
+  );
   const pairs = sampleWaypointPairs(source, PAIR_COUNT, 1);
   const { online, offline } = createCellSources(source);
-  const [onlineRouter, offlineRouter] = [new Router(online), new Router(offline)];
+  const [onlineRouter, offlineRouter] = [
+    new Router(online),
+    new Router(offline),
+  ];
   const checker = new TrafficRuleChecker(source);
 
   it.each(TRAVEL_MODES)('by %s are the same offline as online', async mode => {
     for (const waypoints of pairs) {
       const expected = await onlineRouter.computeRoutes({ mode, waypoints });
       const actual = await offlineRouter.computeRoutes({ mode, waypoints });
-      expect([actual.failure, actual.routes[0]?.distanceM, actual.routes[0]?.durationS]).toEqual([
+      expect([
+        actual.failure,
+        actual.routes[0]?.distanceM,
+        actual.routes[0]?.durationS,
+      ]).toEqual([
         expected.failure,
         expected.routes[0]?.distanceM,
         expected.routes[0]?.durationS,
@@ -26,13 +35,22 @@ describe.each(['andorra', 'helsinki', 'bremen'])('routes in %s', async name => {
     }
   });
 
-  it.each(['car', 'motorbike', 'bicycle'] as const)('by %s break no one-way or restriction', async mode => {
-    const violations: string[] = [];
-    for (const waypoints of pairs) {
-      const { routes } = await onlineRouter.computeRoutes({ mode, waypoints, alternativeCount: mode === 'car' ? 2 : 0 });
-      violations.push(...routes.flatMap(route => checker.listViolations(route, mode)));
-    }
-    expect([...new Set(violations)]).toEqual([]);
-    expect(checker.restrictedMoveCount).toBeGreaterThan(100);
-  });
+  it.each(['car', 'motorbike', 'bicycle'] as const)(
+    'by %s break no one-way or restriction',
+    async mode => {
+      const violations: string[] = [];
+      for (const waypoints of pairs) {
+        const { routes } = await onlineRouter.computeRoutes({
+          mode,
+          waypoints,
+          alternativeCount: mode === 'car' ? 2 : 0,
+        });
+        violations.push(
+          ...routes.flatMap(route => checker.listViolations(route, mode)),
+        );
+      }
+      expect([...new Set(violations)]).toEqual([]);
+      expect(checker.restrictedMoveCount).toBeGreaterThan(100);
+    },
+  );
 });

@@ -188,6 +188,20 @@ testMap(
 );
 
 testMap(
+  'gives forks in quick succession as one',
+  {
+    grid: `
+      a-----b-----c-------d
+                    e     f`,
+    columnM: 4,
+    ways: { ab: {}, bc: {}, cd: {}, be: {}, cf: {} },
+  },
+  async map => {
+    expect(await map.getSteps('car', 'ad')).toEqual(['depart', 'fork slightLeft', 'arrive']);
+  },
+);
+
+testMap(
   'gives two turns across a median as one U-turn',
   {
     grid: `
@@ -331,10 +345,17 @@ testMap(
       |
       f`,
     columnM: 6,
-    ways: { ab: { name: 'Main' }, fc: { highway: 'footway', footway: 'sidewalk' }, cd: { highway: 'footway', footway: 'sidewalk' } },
+    ways: {
+      ab: { name: 'Main' },
+      fc: { highway: 'footway', footway: 'sidewalk' },
+      cd: { highway: 'footway', footway: 'sidewalk' },
+    },
   },
   async map => {
-    expect(await map.getSteps('foot', 'cd')).toEqual(['depart Main', 'arrive Main']);
+    expect(await map.getSteps('foot', 'cd')).toEqual([
+      'depart Main',
+      'arrive Main',
+    ]);
     expect(await map.getSteps('foot', 'cf')).toEqual(['depart', 'arrive']);
   },
 );

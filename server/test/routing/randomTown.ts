@@ -124,4 +124,3 @@ export const townArbitrary = fc
       restrictions: bannedWalks.map(createRestriction),
     } satisfies RoadSource,
   }));
-

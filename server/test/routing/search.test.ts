@@ -218,7 +218,12 @@ describe('Router', () => {
 
   it('refuses a search beyond its memory limit', async () => {
     expect(
-      (await new Router(offline, { cacheBytes: 0, requestBytes: 5000 }).computeRoutes(request)).failure,
+      (
+        await new Router(offline, {
+          cacheBytes: 0,
+          requestBytes: 5000,
+        }).computeRoutes(request)
+      ).failure,
     ).toEqual({ code: 'route_too_long' });
   });
 

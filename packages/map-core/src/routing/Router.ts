@@ -30,7 +30,10 @@ export interface MemoryLimits {
   requestBytes: number;
 }
 
-const PHONE_MEMORY_LIMITS: MemoryLimits = { cacheBytes: 32 * 2 ** 20, requestBytes: 100 * 2 ** 20 };
+const PHONE_MEMORY_LIMITS: MemoryLimits = {
+  cacheBytes: 32 * 2 ** 20,
+  requestBytes: 100 * 2 ** 20,
+};
 
 function explainMissingPath(
   roadGraph: RoadGraph,

@@ -9,7 +9,10 @@ export interface VersionedBytes {
 }
 
 export async function getRevision(database: Database): Promise<number> {
-  const { revision } = await database.selectFrom('roadNetwork').select('revision').executeTakeFirstOrThrow();
+  const { revision } = await database
+    .selectFrom('roadNetwork')
+    .select('revision')
+    .executeTakeFirstOrThrow();
   return revision;
 }
 

@@ -10,13 +10,21 @@ import type { RouteTask, RouteWorkerData } from './route.worker';
 
 const MAXIMUM_WORKER_COUNT = 4;
 /** For each worker. */
-const MEMORY_LIMITS = { cacheBytes: 256 * 2 ** 20, requestBytes: 512 * 2 ** 20 };
+const MEMORY_LIMITS = {
+  cacheBytes: 256 * 2 ** 20,
+  requestBytes: 512 * 2 ** 20,
+};
 /** A search yields between time slices, so a short route can pass a long one on the same worker. */
 const TASKS_PER_WORKER = 2;
 const MAXIMUM_QUEUE_LENGTH = 1000;
 const RETRY_AFTER_S = 1;
+/** A request starts again when an import commits while it runs. */
+const MAXIMUM_ATTEMPT_COUNT = 3;
 
-const workerPool: ResourceDefinition<StorageContext, Piscina<RouteTask, RouteResult | null>> = {
+const workerPool: ResourceDefinition<
+  StorageContext,
+  Piscina<RouteTask, RouteResult | null>
+> = {
   create({ config }) {
     const workerData: RouteWorkerData = {
       databaseUrl: config.DATABASE_URL,
@@ -38,16 +46,28 @@ const workerPool: ResourceDefinition<StorageContext, Piscina<RouteTask, RouteRes
   dispose: workers => workers.destroy(),
 };
 
-export async function runOnWorker(context: StorageContext, request: RouteRequest): Promise<RouteResult> {
+export async function runOnWorker(
+  context: StorageContext,
+  request: RouteRequest,
+): Promise<RouteResult> {
   const workers = context.resources.get(workerPool, context);
   if (workers.queueSize >= MAXIMUM_QUEUE_LENGTH) {
-    throw new ApiError(503, 'overloaded', `${workers.queueSize} route requests are waiting`, { retryAfterS: RETRY_AFTER_S });
+    throw new ApiError(
+      503,
+      'overloaded',
+      `${workers.queueSize} route requests are waiting`,
+      { retryAfterS: RETRY_AFTER_S },
+    );
   }
-  for (;;) {
-    const result = await workers.run({ revision: await getCachedRevision(context), request });
+  for (let attemptCount = 0; attemptCount < MAXIMUM_ATTEMPT_COUNT; attemptCount++) {
+    const result = await workers.run({
+      revision: await getCachedRevision(context),
+      request,
+    });
     if (result) {
       return result;
     }
     expireCachedRevision(context);
   }
+  throw new Error(`the road network changed during each of ${MAXIMUM_ATTEMPT_COUNT} attempts`);
 }

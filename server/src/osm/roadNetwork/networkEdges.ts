@@ -59,8 +59,13 @@ function profileWays(ways: OsmWay[]): ProfiledWay[] {
       ferryLengthM:
         highway.roadClass === RoadClass.Ferry ? computeLengthM(located) : 0,
     });
-    if (!roads) { return []; }
-    const label = extractLabel(findStreetBeside(way) ?? way.tags, surroundings.countryCode);
+    if (!roads) {
+      return [];
+    }
+    const label = extractLabel(
+      findStreetBeside(way) ?? way.tags,
+      surroundings.countryCode,
+    );
     return [{ way, points, surroundings, roads, label }];
   });
 }

@@ -70,21 +70,23 @@ export function extractDestinations(
   const translationKeys = Object.keys(tags).filter(key =>
     key.startsWith(DESTINATION_LANGUAGE_PREFIX),
   );
-  return splitValues(value)
-    .slice(0, MAXIMUM_DESTINATION_COUNT)
-// A sign writes a district of the town before it as `-Centrum`.
-.map(destination => destination.replace(/^-/, ''))
-    .map((nameLocal, index) => {
-      const nameTags = translationKeys.map(key => [
-        key.replace(DESTINATION_LANGUAGE_PREFIX, 'name:'),
-        splitValues(getDirectedValue(tags, key, direction))[index],
-      ]);
-      return {
-        nameLocal,
-        names: extractNames(Object.fromEntries(nameTags)).names,
-        countryCode,
-      };
-    });
+  return (
+    splitValues(value)
+      .slice(0, MAXIMUM_DESTINATION_COUNT)
+      // A sign writes a district of the town before it as `-Centrum`.
+      .map(destination => destination.replace(/^-/, ''))
+      .map((nameLocal, index) => {
+        const nameTags = translationKeys.map(key => [
+          key.replace(DESTINATION_LANGUAGE_PREFIX, 'name:'),
+          splitValues(getDirectedValue(tags, key, direction))[index],
+        ]);
+        return {
+          nameLocal,
+          names: extractNames(Object.fromEntries(nameTags)).names,
+          countryCode,
+        };
+      })
+  );
 }
 
 /** A lane without an arrow, or one that merges, leads straight on. */

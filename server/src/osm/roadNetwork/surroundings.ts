@@ -77,8 +77,7 @@ export function createSurroundingsLookup(
       ) / 1000;
     return {
       countryCode: findCountryCode({ lat, lng }),
-      isLeftHandTraffic:
-        driveSide([lng, lat]) === 'left',
+      isLeftHandTraffic: driveSide([lng, lat]) === 'left',
       isUrban:
         lengthKm / (NEIGHBOURING_BINS.length * binAreaKm2) >=
         URBAN_DENSITY_KM_PER_KM2,

@@ -15,6 +15,8 @@ import { sumSegments, type Segment } from './segments';
 const COMBINED_TURN_DISTANCE_M = { motorised: 15, other: 10 };
 /** The widest median across which two turns to one side are a U-turn. */
 const MEDIAN_WIDTH_M = 35;
+/** Forks closer than this, such as the lanes of a toll plaza, are given as one. */
+const COMBINED_FORK_DISTANCE_M = 30;
 const UTURN_DEGREES = 150;
 const JOG_DEGREES = 35;
 const COMBINABLE_TYPES: ManeuverType[] = ['turn', 'endOfRoad', 'fork'];
@@ -51,7 +53,10 @@ function leadsToHighway(segments: Segment[], linkIndex: number): boolean {
 function planRoundabout(
   segments: Segment[],
   startIndex: number,
-  endIndex: number, model: CostModel, coordinates: number[]): PlannedManeuver[] {
+  endIndex: number,
+  model: CostModel,
+  coordinates: number[],
+): PlannedManeuver[] {
   const isEntered = startIndex > 0;
   const isLeft = endIndex < segments.length;
   let roundaboutExit: number | null = null;
@@ -70,7 +75,11 @@ function planRoundabout(
   if (isEntered) {
     const direction = isLeft
       ? getTurnDirection(
-          getRoundaboutDegrees(coordinates, segments[startIndex].startIndex, segments[endIndex].startIndex),
+          getRoundaboutDegrees(
+            coordinates,
+            segments[startIndex].startIndex,
+            segments[endIndex].startIndex,
+          ),
         )
       : 'straight';
     maneuvers.push({
@@ -131,9 +140,10 @@ function combineTurns(
   ) {
     return [{ ...combined, direction: 'uturn' }];
   }
-  if (
-    distanceM >
-    COMBINED_TURN_DISTANCE_M[model.isMotorised ? 'motorised' : 'other']
+    if (first.type === 'fork' && second.type === 'fork' && distanceM <= COMBINED_FORK_DISTANCE_M) {
+    return [first.direction === second.direction ? { ...first, targetIndex: second.targetIndex } : second];
+  }
+  if (distanceM > COMBINED_TURN_DISTANCE_M[model.isMotorised ? 'motorised' : 'other']
   ) {
     return null;
   }
@@ -145,7 +155,11 @@ function combineTurns(
 }
 
 /** The maneuvers between the departure and the arrival of one leg. */
-export function planManeuvers(segments: Segment[], model: CostModel, coordinates: number[]): PlannedManeuver[] {
+export function planManeuvers(
+  segments: Segment[],
+  model: CostModel,
+  coordinates: number[],
+): PlannedManeuver[] {
   const maneuvers: PlannedManeuver[] = [];
   for (let index = 0; index < segments.length; index++) {
     // A pedestrian walks around a roundabout in either direction, so exits cannot be counted.
@@ -154,7 +168,9 @@ export function planManeuvers(segments: Segment[], model: CostModel, coordinates
       while (index < segments.length && isOnRoundabout(segments[index])) {
         index++;
       }
-      maneuvers.push(...planRoundabout(segments, startIndex, index, model, coordinates));
+      maneuvers.push(
+        ...planRoundabout(segments, startIndex, index, model, coordinates),
+      );
       continue;
     }
     const instruction =

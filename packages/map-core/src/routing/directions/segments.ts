@@ -79,7 +79,7 @@ export function listSegments(
   model: CostModel,
   coordinates: number[],
 ): Segment[] {
-  return vertices.map(({ graph, vertex }, index) => {
+  const segments = vertices.map(({ graph, vertex }, index): Segment => {
     const { cell } = graph;
     const directedEdge = graph.directedEdges[vertex];
     const next = index + 1 < vertices.length ? vertices[index + 1] : null;
@@ -117,6 +117,14 @@ export function listSegments(
       endIndex: coordinates.length / 2 - 1,
     };
   });
+  // A path that starts or ends exactly at a node touches an edge that it does not travel.
+  for (const index of [-1, 0]) {
+    const { startIndex, endIndex } = segments.at(index)!;
+    if (startIndex === endIndex && segments.length > 1) {
+      segments.splice(index, 1);
+    }
+  }
+  return segments;
 }
 
 export function sumSegments(

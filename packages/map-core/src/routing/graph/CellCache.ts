@@ -66,7 +66,11 @@ export class CellCache {
   }
 
   /** `yieldIfDue` is awaited between the two long computations. */
-async loadGraph(cellId: number, model: CostModel, yieldIfDue?: () => Promise<void>): Promise<CellGraph | null> {
+  async loadGraph(
+    cellId: number,
+    model: CostModel,
+    yieldIfDue?: () => Promise<void>,
+  ): Promise<CellGraph | null> {
     const entry = await this.loadEntry(cellId);
     if (!entry.sections) {
       return null;

@@ -67,7 +67,9 @@ export class RoadGraph {
     let graph = this.graphsByCellId.get(cellId);
     if (graph === undefined) {
       await this.yieldIfDue();
-      graph = await this.cache.loadGraph(cellId, this.model, () => this.yieldIfDue());
+      graph = await this.cache.loadGraph(cellId, this.model, () =>
+        this.yieldIfDue(),
+      );
       this.graphsByCellId.set(cellId, graph);
       this.sizeBytes += graph
         ? getGraphSizeBytes(graph) * BYTES_PER_GRAPH_BYTE

@@ -85,9 +85,9 @@ function summariseJunctions(
         topRoadClass = roadClasses[row];
       }
       if (vertices[exit] >= 0 || vertices[exit ^ 1] >= 0) {
-usableEdgeCount++;
-roadCount += flags[row] & RoadFlag.Copy ? 0 : 1;
-}
+        usableEdgeCount++;
+        roadCount += flags[row] & RoadFlag.Copy ? 0 : 1;
+      }
     }
     maximumArcCount += usableEdgeCount * usableEdgeCount;
     roadCounts[node] = roadCount;

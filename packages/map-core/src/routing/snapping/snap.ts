@@ -112,13 +112,24 @@ export async function findSnaps(
 }
 
 /** The other directed edges that leave the junction at which `snap` lies. Empty between junctions. */
-function listJunctionExits({ graph: { cell }, edge, fraction }: Snap): number[] {
-  if ((Math.min(fraction, 1 - fraction) * cell.lengthsDm[edge]) / 10 > JUNCTION_RADIUS_M) {
+function listJunctionExits({
+  graph: { cell },
+  edge,
+  fraction,
+}: Snap): number[] {
+  if (
+    (Math.min(fraction, 1 - fraction) * cell.lengthsDm[edge]) / 10 >
+    JUNCTION_RADIUS_M
+  ) {
     return [];
   }
   const node = cell.startNodes[2 * edge + Math.round(fraction)];
-  const exits = Array.from(cell.exits.subarray(cell.firstExits[node], cell.firstExits[node + 1]));
-  return exits.length > 2 ? exits.filter(exit => cell.getOriginal(exit) >> 1 !== edge) : [];
+  const exits = Array.from(
+    cell.exits.subarray(cell.firstExits[node], cell.firstExits[node + 1]),
+  );
+  return exits.length > 2
+    ? exits.filter(exit => cell.getOriginal(exit) >> 1 !== edge)
+    : [];
 }
 
 function listPositions(
@@ -167,11 +178,21 @@ export function listDepartures(
 ): Departure[] {
   const { graph } = snap;
   // With a heading the traveller is on one road, and the turn restrictions from that road apply.
-  const exits = heading === undefined ? listJunctionExits(snap).filter(exit => exit === graph.cell.getOriginal(exit)) : [];
-  return [...listPositionsAlong(snap, [snap.edge]), ...listPositions(graph, exits, () => 0)].map(position =>
+  const exits =
+    heading === undefined
+      ? listJunctionExits(snap).filter(
+          exit => exit === graph.cell.getOriginal(exit),
+        )
+      : [];
+  return [
+    ...listPositionsAlong(snap, [snap.edge]),
+    ...listPositions(graph, exits, () => 0),
+  ].map(position =>
     createDeparture(
       position,
-      heading !== undefined && getHeadingError(snap, graph.directedEdges[position.vertex], heading) > 90,
+      heading !== undefined &&
+        getHeadingError(snap, graph.directedEdges[position.vertex], heading) >
+          90,
       model,
     ),
   );
@@ -185,7 +206,10 @@ export function listArrivals(snap: Snap): EdgePosition[] {
     }
   });
   const entries = listJunctionExits(snap).map(exit => exit ^ 1);
-  return [...listPositionsAlong(snap, edges), ...listPositions(snap.graph, entries, () => 1)];
+  return [
+    ...listPositionsAlong(snap, edges),
+    ...listPositions(snap.graph, entries, () => 1),
+  ];
 }
 
 /** The ways to leave a stop: onwards, or back along the same road. */

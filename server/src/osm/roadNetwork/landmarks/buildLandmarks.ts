@@ -25,10 +25,10 @@ import {
 } from './flatGraph';
 
 const LANDMARK_COUNTS: Record<TravelMode, number> = {
-  car: 24,
-  motorbike: 24,
-  bicycle: 12,
-  foot: 12,
+  car: 20,
+  motorbike: 20,
+  bicycle: 8,
+  foot: 10,
 };
 const HUB_POSITIONS = [0.3, 0.5, 0.7];
 /** A search exhausts a smaller component quickly without landmarks. */
