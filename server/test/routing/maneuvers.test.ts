@@ -197,7 +197,11 @@ testMap(
     ways: { ab: {}, bc: {}, cd: {}, be: {}, cf: {} },
   },
   async map => {
-    expect(await map.getSteps('car', 'ad')).toEqual(['depart', 'fork slightLeft', 'arrive']);
+    expect(await map.getSteps('car', 'ad')).toEqual([
+      'depart',
+      'fork slightLeft',
+      'arrive',
+    ]);
   },
 );
 

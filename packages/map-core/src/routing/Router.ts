@@ -65,6 +65,7 @@ async function findRoutes(
       legIndex === 0
         ? firstDepartures
         : listDeparturesAfter(paths[legIndex - 1].arrival, model);
+    roadGraph.missingCellIds.clear();
     const { cell, landmarks } = snaps[legIndex].graph;
     const toCellId = snaps[legIndex + 1].graph.cell.id;
     const mayBeConnected =

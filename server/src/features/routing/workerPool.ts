@@ -59,7 +59,11 @@ export async function runOnWorker(
       { retryAfterS: RETRY_AFTER_S },
     );
   }
-  for (let attemptCount = 0; attemptCount < MAXIMUM_ATTEMPT_COUNT; attemptCount++) {
+  for (
+    let attemptCount = 0;
+    attemptCount < MAXIMUM_ATTEMPT_COUNT;
+    attemptCount++
+  ) {
     const result = await workers.run({
       revision: await getCachedRevision(context),
       request,
@@ -69,5 +73,7 @@ export async function runOnWorker(
     }
     expireCachedRevision(context);
   }
-  throw new Error(`the road network changed during each of ${MAXIMUM_ATTEMPT_COUNT} attempts`);
+  throw new Error(
+    `the road network changed during each of ${MAXIMUM_ATTEMPT_COUNT} attempts`,
+  );
 }

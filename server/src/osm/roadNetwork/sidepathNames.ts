@@ -81,15 +81,13 @@ export function createSidepathStreetLookup(
   const streets = ways
     .filter(way => isNamedStreet(way.tags))
     .flatMap(way =>
-      way.nodeIds
-        .slice(1)
-        .map((_, index) => ({
-          tags: way.tags,
-          segment: [
-            getWayPoint(way, index),
-            getWayPoint(way, index + 1),
-          ] as Segment,
-        })),
+      way.nodeIds.slice(1).map((_, index) => ({
+        tags: way.tags,
+        segment: [
+          getWayPoint(way, index),
+          getWayPoint(way, index + 1),
+        ] as Segment,
+      })),
     )
     .filter(({ segment: [from, to] }) => !Number.isNaN(from.lat + to.lat));
   if (streets.length === 0) {

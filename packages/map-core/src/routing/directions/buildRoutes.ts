@@ -38,11 +38,11 @@ function listRanges(
 
 function listFeatures(
   segments: Segment[],
-  { modeIndex, isMotorised }: CostModel,
+  { modeIndex, relevantFlags }: CostModel,
 ): RouteFeature[] {
   const flags =
     segments.reduce((union, segment) => union | segment.flags, 0) &
-    ~(isMotorised ? 0 : RoadFlag.Toll);
+    relevantFlags;
   return ROUTE_FEATURES.filter(feature =>
     feature === 'private'
       ? segments.some(

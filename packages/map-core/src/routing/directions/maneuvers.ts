@@ -140,10 +140,20 @@ function combineTurns(
   ) {
     return [{ ...combined, direction: 'uturn' }];
   }
-    if (first.type === 'fork' && second.type === 'fork' && distanceM <= COMBINED_FORK_DISTANCE_M) {
-    return [first.direction === second.direction ? { ...first, targetIndex: second.targetIndex } : second];
+  if (
+    first.type === 'fork' &&
+    second.type === 'fork' &&
+    distanceM <= COMBINED_FORK_DISTANCE_M
+  ) {
+    return [
+      first.direction === second.direction
+        ? { ...first, targetIndex: second.targetIndex }
+        : second,
+    ];
   }
-  if (distanceM > COMBINED_TURN_DISTANCE_M[model.isMotorised ? 'motorised' : 'other']
+  if (
+    distanceM >
+    COMBINED_TURN_DISTANCE_M[model.isMotorised ? 'motorised' : 'other']
   ) {
     return null;
   }

@@ -73,6 +73,8 @@ export interface CostModel extends ModeCosts {
   mode: TravelMode;
   modeIndex: number;
   isMotorised: boolean;
+  /** Cyclists and pedestrians pay no toll. */
+  relevantFlags: number;
   avoidedFlags: number;
   minimumCostPerM: number;
   /** By the change of bearing in right-hand traffic, in the unit of cost. */
@@ -158,10 +160,9 @@ export function getCostModel(
   avoid: AvoidableFeature[] = [],
 ): CostModel {
   const modeIndex = TRAVEL_MODES.indexOf(mode);
-  const avoidedFlags = avoid.reduce(
-    (flags, feature) => flags | FEATURE_FLAGS[feature],
-    0,
-  );
+  const isMotorised = mode === 'car' || mode === 'motorbike';
+  const relevantFlags = isMotorised ? ~0 : ~RoadFlag.Toll;
+  const avoidedFlags = avoid.reduce((flags, feature) => flags | FEATURE_FLAGS[feature], 0) & relevantFlags;
   const key = avoidedFlags * TRAVEL_MODES.length + modeIndex;
   const costs = MODE_COSTS[mode];
   const model = modelsByKey.get(key) ?? {
@@ -169,7 +170,8 @@ export function getCostModel(
     key,
     mode,
     modeIndex,
-    isMotorised: mode === 'car' || mode === 'motorbike',
+    isMotorised,
+    relevantFlags,
     avoidedFlags,
     minimumCostPerM: getCostPerM(costs.topSpeedKmh),
     turnDurations: createTurnTable(
