@@ -8,13 +8,15 @@ import type { ImportStage } from './importStage';
 import { createMapFeatureStage } from './mapFeatures/mapFeatureStage';
 import { createPlaceStage } from './places/placeStage';
 import { createWebcamStage } from './places/webcamStage';
-import { createRoadNetworkStage } from './roadNetwork/roadNetworkStage';
+import { createRoadNetworkStages } from './roadNetwork/roadNetworkStages';
 import { createSeaStage } from './sea/seaStage';
 
 /** A stage may read what the stages before it have written. */
 export function createImportStages(): ImportStage[] {
   const streetNames = new StreetNameIndex();
+  const roadNetwork = createRoadNetworkStages();
   return [
+    roadNetwork.start,
     createLocalityStage(),
     createMapFeatureStage(),
     createSeaStage(),
@@ -23,7 +25,7 @@ export function createImportStages(): ImportStage[] {
     createPlaceStage(streetNames),
     createWebcamStage(),
     createSearchIndexStage(),
-    createRoadNetworkStage(),
+    roadNetwork.finish,
     createChunkStage(),
   ];
 }

@@ -1,21 +1,17 @@
+import { getCellId, type CellSource } from '@okolo/map-core/routing';
+import { buildRoadNetwork } from '../../src/osm/roadNetwork/buildRoadNetwork';
 import {
-  getCellId,
-  TRAVEL_MODES,
-  type CellSource,
-} from '@okolo/map-core/routing';
-import { buildCells } from '../../src/osm/roadNetwork/buildCells';
-import runLandmarkTask from '../../src/osm/roadNetwork/landmarks/landmarks.worker';
-import type { RoadSource } from '../../src/osm/roadNetwork/roadSource';
+  encodeSourceBatches,
+  type RoadSource,
+} from '../../src/osm/roadNetwork/roadSource';
 
-/** What a phone and the server would load, built in memory. */
-export function createCellSources(source: RoadSource): {
-  offline: CellSource;
-  online: CellSource;
-} {
-  const cells = buildCells(source);
-  const landmarks = new Map(
-    TRAVEL_MODES.map(mode => [mode, runLandmarkTask({ cells, mode })]),
-  );
+/** What a phone and the server would load, without a database. */
+export async function createCellSources(
+  source: RoadSource,
+): Promise<{ offline: CellSource; online: CellSource }> {
+  const { cells, landmarksByMode } = await buildRoadNetwork([
+    ...encodeSourceBatches(source),
+  ]);
   const offline: CellSource = {
     loadCell: async tile => cells.get(getCellId(tile)) ?? null,
   };
@@ -24,7 +20,7 @@ export function createCellSources(source: RoadSource): {
     online: {
       ...offline,
       loadLandmarks: async (tile, mode) =>
-        landmarks.get(mode)!.get(getCellId(tile))!,
+        landmarksByMode.get(mode)!.get(getCellId(tile))!,
     },
   };
 }

@@ -1,5 +1,6 @@
 import { getCellTile, type TravelMode } from '@okolo/map-core/routing';
 import type { Database } from '../../database/connection';
+import type { BytesByCellId } from './roadNetwork.worker';
 import type { CellRange } from './roadSource';
 
 const ROWS_PER_STATEMENT = 50;
@@ -8,8 +9,6 @@ export interface RoadRegion extends CellRange {
   regionId: number;
   revision: number;
 }
-
-type BytesByCellId = Map<number, Uint8Array>;
 
 export async function incrementRevision(database: Database): Promise<number> {
   const { revision } = await database
@@ -44,14 +43,13 @@ export async function deleteRoadRegion(
 export async function insertRoadRegion(
   database: Database,
   region: RoadRegion,
-  batches: Iterable<Buffer>,
+  batches: Buffer[],
 ): Promise<void> {
   await database.insertInto('roadRegions').values(region).execute();
-  let batchIndex = 0;
-  for (const elements of batches) {
+  for (const [batchIndex, elements] of batches.entries()) {
     await database
       .insertInto('roadSources')
-      .values({ regionId: region.regionId, batchIndex: batchIndex++, elements })
+      .values({ regionId: region.regionId, batchIndex, elements })
       .execute();
   }
 }

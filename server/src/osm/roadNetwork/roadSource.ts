@@ -67,7 +67,7 @@ export function* encodeSourceBatches({
   }
 }
 
-export function decodeSourceBatch(bytes: Buffer): RoadSource {
+export function decodeSourceBatch(bytes: Uint8Array): RoadSource {
   return deserialize(inflateSync(bytes));
 }
 

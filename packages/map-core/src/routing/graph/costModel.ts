@@ -162,7 +162,9 @@ export function getCostModel(
   const modeIndex = TRAVEL_MODES.indexOf(mode);
   const isMotorised = mode === 'car' || mode === 'motorbike';
   const relevantFlags = isMotorised ? ~0 : ~RoadFlag.Toll;
-  const avoidedFlags = avoid.reduce((flags, feature) => flags | FEATURE_FLAGS[feature], 0) & relevantFlags;
+  const avoidedFlags =
+    avoid.reduce((flags, feature) => flags | FEATURE_FLAGS[feature], 0) &
+    relevantFlags;
   const key = avoidedFlags * TRAVEL_MODES.length + modeIndex;
   const costs = MODE_COSTS[mode];
   const model = modelsByKey.get(key) ?? {
