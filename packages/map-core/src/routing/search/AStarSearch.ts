@@ -2,6 +2,8 @@
  * A* over the graphs of many cells. When the search first enters a cell, it reserves one label for
  * each of the cell's vertices in arrays that span all cells. `expandLabels` is the synchronous hot
  * loop; `run` calls it repeatedly, and between calls loads cells and yields to other work.
+ *
+ * Ties go to the lower parent and the earlier goal, so every heuristic gives the same path.
  */
 import type { Border } from '../cell/RoadCell';
 import {
@@ -36,9 +38,9 @@ export interface SearchQuery {
 }
 
 export interface SearchResult {
-  /** From a source to `goal`. */
+  /** From a source to the goal. */
   vertices: CellVertex[];
-  goal: Goal;
+  goalIndex: number;
 }
 
 interface VisitedCell {
@@ -60,7 +62,8 @@ export class AStarSearch {
   private cells: VisitedCell[] = [];
   private readonly cellsById = new Map<number, VisitedCell>();
   private bestCost = UNREACHED;
-  private bestLabel = NO_LABEL;
+  private best: { goalIndex: number; label: number } | null = null;
+  private goals: Goal[] = [];
   /** Set when `expandLabels` stopped at the border of a cell that the search has not entered. */
   private pendingCrossing: {
     border: Border;
@@ -73,6 +76,7 @@ export class AStarSearch {
     query: SearchQuery,
   ): Promise<SearchResult | null> {
     this.bestCost = query.costLimit ?? UNREACHED;
+    this.goals = query.goals;
     for (const { graph, vertex, cost } of query.sources) {
       this.relax(this.visitCell(graph, query), vertex, cost, NO_LABEL);
     }
@@ -93,7 +97,10 @@ export class AStarSearch {
         );
       }
     }
-    const result = this.bestLabel === NO_LABEL ? null : this.tracePath();
+    const result = this.best && {
+      vertices: this.tracePath(this.best.label),
+      goalIndex: this.best.goalIndex,
+    };
     this.clear();
     return result;
   }
@@ -103,7 +110,8 @@ export class AStarSearch {
     this.cells = [];
     this.cellsById.clear();
     this.labelCount = 0;
-    this.bestLabel = NO_LABEL;
+    this.best = null;
+    this.goals = [];
   }
 
   private visitCell(
@@ -154,6 +162,8 @@ export class AStarSearch {
       this.costs[label] = cost;
       this.parents[label] = parent;
       this.queue.push(label, cost, cost + cell.estimateCost(vertex));
+    } else if (cost === this.costs[label] && parent < this.parents[label]) {
+      this.parents[label] = parent;
     }
   }
 
@@ -174,12 +184,23 @@ export class AStarSearch {
     }
   }
 
+  private reachGoal(goal: Goal, cost: number, label: number): void {
+    const goalIndex = this.goals.indexOf(goal);
+    if (
+      cost < this.bestCost ||
+      (cost === this.bestCost && this.best && goalIndex < this.best.goalIndex)
+    ) {
+      this.bestCost = cost;
+      this.best = { goalIndex, label };
+    }
+  }
+
   /** Returns false when the search has finished. */
   private expandLabels(): boolean {
     const { queue, costs, cells, cellIndexes } = this;
     for (let count = 0; count < EXPANSIONS_PER_BATCH; count++) {
       const label = queue.pop();
-      if (label === NO_LABEL || queue.minimumKey >= this.bestCost) {
+      if (label === NO_LABEL || queue.minimumKey > this.bestCost) {
         return false;
       }
       let cost = costs[label];
@@ -191,9 +212,8 @@ export class AStarSearch {
       const vertex = label - firstLabel;
       cost += surchargesByVertex?.get(vertex) ?? 0;
       const goal = goalsByVertex?.get(vertex);
-      if (goal !== undefined && cost + goal.remainingCost < this.bestCost) {
-        this.bestCost = cost + goal.remainingCost;
-        this.bestLabel = label;
+      if (goal !== undefined) {
+        this.reachGoal(goal, cost + goal.remainingCost, label);
       }
 
       const { firstArcs, arcTargets, arcCosts } = graph;
@@ -203,7 +223,7 @@ export class AStarSearch {
         const target = arcTargets[arc];
         const targetCost = cost + arcCosts[arc];
         // Most arcs fail this test, so repeating it here saves most calls.
-        if (targetCost < costs[firstLabel + target]) {
+        if (targetCost <= costs[firstLabel + target]) {
           this.relax(cell, target, targetCost, label);
         }
       }
@@ -221,19 +241,16 @@ export class AStarSearch {
     return true;
   }
 
-  private tracePath(): SearchResult {
+  private tracePath(lastLabel: number): CellVertex[] {
     const vertices: CellVertex[] = [];
     for (
-      let label = this.bestLabel;
+      let label = lastLabel;
       label !== NO_LABEL;
       label = this.parents[label]
     ) {
       const { graph, firstLabel } = this.cells[this.cellIndexes[label]];
       vertices.push({ graph, vertex: label - firstLabel });
     }
-    const goal = this.cells[
-      this.cellIndexes[this.bestLabel]
-    ].goalsByVertex!.get(vertices[0].vertex)!;
-    return { vertices: vertices.reverse(), goal };
+    return vertices.reverse();
   }
 }

@@ -145,7 +145,7 @@ export async function findPath(
     return directPath;
   }
   const [first] = result.vertices;
-  const { arrival } = goals.find(goal => goal === result.goal)!;
+  const { arrival } = goals[result.goalIndex];
   return {
     departure: departures.find(
       ({ graph, vertex }) => graph === first.graph && vertex === first.vertex,
