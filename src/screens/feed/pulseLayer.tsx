@@ -1,3 +1,4 @@
+import { computeDistanceM, createBboxAround, type Bbox } from '@okolo/map-core/geo';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -16,6 +17,14 @@ import { defineMapLayer, type LayerContent } from '../map/layers/types';
 import { clearSelection, setSelection, useMapStore } from '../map/mapStore';
 
 const EXPIRY_CHECK_INTERVAL_MS = 30_000;
+const MINIMUM_SEARCH_RADIUS_M = 1000;
+
+/** A note's pin is up to 177 m from its author, so a street-level view alone would miss notes written in it. */
+function getSearchBbox({ bbox, center }: MapViewport): Bbox {
+  const [west, south] = bbox;
+  const viewRadiusM = computeDistanceM(center, { lat: south, lng: west });
+  return viewRadiusM < MINIMUM_SEARCH_RADIUS_M ? createBboxAround(center, MINIMUM_SEARCH_RADIUS_M) : bbox;
+}
 
 function createPulsePins({ id, location, author, createdAt }: Post): MapPin[] {
   const priority = Date.parse(createdAt);
@@ -33,8 +42,8 @@ function createPulsePins({ id, location, author, createdAt }: Post): MapPin[] {
     : [];
 }
 
-function usePulseContent({ bbox }: MapViewport): LayerContent {
-  const { data, isError, refetch } = usePulses(bbox);
+function usePulseContent(viewport: MapViewport): LayerContent {
+  const { data, isError, refetch } = usePulses(getSearchBbox(viewport));
   const now = useNow(EXPIRY_CHECK_INTERVAL_MS);
   const pins = useMemo(
     () =>
@@ -81,7 +90,8 @@ function PulseHeader(): ReactElement {
 
 function PulseList(): ReactElement {
   const { t } = useTranslation('feed');
-  const query = usePulses(useMapStore(state => state.listViewport?.bbox ?? null));
+  const viewport = useMapStore(state => state.listViewport);
+const query = usePulses(viewport && getSearchBbox(viewport));
 
   function showPulse(post: Post): void {
     const [pin] = createPulsePins(post);

@@ -1,3 +1,4 @@
+import { writeFile } from 'node:fs/promises';
 import sharp, { type Sharp } from 'sharp';
 import type { MediaProperties } from './schemas';
 
@@ -18,15 +19,16 @@ function createJpeg(inputPath: string, sizePx: number): Sharp {
     .jpeg({ quality: JPEG_QUALITY });
 }
 
-/** Writes an upright JPEG and its thumbnail. */
+/** Writes an upright JPEG and its thumbnail. Returns null when the input is not a readable image. */
 export async function processImage(
   inputPath: string,
   outputPath: string,
   thumbnailPath: string,
-): Promise<MediaProperties> {
-  const { width, height } = await createJpeg(inputPath, IMAGE_SIZE_PX).toFile(
-    outputPath,
-  );
+): Promise<MediaProperties | null> {
+  const image = await createJpeg(inputPath, IMAGE_SIZE_PX).toBuffer({ resolveWithObject: true }).catch(() => null);
+if (!image) { return null; }
+const { width, height } = image.info;
+await writeFile(outputPath, image.data);
   await createJpeg(outputPath, THUMBNAIL_SIZE_PX).toFile(thumbnailPath);
   const { dominant } = await sharp(thumbnailPath).stats();
   const dominantColor = `#${Buffer.from([dominant.r, dominant.g, dominant.b]).toString('hex')}`;

@@ -25,32 +25,19 @@ const VIDEO_TYPES = [
 ];
 
 /** Chooses the processor from the file's content. The declared type and name are never used. */
-async function processUpload(
-  inputPath: string,
-  outputPath: string,
-  thumbnailPath: string,
-): Promise<MediaProperties> {
-  const mimeType = (await fileTypeFromFile(inputPath))?.mime ?? 'unknown';
+async function processUpload(context: AppContext, inputPath: string, outputPath: string, thumbnailPath: string): Promise<MediaProperties> {
+  const mimeType = (await fileTypeFromFile(inputPath))?.mime ?? 'an unknown type';
+  let properties: MediaProperties | null = null;
   if (IMAGE_TYPES.includes(mimeType)) {
-    return processImage(inputPath, outputPath, thumbnailPath);
+    properties = await processImage(inputPath, outputPath, thumbnailPath);
+  } else if (VIDEO_TYPES.includes(mimeType)) {
+    properties = await processVideo(context, inputPath, outputPath);
   }
-  if (VIDEO_TYPES.includes(mimeType)) {
-    return processVideo(inputPath, outputPath);
+  if (!properties) {
+    const supportedTypes = [...IMAGE_TYPES, ...VIDEO_TYPES].join(', ');
+    throw new ApiError(415, 'media_unsupported', `file must be an intact ${supportedTypes}, received ${mimeType}`);
   }
-  throw new Error(`its type is ${mimeType}`);
-}
-
-function rejectUpload(error: NodeJS.ErrnoException, directory: string): never {
-  // A failed system call, such as a write to a full disk, is not the file's fault.
-  if (error.syscall) {
-    throw error;
-  }
-  const supportedTypes = [...IMAGE_TYPES, ...VIDEO_TYPES].join(', ');
-  throw new ApiError(
-    415,
-    'media_unsupported',
-    `file must be an intact ${supportedTypes}: ${error.message.replaceAll(directory, '')}`,
-  );
+  return properties;
 }
 
 /** Stores an unattached upload. `writeInput` writes the original, which is deleted after processing. */
@@ -69,11 +56,7 @@ export async function createMedia(
   await mkdir(directory, { recursive: true });
   try {
     await writeInput(inputPath);
-    const properties = await processUpload(
-      inputPath,
-      outputPath,
-      thumbnailPath,
-    ).catch(error => rejectUpload(error, directory));
+    const properties = await processUpload(context, inputPath, outputPath, thumbnailPath);
     const media = { id, ...properties };
     // The row comes first, so that the clean-up job finds the files of an interrupted upload.
     const result = await insertMedia(context.database, {
