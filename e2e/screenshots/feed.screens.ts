@@ -45,6 +45,8 @@ test('feeds', async ({ app, page }) => {
     app.translate('media:open.image', { number: 2, total: 3 }),
   );
   await app.captureScreen('feed-viewer');
+  await page.mouse.dblclick(160, 320, { delay: 40 });
+  await app.captureScreen('feed-viewer-zoomed');
   await app.tapButton(app.translate('close'));
   await page
     .getByRole('button', { name: app.translate('more'), exact: true })
@@ -62,6 +64,11 @@ test('posts', async ({ app, page }) => {
     app.openLink(`okolo://post/${(await findSamplePost(user, text)).id}`);
   await openPost('night nine');
   await app.captureScreen('feed-post-video');
+  await app.openLink(
+    `okolo://p/${(await findSamplePost(user, 'night nine')).place.id}`,
+  );
+  await app.captureScreen('feed-place-photos');
+  await app.goBack();
   await app.goBack();
   await openPost('ЛУЧШИЕ');
   await app.captureScreen('feed-post-under-review');

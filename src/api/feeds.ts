@@ -7,6 +7,7 @@ import {
   type QueryKey,
 } from '@tanstack/react-query';
 
+import { useEffect, useEffectEvent } from 'react';
 import { api } from './httpClient';
 import {
   listPagedItems,
@@ -78,9 +79,24 @@ export function useFeed(request: FeedRequest, isOnScreen: boolean): Feed {
     queryFn: ({ pageParam, signal }) =>
       fetchFeedPage(request, { cursor: pageParam }, signal),
     enabled: canFetchFeed(request),
+    staleTime: 0,
     refetchOnWindowFocus: false,
     refetchOnReconnect: ({ state }) => state.status === 'error',
   });
+
+  // A refetch requests every loaded page in turn, so a feed that starts again keeps only its first.
+  function dropLaterPages(): void {
+    queryClient.setQueryData<PagedData<Post>>(
+      queryKey,
+      data =>
+        data && {
+          pages: data.pages.slice(0, 1),
+          pageParams: data.pageParams.slice(0, 1),
+        },
+    );
+  }
+  const closeFeed = useEffectEvent(dropLaterPages);
+  useEffect(() => () => closeFeed(), []);
 
   const newestPost = useQuery({
     queryKey: ['posts', 'newest', request.kind, request.radiusM],
@@ -106,14 +122,7 @@ export function useFeed(request: FeedRequest, isOnScreen: boolean): Feed {
       !query.isRefetching &&
       newestPost.dataUpdatedAt > query.dataUpdatedAt,
     reload() {
-      queryClient.setQueryData<PagedData<Post>>(
-        queryKey,
-        data =>
-          data && {
-            pages: data.pages.slice(0, 1),
-            pageParams: data.pageParams.slice(0, 1),
-          },
-      );
+      dropLaterPages();
       return query.refetch();
     },
   };

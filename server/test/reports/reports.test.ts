@@ -1,4 +1,6 @@
+import { createPlaceId } from '@okolo/map-core/osm';
 import { beforeEach, expect, it } from 'vitest';
+import { importElements } from '../../dev/osm/importElements';
 import { setStaffRole } from '../../src/features/reports/auditService';
 import {
   createPost,
@@ -111,6 +113,26 @@ it('hides a place until it is restored', async () => {
   expect(await getTaggedPlace()).toBeNull();
   await resolveReports(placeId, 'restore', 'place').expect(204);
   expect(await getTaggedPlace()).toMatchObject({ id: placeId });
+});
+
+it('keeps a removed place hidden through a re-import', async () => {
+  const nodes = [
+    { id: 7, lat: 10, lng: 10, tags: { amenity: 'cafe', name: 'Phantom' } },
+  ];
+  const importCafe = () =>
+    importElements(server.context, { nodes, ways: [], relations: [] });
+  const placeId = createPlaceId('node/7');
+  await importCafe();
+  await sendReports([reporters[0]], placeId, 'place');
+  await resolveReports(placeId, 'remove', 'place').expect(204);
+  await importCafe();
+  await reader.api.get(`/places/${placeId}`).expect(404);
+  expect(
+    await listItems(
+      reader,
+      '/search?query=Phantom&lat=10&lng=10&language=en&kind=place',
+    ),
+  ).toEqual([]);
 });
 
 it('returns 404 for a report of an unknown item', async () => {

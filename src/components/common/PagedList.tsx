@@ -35,6 +35,7 @@ interface PagedListProps<Item> extends Pick<
   | 'numColumns'
   | 'renderScrollComponent'
   | 'refreshControl'
+  | 'maintainVisibleContentPosition'
 > {
   query: PagedQuery<Item>;
   getKey(item: Item): string;

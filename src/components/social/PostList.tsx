@@ -47,6 +47,8 @@ export function PostList(props: PostListProps): ReactElement {
         getItemType={post => post.kind}
         renderItem={post => <PostCard post={post} />}
         skeleton={<PostSkeleton />}
+        // Posts are added only when the reader asks for them, and must then be in view.
+        maintainVisibleContentPosition={{ disabled: true }}
       />
     </PostSheets>
   );

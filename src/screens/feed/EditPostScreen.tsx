@@ -3,16 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { findTextProblem, MAXIMUM_MEDIA_COUNT } from '../../api/postDraft';
 import { usePost, useUpdatePost, type Post } from '../../api/posts';
-import {
-  Button,
-  FormError,
-  QueryView,
-  SwitchRow,
-} from '../../components/common';
+import { Button, FormError, QueryView } from '../../components/common';
 import { Screen, ScreenScroll } from '../../components/layout';
 import { MediaField } from '../../components/media';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useAppNavigation, type ScreenProps } from '../../navigation/types';
+import { NearbySwitch } from './components/NearbySwitch';
 import { PlaceField } from './components/PlaceField';
 import { PostTextField } from './components/PostTextField';
 
@@ -94,11 +90,7 @@ function PostEditor({ post }: { post: Post }): ReactElement {
                 onChange={newPlace => updateValues({ place: newPlace })}
               />
               {post.location && !post.place && !place && (
-                <SwitchRow
-                  icon="navigate-outline"
-                  title={t('composer.sharesLocation')}
-                  subtitle={t('composer.sharesLocationHint')}
-                  hasDivider={false}
+                <NearbySwitch
                   value={keepsLocation}
                   onChange={value => updateValues({ keepsLocation: value })}
                 />

@@ -1,4 +1,8 @@
-import { computeDistanceM, createBboxAround, type Bbox } from '@okolo/map-core/geo';
+import {
+  computeDistanceM,
+  createBboxAround,
+  type Bbox,
+} from '@okolo/map-core/geo';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -23,7 +27,9 @@ const MINIMUM_SEARCH_RADIUS_M = 1000;
 function getSearchBbox({ bbox, center }: MapViewport): Bbox {
   const [west, south] = bbox;
   const viewRadiusM = computeDistanceM(center, { lat: south, lng: west });
-  return viewRadiusM < MINIMUM_SEARCH_RADIUS_M ? createBboxAround(center, MINIMUM_SEARCH_RADIUS_M) : bbox;
+  return viewRadiusM < MINIMUM_SEARCH_RADIUS_M
+    ? createBboxAround(center, MINIMUM_SEARCH_RADIUS_M)
+    : bbox;
 }
 
 function createPulsePins({ id, location, author, createdAt }: Post): MapPin[] {
@@ -91,7 +97,7 @@ function PulseHeader(): ReactElement {
 function PulseList(): ReactElement {
   const { t } = useTranslation('feed');
   const viewport = useMapStore(state => state.listViewport);
-const query = usePulses(viewport && getSearchBbox(viewport));
+  const query = usePulses(viewport && getSearchBbox(viewport));
 
   function showPulse(post: Post): void {
     const [pin] = createPulsePins(post);

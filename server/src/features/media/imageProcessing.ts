@@ -25,10 +25,14 @@ export async function processImage(
   outputPath: string,
   thumbnailPath: string,
 ): Promise<MediaProperties | null> {
-  const image = await createJpeg(inputPath, IMAGE_SIZE_PX).toBuffer({ resolveWithObject: true }).catch(() => null);
-if (!image) { return null; }
-const { width, height } = image.info;
-await writeFile(outputPath, image.data);
+  const image = await createJpeg(inputPath, IMAGE_SIZE_PX)
+    .toBuffer({ resolveWithObject: true })
+    .catch(() => null);
+  if (!image) {
+    return null;
+  }
+  const { width, height } = image.info;
+  await writeFile(outputPath, image.data);
   await createJpeg(outputPath, THUMBNAIL_SIZE_PX).toFile(thumbnailPath);
   const { dominant } = await sharp(thumbnailPath).stats();
   const dominantColor = `#${Buffer.from([dominant.r, dominant.g, dominant.b]).toString('hex')}`;

@@ -25,8 +25,14 @@ const VIDEO_TYPES = [
 ];
 
 /** Chooses the processor from the file's content. The declared type and name are never used. */
-async function processUpload(context: AppContext, inputPath: string, outputPath: string, thumbnailPath: string): Promise<MediaProperties> {
-  const mimeType = (await fileTypeFromFile(inputPath))?.mime ?? 'an unknown type';
+async function processUpload(
+  context: AppContext,
+  inputPath: string,
+  outputPath: string,
+  thumbnailPath: string,
+): Promise<MediaProperties> {
+  const mimeType =
+    (await fileTypeFromFile(inputPath))?.mime ?? 'an unknown type';
   let properties: MediaProperties | null = null;
   if (IMAGE_TYPES.includes(mimeType)) {
     properties = await processImage(inputPath, outputPath, thumbnailPath);
@@ -35,7 +41,11 @@ async function processUpload(context: AppContext, inputPath: string, outputPath:
   }
   if (!properties) {
     const supportedTypes = [...IMAGE_TYPES, ...VIDEO_TYPES].join(', ');
-    throw new ApiError(415, 'media_unsupported', `file must be an intact ${supportedTypes}, received ${mimeType}`);
+    throw new ApiError(
+      415,
+      'media_unsupported',
+      `file must be an intact ${supportedTypes}, received ${mimeType}`,
+    );
   }
   return properties;
 }
@@ -56,7 +66,12 @@ export async function createMedia(
   await mkdir(directory, { recursive: true });
   try {
     await writeInput(inputPath);
-    const properties = await processUpload(context, inputPath, outputPath, thumbnailPath);
+    const properties = await processUpload(
+      context,
+      inputPath,
+      outputPath,
+      thumbnailPath,
+    );
     const media = { id, ...properties };
     // The row comes first, so that the clean-up job finds the files of an interrupted upload.
     const result = await insertMedia(context.database, {

@@ -13,8 +13,8 @@ import { open, type FileHandle } from 'node:fs/promises';
 import type { MediaProperties } from './schemas';
 
 export interface VideoTask {
-inputPath: string;
-outputPath: string;
+  inputPath: string;
+  outputPath: string;
 }
 
 /** Unlike FilePathTarget, this leaves the file to the caller, who can close it when the input is invalid. */
@@ -34,7 +34,10 @@ function createOutput(file: FileHandle): Output {
  * Copies the primary video and audio track into a new MP4 file without re-encoding. Tags and
  * timed metadata tracks, which is where cameras store the location, are left behind.
  */
-export default async function copyVideoTracks({ inputPath, outputPath }: VideoTask): Promise<MediaProperties | null> {
+export default async function copyVideoTracks({
+  inputPath,
+  outputPath,
+}: VideoTask): Promise<MediaProperties | null> {
   const outputFile = await open(outputPath, 'w');
   const input = new Input({
     source: new FilePathSource(inputPath),
@@ -62,10 +65,12 @@ export default async function copyVideoTracks({ inputPath, outputPath }: VideoTa
       dominantColor: null,
     };
   } catch (error) {
-// A failed system call, such as a write to a full disk, is not the file's fault.
-if ((error as NodeJS.ErrnoException).syscall) { throw error; }
-return null;
-} finally {
+    // A failed system call, such as a write to a full disk, is not the file's fault.
+    if ((error as NodeJS.ErrnoException).syscall) {
+      throw error;
+    }
+    return null;
+  } finally {
     input.dispose();
     await outputFile.close();
   }

@@ -10,7 +10,10 @@ const THREAD_COUNT = 2;
 const TASK_TIMEOUT_MS = MINUTE_MS;
 
 /** Copying takes CPU time per frame, which would stall other requests on the main thread. */
-const videoWorkerPool: ResourceDefinition<AppContext, Piscina<VideoTask, MediaProperties | null>> = {
+const videoWorkerPool: ResourceDefinition<
+  AppContext,
+  Piscina<VideoTask, MediaProperties | null>
+> = {
   create: () =>
     new Piscina({
       filename: getBuildPath('src/features/media/video.worker.js'),
@@ -23,6 +26,15 @@ const videoWorkerPool: ResourceDefinition<AppContext, Piscina<VideoTask, MediaPr
 };
 
 /** Writes an MP4 without location metadata. Returns null when the input is not a readable video. */
-export function processVideo(context: AppContext, inputPath: string, outputPath: string): Promise<MediaProperties | null> {
-  return context.resources.get(videoWorkerPool, context).run({ inputPath, outputPath }, { signal: AbortSignal.timeout(TASK_TIMEOUT_MS) });
+export function processVideo(
+  context: AppContext,
+  inputPath: string,
+  outputPath: string,
+): Promise<MediaProperties | null> {
+  return context.resources
+    .get(videoWorkerPool, context)
+    .run(
+      { inputPath, outputPath },
+      { signal: AbortSignal.timeout(TASK_TIMEOUT_MS) },
+    );
 }

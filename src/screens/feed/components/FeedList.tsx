@@ -96,10 +96,9 @@ export function FeedList({ kind, radiusM }: FeedListProps): ReactElement {
     }
   }, [newestPendingId]);
 
-  async function showNewPosts(): Promise<void> {
+  function showNewPosts(): void {
     listRef.current?.scrollToTop();
-    await reload();
-    listRef.current?.scrollToTop({ animated: true });
+    void reload();
   }
 
   const pendingCards = (

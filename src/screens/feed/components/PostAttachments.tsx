@@ -7,12 +7,13 @@ import {
   usePostDraftStore,
   type PollProblem,
 } from '../../../api/postDraft';
-import { Chip, SwitchRow } from '../../../components/common';
+import { Chip } from '../../../components/common';
 import { MediaStrip } from '../../../components/media';
 import { getLocalMedia } from '../../../offline/mediaFiles';
 import { usePlatform } from '../../../platform';
 import { spacing } from '../../../styles';
 import type { DraftActions } from '../hooks/useDraftActions';
+import { NearbySwitch } from './NearbySwitch';
 import { PlaceField } from './PlaceField';
 import { PollEditor } from './PollEditor';
 
@@ -84,11 +85,7 @@ export function PostAttachments({
           onChange={newPlace => updateDraft({ place: newPlace })}
         />
         {!place && (
-          <SwitchRow
-            icon="navigate-outline"
-            title={t('composer.sharesLocation')}
-            subtitle={t('composer.sharesLocationHint')}
-            hasDivider={false}
+          <NearbySwitch
             value={sharesLocation}
             onChange={value => updateDraft({ sharesLocation: value })}
           />
