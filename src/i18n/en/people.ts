@@ -1,1 +1,3 @@
-export const people = {};
+export const people = {
+  errors: { page_full: 'The page is full. Delete a block to add another.' },
+};

@@ -1,1 +1,5 @@
-export const people = {};
+export const people = {
+  errors: {
+    page_full: 'Страница заполнена. Удалите блок, чтобы добавить новый.',
+  },
+};

@@ -7,8 +7,14 @@ import {
   channelSchema,
   codeRequestSchema,
   codeVerificationSchema,
+  deviceSessionSchema,
 } from './schemas';
-import { endSession } from './sessionService';
+import {
+  endOtherSessions,
+  endSession,
+  endUserSession,
+  listUserSessions,
+} from './sessionService';
 import { signIn } from './signInService';
 
 export const authRoutes: Route[] = [
@@ -65,5 +71,35 @@ export const authRoutes: Route[] = [
     path: '/auth/session',
     access: 'session',
     handle: ({ context, session }) => endSession(context, session.id),
+  }),
+  defineRoute({
+    operationId: 'listSessions',
+    summary: "Lists the caller's sessions",
+    method: 'get',
+    path: '/sessions',
+    access: 'user',
+    response: z.object({ items: z.array(deviceSessionSchema) }),
+    handle: async ({ context, userId, session }) => ({
+      items: await listUserSessions(context, userId, session.id),
+    }),
+  }),
+  defineRoute({
+    operationId: 'endOtherSessions',
+    summary: "Ends all of the caller's sessions except the current one",
+    method: 'delete',
+    path: '/sessions',
+    access: 'user',
+    handle: ({ context, userId, session }) =>
+      endOtherSessions(context, userId, session.id),
+  }),
+  defineRoute({
+    operationId: 'endSession',
+    summary: "Ends one of the caller's sessions",
+    method: 'delete',
+    path: '/sessions/{sessionId}',
+    access: 'user',
+    params: z.object({ sessionId: z.uuid().toLowerCase() }),
+    handle: ({ context, userId, params }) =>
+      endUserSession(context, userId, params.sessionId),
   }),
 ];

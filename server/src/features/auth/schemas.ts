@@ -1,5 +1,8 @@
 import { z } from 'zod';
-import { interfaceLanguageSchema } from '../../http/commonSchemas';
+import {
+  interfaceLanguageSchema,
+  timestampSchema,
+} from '../../http/commonSchemas';
 
 export const channelSchema = z
   .enum(['email', 'phone'])
@@ -29,3 +32,14 @@ export const codeVerificationSchema = z.object({
   deviceName: z.string().trim().max(100).optional(),
 });
 export type CodeVerification = z.infer<typeof codeVerificationSchema>;
+
+export const deviceSessionSchema = z
+  .object({
+    id: z.uuid(),
+    deviceName: z.string().nullable(),
+    isCurrent: z.boolean(),
+    createdAt: timestampSchema,
+    lastUsedAt: timestampSchema.describe('Accurate to an hour'),
+  })
+  .meta({ id: 'DeviceSession' });
+export type DeviceSession = z.input<typeof deviceSessionSchema>;

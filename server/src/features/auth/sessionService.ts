@@ -1,10 +1,11 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { addMilliseconds, DAY_MS, HOUR_MS } from '../../clock';
 import type { AppContext } from '../../context';
+import { createNotFoundError } from '../../http/apiError';
 import type { Session } from '../../http/route';
 import { disconnectSession } from '../../realtime/broadcast';
 import { deleteExpiredCodes } from './codeRepository';
-import type { Channel } from './schemas';
+import type { Channel, DeviceSession } from './schemas';
 import * as sessionRepository from './sessionRepository';
 
 /** A session expires after this long without a request. */
@@ -71,6 +72,43 @@ export async function endSession(
 ): Promise<void> {
   await sessionRepository.deleteSession(context.database, sessionId);
   await disconnectSession(context, sessionId);
+}
+
+/** The current session first, and then the most recently used. */
+export async function listUserSessions(
+  context: AppContext,
+  userId: string,
+  currentSessionId: string,
+): Promise<DeviceSession[]> {
+  const rows = await sessionRepository.listSessions(context.database, userId);
+  return rows
+    .map(row => ({ ...row, isCurrent: row.id === currentSessionId }))
+    .sort(
+      (first, second) => Number(second.isCurrent) - Number(first.isCurrent),
+    );
+}
+
+export async function endUserSession(
+  context: AppContext,
+  userId: string,
+  sessionId: string,
+): Promise<void> {
+  const rows = await sessionRepository.listSessions(context.database, userId);
+  if (!rows.some(row => row.id === sessionId)) {
+    throw createNotFoundError('session', sessionId);
+  }
+  await endSession(context, sessionId);
+}
+
+export async function endOtherSessions(
+  context: AppContext,
+  userId: string,
+  currentSessionId: string,
+): Promise<void> {
+  const rows = await sessionRepository.listSessions(context.database, userId);
+  for (const { id } of rows.filter(row => row.id !== currentSessionId)) {
+    await endSession(context, id);
+  }
 }
 
 /** Returns false when the identity already belongs to a user. */

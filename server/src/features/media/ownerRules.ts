@@ -1,6 +1,7 @@
 import type { AppContext } from '../../context';
 import type { DB } from '../../database/generated/schema';
 import { canViewMessageMedia } from '../messages/mediaAccessService';
+import { canViewBlockMedia } from '../pages/service';
 import { canViewPostMedia } from '../posts/moderationService';
 import type { MediaOwnerKind, MediaViewer } from './schemas';
 
@@ -18,5 +19,6 @@ interface MediaOwnerRule {
 export const MEDIA_OWNER_RULES: Record<MediaOwnerKind, MediaOwnerRule> = {
   avatar: { table: 'users', canView: async () => true },
   message: { table: 'messages', canView: canViewMessageMedia },
+  pageBlock: { table: 'pageBlocks', canView: canViewBlockMedia },
   post: { table: 'posts', canView: canViewPostMedia },
 };

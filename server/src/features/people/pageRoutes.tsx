@@ -6,8 +6,12 @@ import {
   sendPage,
 } from '../../web/sendPage';
 import { usernameSchema } from '../accounts/schemas';
+import { listPageBlocks } from '../pages/service';
+import { listPersonPosts } from '../posts/feedService';
 import { PersonPage } from './PersonPage';
 import { findPerson } from './service';
+
+const POST_COUNT = 5;
 
 export const personPageRoute: Route = defineRawRoute({
   operationId: 'getPersonPage',
@@ -23,9 +27,20 @@ export const personPageRoute: Route = defineRawRoute({
     if (!person) {
       return sendNotFoundPage(request, response);
     }
+    const [blocks, { items: posts }] = await Promise.all([
+      listPageBlocks(context, null, { ownerKind: 'user', ownerId: person.id }),
+      listPersonPosts(context, null, person.id, { limit: POST_COUNT }),
+    ]);
+    // A search engine would keep a pulse note past its expiry.
+    const lastingPosts = posts.filter(post => post.kind !== 'pulse');
     sendPage(
       response,
-      <PersonPage person={person} language={getPageLanguage(request)} />,
+      <PersonPage
+        person={person}
+        blocks={blocks}
+        posts={lastingPosts}
+        language={getPageLanguage(request)}
+      />,
     );
   },
 });

@@ -25,6 +25,20 @@ export async function deleteFollow(
     .execute();
 }
 
+export async function hasFollow(
+  database: Database,
+  followerId: string,
+  targetId: string,
+): Promise<boolean> {
+  const row = await database
+    .selectFrom('follows')
+    .select('targetId')
+    .where('followerId', '=', followerId)
+    .where('targetId', '=', targetId)
+    .executeTakeFirst();
+  return row !== undefined;
+}
+
 export async function listFollowerIds(
   database: Database,
   targetId: string,

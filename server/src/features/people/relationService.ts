@@ -40,6 +40,14 @@ export function removeFollow(
   );
 }
 
+export function isFollowing(
+  context: AppContext,
+  followerId: string,
+  targetId: string,
+): Promise<boolean> {
+  return relationRepository.hasFollow(context.database, followerId, targetId);
+}
+
 export function listFollowerIds(
   context: AppContext,
   targetId: string,

@@ -32,17 +32,21 @@ export async function getPerson(
   return person;
 }
 
+export function findVisiblePerson(
+  context: AppContext,
+  viewerId: string | null,
+  userId: string,
+): Promise<PersonListItem | undefined> {
+  return repository.findVisiblePerson(context.database, viewerId, userId);
+}
+
 /** The access check for an action on another user. Throws a 404 when `isUserVisible` is false. */
 export async function getVisiblePerson(
   context: AppContext,
   viewerId: string | null,
   userId: string,
 ): Promise<PersonListItem> {
-  const person = await repository.findVisiblePerson(
-    context.database,
-    viewerId,
-    userId,
-  );
+  const person = await findVisiblePerson(context, viewerId, userId);
   if (!person) {
     throw createNotFoundError('person', userId);
   }

@@ -1,4 +1,4 @@
-import type { Insertable } from 'kysely';
+import { sql, type Insertable } from 'kysely';
 import type { Database } from '../../database/connection';
 import type { AuditEntries } from '../../database/generated/schema';
 import { isAfterCursor } from '../../database/timeOrder';
@@ -20,18 +20,26 @@ export function listEntries(
 ): Promise<AuditEntry[]> {
   return database
     .selectFrom('auditEntries')
+    .leftJoin('users as target', join =>
+      join.on(
+        'target.id',
+        '=',
+        sql<string>`case when target_kind = 'user' then target_id::uuid end`,
+      ),
+    )
     .select([
-      'id',
+      'auditEntries.id',
       'action',
       'targetKind',
       'targetId',
       'note',
-      'createdAt',
+      'auditEntries.createdAt',
+      selectPersonSummary('target.id').as('targetPerson'),
       selectPersonSummary('auditEntries.actorId').as('actor'),
     ])
-    .where(isAfterCursor(cursor, 'createdAt', 'id'))
-    .orderBy('createdAt', 'desc')
-    .orderBy('id', 'desc')
+    .where(isAfterCursor(cursor, 'auditEntries.createdAt', 'auditEntries.id'))
+    .orderBy('auditEntries.createdAt', 'desc')
+    .orderBy('auditEntries.id', 'desc')
     .limit(rowCount)
     .execute();
 }

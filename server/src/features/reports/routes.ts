@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { createPageSchema, pageQueryShape } from '../../http/pagination';
 import { defineRoute, type Route } from '../../http/route';
 import { listAuditEntries } from './auditService';
+import { listModerationQueues, queueSummarySchema } from './moderationQueues';
 import {
   auditEntrySchema,
   newReportSchema,
@@ -21,6 +22,17 @@ export const reportRoutes: Route[] = [
     access: 'user',
     body: newReportSchema,
     handle: ({ context, userId, body }) => createReport(context, userId, body),
+  }),
+  defineRoute({
+    operationId: 'listModerationQueues',
+    summary: 'Counts the items that wait in each moderation queue',
+    method: 'get',
+    path: '/admin/queues',
+    access: 'staff',
+    response: z.object({ items: z.array(queueSummarySchema) }),
+    handle: async ({ context }) => ({
+      items: await listModerationQueues(context),
+    }),
   }),
   defineRoute({
     operationId: 'listReportQueue',

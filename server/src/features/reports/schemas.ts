@@ -67,6 +67,9 @@ export const auditEntrySchema = z
     action: z.string(),
     targetKind: z.string(),
     targetId: z.string(),
+    targetPerson: personSummarySchema
+      .nullable()
+      .describe('Set when the target is a user'),
     note: z.string(),
     createdAt: timestampSchema,
   })

@@ -1,0 +1,19 @@
+import type { AppContext } from '../../context';
+import { findVisiblePerson } from '../people/service';
+import type { PageOwnerKind } from './schemas';
+
+interface PageOwnerRule {
+  /** The user who edits the page, or undefined when its owner does not exist for `viewerId`. */
+  findEditorId(
+    context: AppContext,
+    viewerId: string | null,
+    ownerId: string,
+  ): Promise<string | undefined>;
+}
+
+export const PAGE_OWNER_RULES: Record<PageOwnerKind, PageOwnerRule> = {
+  user: {
+    findEditorId: async (context, viewerId, userId) =>
+      (await findVisiblePerson(context, viewerId, userId))?.id,
+  },
+};
