@@ -1,4 +1,5 @@
 import { test } from '../support/fixtures';
+import { MapDriver } from '../support/mapDriver';
 import { TripDriver } from '../support/tripDriver';
 
 const NAMES = {
@@ -48,6 +49,7 @@ test('navigation', async ({ app, language }) => {
   await trip.planRouteTo(NAMES[language].destination);
   await trip.start('car');
   await trip.drive(250);
+  await new MapDriver(app.page).waitUntilIdle();
   await app.captureScreen('route-navigation');
 
   await app.tapButton(app.translate('route:navigation.overview'));

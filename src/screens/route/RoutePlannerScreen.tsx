@@ -11,10 +11,13 @@ import { WaypointCard } from './components/WaypointCard';
 import { useMeasuredHeight } from './hooks/useMeasuredHeight';
 import { usePlannerWaypoints } from './hooks/usePlannerWaypoints';
 import { useRoutePlan } from './hooks/useRoutePlan';
+import { parsePlannerParams, type RoutePlannerParams } from './plannerParams';
 
-export function RoutePlannerScreen({
-  route: { params = {} },
-}: ScreenProps<'RoutePlanner'>): ReactElement {
+function RoutePlanner({
+  params,
+}: {
+  params: RoutePlannerParams;
+}): ReactElement {
   const editor = usePlannerWaypoints(params);
   const plan = useRoutePlan(editor.waypoints, params.mode);
   const [topHeight, onTopLayout] = useMeasuredHeight(200);
@@ -38,6 +41,14 @@ export function RoutePlannerScreen({
       </BottomPanel>
     </View>
   );
+}
+
+export function RoutePlannerScreen({
+  route,
+}: ScreenProps<'RoutePlanner'>): ReactElement {
+  const params = parsePlannerParams(route.params);
+  // A link that arrives while the planner is open changes the params, and starts a new plan.
+  return <RoutePlanner key={JSON.stringify(params)} params={params} />;
 }
 
 const styles = StyleSheet.create({ screen: { flex: 1 } });

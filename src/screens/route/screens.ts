@@ -1,17 +1,8 @@
-import type { TravelMode } from '@okolo/map-core/routing';
-import type { RouteEndpoint } from '../../guidance/activeTrip';
 import type { ScreenRegistry } from '../../navigation/screenRegistry';
 import { NavigationScreen } from './NavigationScreen';
+import type { RoutePlannerParams } from './plannerParams';
 import { RoutePlannerScreen } from './RoutePlannerScreen';
 import { TripHistoryScreen } from './TripHistoryScreen';
-
-export interface RoutePlannerParams {
-  destination?: RouteEndpoint;
-  /** Defaults to the user's location. */
-  origin?: RouteEndpoint;
-  /** Defaults to the mode that the user chose last. */
-  mode?: TravelMode;
-}
 
 export type RouteParamList = {
   RoutePlanner: RoutePlannerParams | undefined;

@@ -11,6 +11,8 @@ import type { RoutePlan } from '../hooks/useRoutePlan';
 import { createMapWaypoints, type PlannerWaypoint } from '../plannerWaypoints';
 
 const MAXIMUM_ZOOM = 17;
+/** The destination pin stands above its point. */
+const PIN_CLEARANCE = 16;
 const WORLD_CAMERA: CameraTarget = { center: { lat: 30, lng: 20 }, zoom: 1 };
 
 export function createFittingCamera(points: LatLng[]): CameraTarget {
@@ -80,7 +82,7 @@ export function PlannerMap({
     <ThemedMap
       ref={mapRef}
       initialCamera={camera}
-      padding={{ top: topInset, bottom: bottomInset }}
+      padding={{ top: topInset + PIN_CLEARANCE, bottom: bottomInset }}
       routes={routeLines}
       waypoints={markers}
       userMarker={userMarker}

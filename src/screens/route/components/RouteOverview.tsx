@@ -67,7 +67,7 @@ export function RouteOverview({
         )}
       </View>
       <View style={styles.row}>
-        <AppText color="onSurfaceVariant" numberOfLines={1} style={styles.via}>
+        <AppText color="onSurfaceVariant" numberOfLines={2} style={styles.via}>
           {street
             ? t('planner.via', { kind, street: isolateDirection(street) })
             : kind}

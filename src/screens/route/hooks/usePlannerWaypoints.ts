@@ -11,7 +11,7 @@ import {
   getWaypointLabel,
   type PlannerWaypoint,
 } from '../plannerWaypoints';
-import type { RoutePlannerParams } from '../screens';
+import type { RoutePlannerParams } from '../plannerParams';
 
 export interface WaypointEditor {
   waypoints: PlannerWaypoint[];
