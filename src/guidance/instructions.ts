@@ -70,7 +70,7 @@ function capitalize(text: string): string {
 }
 
 /** The maneuver without any name, in lower case: "turn left". */
-export function formatAction(
+function formatAction(
   t: TFunction<'route'>,
   { maneuver, exitNumber }: RouteStep,
 ): string {
@@ -113,6 +113,30 @@ export function formatAction(
       return t(`action.${type}`);
     default:
       return t(`action.${type}.${side}`);
+  }
+}
+
+/** Fits beside an icon on one line. */
+export function formatBriefAction(
+  t: TFunction<'route'>,
+  step: RouteStep,
+): string {
+  const { type, direction } = step.maneuver;
+  switch (type) {
+    case 'endOfRoad':
+      return t(`action.turn.${direction}`);
+    case 'roundabout':
+      return formatAction(t, {
+        ...step,
+        maneuver: {
+          ...step.maneuver,
+          type: step.maneuver.roundaboutExit ? 'exitRoundabout' : type,
+        },
+      });
+    case 'arrive':
+      return t('action.arriveBriefly');
+    default:
+      return formatAction(t, step);
   }
 }
 

@@ -21,6 +21,7 @@ export const route = {
       slightLeft: 'bear left',
     },
     endOfRoad: 'at the end of the road, {{action}}',
+    arriveBriefly: 'arrive',
     boardFerry: 'board the ferry',
     leaveFerry: 'leave the ferry',
     fork: {

@@ -21,6 +21,7 @@ export const route = {
       slightLeft: 'плавно поверните налево',
     },
     endOfRoad: 'в конце дороги {{action}}',
+    arriveBriefly: 'финиш',
     boardFerry: 'поднимитесь на паром',
     leaveFerry: 'покиньте паром',
     fork: {

@@ -45,7 +45,7 @@ function SavedTripRow({ trip }: { trip: Trip }): ReactElement {
             {trip.awardedPoints > 0 && (
               <Badge
                 tone="primary"
-                icon="sparkles"
+
                 label={`+${trip.awardedPoints}`}
               />
             )}

@@ -8,7 +8,7 @@ import {
   type ActiveTrip,
 } from '../../../guidance/activeTrip';
 import {
-  formatAction,
+  formatBriefAction,
   formatShortInstruction,
   type InstructionLocale,
 } from '../../../guidance/instructions';
@@ -133,7 +133,7 @@ export function ManeuverBanner({ trip }: { trip: ActiveTrip }): ReactElement {
         maxFontSizeMultiplier={1.3}
         style={styles.text}
       >
-        {formatAction(t, nextStep)}
+        {formatBriefAction(t, nextStep)}
       </AppText>
     </>
   );

@@ -35,7 +35,7 @@ export function TripProgress({
           {formatDuration(remainingS)}
         </AppText>
         <AppText
-          variant="bodyLarge"
+          variant="body"
           color="onSurfaceVariant"
           isNumeric
           maxFontSizeMultiplier={1.2}
@@ -68,5 +68,5 @@ export function TripProgress({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   figures: { flex: 1 },
-  stop: { minWidth: 84 },
+  stop: { minWidth: 72 },
 });

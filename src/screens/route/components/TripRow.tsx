@@ -23,7 +23,6 @@ export function TripRow({
   const { formatDate, formatDistance, formatDuration, formatTime } =
     useFormatters();
   const figures = [
-    t(`mode.${trip.mode}`),
     formatDistance(trip.distanceM),
     formatDuration(getTripDurationS(trip)),
   ].join(' · ');
@@ -32,7 +31,12 @@ export function TripRow({
       title={trip.destinationName || t('mapPoint')}
       subtitle={`${figures}\n${formatDate(trip.startedAt)}, ${formatTime(trip.startedAt)}${trip.outcome === 'stopped' ? ` · ${t('history.stopped')}` : ''}`}
       leading={
-        <View style={styles.icon}>
+        <View
+          accessible
+          role="img"
+          aria-label={t(`mode.${trip.mode}`)}
+          style={styles.icon}
+        >
           <ModeIcon mode={trip.mode} size={24} />
         </View>
       }
@@ -45,8 +49,8 @@ export function TripRow({
 
 const useStyles = defineStyles(({ colors }) => ({
   icon: {
-    width: 48,
-    height: 48,
+    width: 44,
+    height: 44,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.control,
