@@ -35,8 +35,10 @@ describe.each([
   const source = createPostgresSource(context.database);
   const allCases = await listNameCases(context.database);
 
-  it('finds 99% of displayed names in the first five results', async () => {
-    const cases = allCases.slice(0, NAME_CASE_COUNT);
+  it('finds 99% of unambiguous displayed names in the first five results', async () => {
+    const cases = allCases
+      .filter(({ isAmbiguous }) => !isAmbiguous)
+      .slice(0, NAME_CASE_COUNT);
     expect(
       (await findMisses(source, cases)).length / cases.length,
     ).toBeLessThanOrEqual(0.01);

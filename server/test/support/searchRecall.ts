@@ -1,4 +1,8 @@
-import { offsetPoint, type LatLng } from '@okolo/map-core/geo';
+import {
+  computeDistanceM,
+  offsetPoint,
+  type LatLng,
+} from '@okolo/map-core/geo';
 import { getDisplayName, type Names } from '@okolo/map-core/names';
 import { search, type SearchSource } from '@okolo/map-core/search';
 import fc from 'fast-check';
@@ -10,6 +14,8 @@ export interface RecallCase {
   center: LatLng;
   language: string;
   sourceRef: string;
+  /** True when five places of the same name are nearer, so that no ranking by distance can list this one. */
+  isAmbiguous: boolean;
 }
 
 const LANGUAGES = ['en', 'ru'];
@@ -32,12 +38,25 @@ export async function listNameCases(database: Database): Promise<RecallCase[]> {
     .$narrowType<{ names: Names }>()
     .execute();
   const bearings = createRandomIntegers(places.length);
+  const placesByName = new Map<string | null, LatLng[]>();
+  for (const place of places) {
+    placesByName.set(place.nameLocal, [
+      ...(placesByName.get(place.nameLocal) ?? []),
+      place,
+    ]);
+  }
   return places.flatMap((place, index) => {
     const center = offsetPoint(
       place,
       VIEWPORT_DISTANCE_M * Math.sin(bearings[index]),
       VIEWPORT_DISTANCE_M * Math.cos(bearings[index]),
     );
+    const nearerNamesakes = placesByName
+      .get(place.nameLocal)!
+      .filter(
+        other =>
+          computeDistanceM(center, other) < computeDistanceM(center, place),
+      );
     const languagesByName = new Map<string, string>();
     for (const language of LANGUAGES) {
       const { primary, secondary } = getDisplayName(place, language)!;
@@ -50,6 +69,7 @@ export async function listNameCases(database: Database): Promise<RecallCase[]> {
       center,
       language,
       sourceRef: place.sourceRef,
+      isAmbiguous: nearerNamesakes.length >= TOP_RESULT_COUNT,
     }));
   });
 }
