@@ -75,6 +75,12 @@ export function createFixture() {
   addNode(-500, 0, { shop: 'bakery', name: 'Sunrise Bakery' });
   addNode(0, 0, { shop: 'bakery', name: 'Sunrise Bakery' }, FOREIGN_CENTER);
 
+  addNode(700, 0, {
+    tourism: 'information',
+    information: 'route_marker',
+    name: 'Ridge Trail',
+  });
+
   addStreet(18_000, { name: 'Garden Street' });
   addStreet(210, { name: 'Garden Street' });
   addStreet(-600, {

@@ -153,6 +153,10 @@ describe.each([
     expect(await findNames('sushi')).toEqual([]);
   });
 
+  it('does not list the marks of a trail', async () => {
+    expect(await findNames('Ridge Trail', { kind: 'place' })).toEqual([]);
+  });
+
   it('lists a category nearest first, and labels an unnamed place', async () => {
     expect(await findNames('аптека', { language: 'ru' })).toEqual([
       'Аптека',

@@ -23,14 +23,9 @@ const KERBSIDE_PARKING_VALUES = [
   'garage_boxes',
   'carports',
 ];
-const SIGNPOST_VALUES = [
-  'board',
-  'guidepost',
-  'map',
-  'route_marker',
-  'trail_blaze',
-  'terminal',
-];
+const SIGNPOST_VALUES = ['board', 'guidepost', 'map', 'terminal'];
+/** A trail repeats its name on every mark, which would fill the search results. */
+const TRAIL_MARK_VALUES = ['route_marker', 'trail_blaze'];
 
 const FACT_KEY_PATTERN =
   /^(wikidata|wikipedia|(description|inscription|wikipedia)(:[a-z-]+)?|start_date|opening_date|architect|artist_name|artwork_type|building:architecture|heritage|historic|historic:civilization|memorial|castle_type|ruins|museum|subject|material|height|ele|religion|denomination|sport|surface|operator|stars|rooms|capacity|fee|wheelchair|internet_access|outdoor_seating|takeaway|delivery|drive_through|smoking|diet:(vegan|vegetarian|halal|kosher|gluten_free)|iata|image|wikimedia_commons|contact:(webcam|facebook|instagram|telegram|whatsapp|vk))$/;
@@ -50,6 +45,9 @@ const AIRFIELD_IMPORTANCE = 0.4;
 
 /** Null for an element that is no place, or one that nobody would look for. */
 export function findPlaceCategory(tags: OsmTags): Category | null {
+  if (TRAIL_MARK_VALUES.includes(tags.information ?? '')) {
+    return null;
+  }
   const category = findCategory(tags);
   if (
     category === 'tourist_information' &&
