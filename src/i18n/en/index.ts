@@ -13,6 +13,7 @@ export { explore } from './explore';
 export { people } from './people';
 export { admin } from './admin';
 export { business } from './business';
+export { money } from './money';
 export { market } from './market';
 export { points } from './points';
 export { events } from './events';

@@ -1,0 +1,5 @@
+export * from './amountSchema';
+export * from './CurrencyField';
+export * from './CurrencySheet';
+export * from './PriceField';
+export * from './useFormatMoney';
