@@ -2,6 +2,7 @@ import { API_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 import { MapDriver } from '../support/mapDriver';
 import { OfflineDriver } from '../support/offlineDriver';
+import { TripDriver } from '../support/tripDriver';
 
 test('offline maps', async ({ app, page, language }) => {
   const offline = new OfflineDriver(app);
@@ -77,4 +78,14 @@ test('offline maps', async ({ app, page, language }) => {
   await app.captureScreen('offline-picker-airplane');
   await offline.tapButton('picker.downloadLater');
   await app.captureScreen('offline-waiting');
+});
+
+test('area along a route', async ({ app, language }) => {
+  await app.launchSignedIn();
+  await new TripDriver(app).planRouteTo(
+    language === 'ru' ? 'Автовокзал' : 'Bus Station',
+  );
+  await app.tapButton(app.translate('route:planner.download'));
+  await new OfflineDriver(app).downloadButton.waitFor();
+  await app.captureScreen('offline-picker-route');
 });

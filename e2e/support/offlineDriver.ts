@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import type { AppDriver } from './appDriver';
 import { API_URL } from './environment';
 
-export const CHUNK_URL_PATTERN = `${API_URL}/offline/chunks/*`;
+const CHUNK_URL_PATTERN = `${API_URL}/offline/chunks/*`;
 
 /** Operates the offline maps screens. */
 export class OfflineDriver {
@@ -56,10 +56,20 @@ export class OfflineDriver {
     await this.app.goBack();
   }
 
+  waitForChunkRequests(expectedCount: number) {
+    let requestCount = 0;
+    return this.app.page.waitForRequest(
+      request =>
+        request.url().includes('/offline/chunks/') &&
+        ++requestCount === expectedCount,
+    );
+  }
+
   /** Leaves the requests for chunks after the first `passedCount` unanswered, until the returned function is called. */
   async holdChunks(passedCount: number) {
     let requestCount = 0;
-    const { promise: released, resolve: release } = createDeferred();
+    let release = () => {};
+    const released = new Promise<void>(resolve => (release = resolve));
     await this.app.page.route(CHUNK_URL_PATTERN, async route => {
       if (++requestCount > passedCount) {
         await released;
@@ -68,12 +78,4 @@ export class OfflineDriver {
     });
     return release;
   }
-}
-
-function createDeferred() {
-  let resolve = () => {};
-  const promise = new Promise<void>(
-    resolvePromise => (resolve = resolvePromise),
-  );
-  return { promise, resolve };
 }

@@ -11,7 +11,11 @@ export async function openOfflineDevice(directory: string) {
   const library = await MapLibrary.open({ ...adapters, tables: CHUNK_TABLES });
 
   /** Downloads or updates the area `bbox` from the server at `serverUrl`, and returns the bytes transferred. */
-  async function downloadBbox(serverUrl: string, bbox: Bbox) {
+  async function downloadBbox(
+    serverUrl: string,
+    bbox: Bbox,
+    onInstalling = () => {},
+  ) {
     const area = {
       id: bbox.join('_'),
       name: null,
@@ -48,7 +52,12 @@ export async function openOfflineDevice(directory: string) {
       {
         area,
         signal: new AbortController().signal,
-        onProgress: progress => (transferredBytes = progress.downloadedBytes),
+        onProgress({ downloadedBytes, isInstalling }) {
+          transferredBytes = downloadedBytes;
+          if (isInstalling) {
+            onInstalling();
+          }
+        },
       },
     );
     return transferredBytes;

@@ -46,7 +46,7 @@ export async function listRouteDifferences(
 ) {
   const router = createLocalRouter(database);
   const differences = [];
-  let routedCount = 0;
+  const connectedRequests = [];
   for (const request of requests) {
     const response = await fetch(`${serverUrl}/routes`, {
       method: 'POST',
@@ -58,12 +58,14 @@ export async function listRouteDifferences(
     const offline = describeCost(
       (await router.computeRoutes(request)).routes[0],
     );
-    routedCount += routes ? 1 : 0;
+    if (routes) {
+ connectedRequests.push(request);
+}
     if (online !== offline) {
       differences.push({ request, online, offline });
     }
   }
-  return { differences, routedCount };
+  return { differences, connectedRequests };
 }
 
 /** The requests whose first result is another on `database` than on the server. */

@@ -6,7 +6,6 @@ import {
   getRequiredSpaceBytes,
   planInstall,
   sumSizeBytes,
-  type InstallPlan,
 } from '../storage/installPlan';
 import { getAreaStagingDirectory, pruneDirectory } from '../storage/mapFiles';
 import type { MapLibrary } from '../storage/MapLibrary';
@@ -105,7 +104,7 @@ export async function downloadArea(
   const { area, signal, onProgress } = transfer;
   const manifestChunks = await fetchChunks(area.bboxes, signal);
   await library.cleanUp();
-  const plan: InstallPlan = planInstall(
+  const plan = planInstall(
     library.store.getState().chunks,
     area.bboxes,
     manifestChunks,
@@ -124,7 +123,7 @@ export async function downloadArea(
   );
 
   const assertFreeSpace = async (): Promise<void> => {
-    const requiredBytes = getRequiredSpaceBytes(addedChunks, [...stagedChunks]);
+    const requiredBytes = getRequiredSpaceBytes(plan, [...stagedChunks]);
     const freeBytes = await fileStore.getFreeSpaceBytes();
     if (freeBytes < requiredBytes) {
       throw new DownloadFailure(

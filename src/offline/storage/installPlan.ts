@@ -6,8 +6,9 @@ import {
 import type { Bbox } from '@okolo/map-core/geo';
 import type { InstalledChunk, MapLibraryState, OfflineArea } from './types';
 
-/** Room for the database's indexes and its write-ahead log, as a fraction of the unpacked size. */
-const INSTALL_OVERHEAD_RATIO = 0.4;
+// Both are fractions of the unpacked size, as measured for a city. Rural areas need less.
+const INDEX_SIZE_RATIO = 0.55;
+const WRITE_AHEAD_LOG_RATIO = 1.05;
 const FREE_SPACE_RESERVE_BYTES = 5_000_000;
 
 export interface InstallPlan {
@@ -60,15 +61,16 @@ export function sumUnpackedBytes(
   return chunks.reduce((sum, chunk) => sum + chunk.unpackedSizeBytes, 0);
 }
 
-/** Free space needed to install `addedChunks`, of which `stagedChunks` are already unpacked. */
-export function getRequiredSpaceBytes(
-  addedChunks: ChunkDescriptor[],
-  stagedChunks: ChunkDescriptor[] = [],
-): number {
+export function estimateInstalledBytes(chunks: ChunkDescriptor[]): number {
+  return sumUnpackedBytes(chunks) * (1 + INDEX_SIZE_RATIO);
+}
+
+/** Free space needed at the peak of an install, for which `stagedChunks` are already unpacked. */
+export function getRequiredSpaceBytes({ addedChunks, removedChunks }: InstallPlan, stagedChunks: ChunkDescriptor[] = []): number {
+  const addedBytes = sumUnpackedBytes(addedChunks);
+  const growthBytes = Math.max(0, addedBytes - sumUnpackedBytes(removedChunks));
   return (
-    sumUnpackedBytes(addedChunks) * (1 + INSTALL_OVERHEAD_RATIO) -
-    sumUnpackedBytes(stagedChunks) +
-    FREE_SPACE_RESERVE_BYTES
+    addedBytes * (1 + WRITE_AHEAD_LOG_RATIO) + growthBytes * INDEX_SIZE_RATIO - sumUnpackedBytes(stagedChunks) + FREE_SPACE_RESERVE_BYTES
   );
 }
 

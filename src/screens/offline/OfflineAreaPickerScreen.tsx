@@ -26,6 +26,8 @@ import { useAreaName } from './hooks/useAreaName';
 import { getLocalityBbox, useAreaSelection } from './hooks/useAreaSelection';
 
 const INITIAL_RADIUS_M = 6000;
+/** Keeps the whole cells around a small town in view. */
+const MAXIMUM_LOCALITY_ZOOM = 10.5;
 const WORLD_BBOX: Bbox = [-120, -50, 150, 70];
 const SEARCH_BUTTON_HEIGHT = 48;
 /** The frame is the map's padded area. The panel's rounded corners overlap the map's bottom edge. */
@@ -86,7 +88,10 @@ export function OfflineAreaPickerScreen({
   function selectLocality(locality: SearchResult): void {
     setIsSearching(false);
     selection.setLocality(locality);
-    mapRef.current?.moveCamera({ bbox: getLocalityBbox(locality) });
+    mapRef.current?.moveCamera({
+      bbox: getLocalityBbox(locality),
+      maximumZoom: MAXIMUM_LOCALITY_ZOOM,
+    });
   }
 
   async function downloadSelection(): Promise<void> {
@@ -154,8 +159,8 @@ const useStyles = defineStyles(({ colors }) => ({
     ...FRAME_INSETS,
     pointerEvents: 'none',
     borderRadius: radius.control,
-    borderWidth: 3,
-    borderColor: colors.primary,
+    borderWidth: 2,
+    borderColor: colors.onSurface,
   },
   search: {
     ...floatingShadow,

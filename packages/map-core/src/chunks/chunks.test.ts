@@ -1,11 +1,12 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { getTileAt, getTileBbox, offsetPoint } from '../geo';
+import { getTileAt, getTileBbox, offsetPoint, type Bbox } from '../geo';
 import {
   Coverage,
   createCorridorBboxes,
   formatChunkId,
   parseChunkId,
+  snapToCells,
   traceCellOutlines,
 } from '.';
 
@@ -49,6 +50,21 @@ test('covers both sides of the antimeridian', () => {
       coverage.containsPoint({ lat: -16.8, lng }),
     ),
   ).toEqual([true, true, false]);
+});
+
+test('snapping a box keeps its cells', () => {
+  const lng = fc.double({ min: -180, max: 180, noNaN: true });
+  const lat = fc.double({ min: -84, max: 80, noNaN: true });
+
+  fc.assert(
+    fc.property(lng, lng, lat, (west, east, south) => {
+      const bbox: Bbox = [west, south, east, south + 1];
+      expect(new Coverage(snapToCells(bbox)).ranges).toEqual(
+        new Coverage([bbox]).ranges,
+      );
+    }),
+    { seed: 1 },
+  );
 });
 
 test('a corridor covers every point within 1 km of the line', () => {

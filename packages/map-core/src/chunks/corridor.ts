@@ -16,8 +16,6 @@ import { CELL_ZOOM } from './format';
 /** Leaves room for a detour or a reroute on either side. */
 const CORRIDOR_MARGIN_M = 2000;
 const SAMPLE_INTERVAL_M = 500;
-/** Keeps a box off its cells' edges, where it would touch their neighbours. */
-const EDGE_INSET_DEGREES = 1e-5;
 
 function sampleLine(points: LatLng[]): LatLng[] {
   const samples = points.slice(0, 1);
@@ -59,13 +57,5 @@ export function createCorridorBboxes(points: LatLng[]): Bbox[] {
   const cells = sampleLine(points).flatMap(point =>
     listTilesInBbox(createBboxAround(point, CORRIDOR_MARGIN_M), CELL_ZOOM),
   );
-  return mergeCells(cells).map(range => {
-    const [west, south, east, north] = getCellRangeBbox(range);
-    return [
-      west + EDGE_INSET_DEGREES,
-      south + EDGE_INSET_DEGREES,
-      east - EDGE_INSET_DEGREES,
-      north - EDGE_INSET_DEGREES,
-    ];
-  });
+  return mergeCells(cells).map(getCellRangeBbox);
 }

@@ -8,6 +8,9 @@ import {
 } from '../geo';
 import { CELL_ZOOM } from './format';
 
+/** Keeps a box off its cells' edges, where it would touch their neighbours. */
+const EDGE_INSET_DEGREES = 1e-5;
+
 /** A rectangle of cells. All bounds are inclusive. */
 export interface CellRange {
   minX: number;
@@ -36,10 +39,21 @@ export function getTileCellRange({ z, x, y }: Tile): CellRange {
   };
 }
 
+/** A box that touches exactly the cells of the range. */
 export function getCellRangeBbox({ minX, minY, maxX, maxY }: CellRange): Bbox {
   const [west, , , north] = getTileBbox({ z: CELL_ZOOM, x: minX, y: minY });
   const [, south, east] = getTileBbox({ z: CELL_ZOOM, x: maxX, y: maxY });
-  return [west, south, east, north];
+  return [
+    west + EDGE_INSET_DEGREES,
+    south + EDGE_INSET_DEGREES,
+    east - EDGE_INSET_DEGREES,
+    north - EDGE_INSET_DEGREES,
+  ];
+}
+
+/** Boxes that touch the same cells give equal results. */
+export function snapToCells(bbox: Bbox): Bbox[] {
+  return getCellRanges(bbox).map(getCellRangeBbox);
 }
 
 /** The set of cells that a list of boxes touches. */

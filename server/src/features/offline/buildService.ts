@@ -171,14 +171,20 @@ export function rebuildChunksInBbox(
   });
 }
 
-export function rebuildPlacesChunks(storageContext: StorageContext, cell: Tile): Promise<void> {
+export function rebuildPlacesChunks(
+  storageContext: StorageContext,
+  cell: Tile,
+): Promise<void> {
   return runInTransaction(storageContext, async context => {
     await lockChunks(context.database);
     await rebuildChunks(context, cell, [{ layer: 'places', tile: cell }]);
   });
 }
 
-export const rebuildPlacesChunkJob: Job<Tile> = { name: 'rebuildPlacesChunks', run: rebuildPlacesChunks };
+export const rebuildPlacesChunkJob: Job<Tile> = {
+  name: 'rebuildPlacesChunks',
+  run: rebuildPlacesChunks,
+};
 
 /** Call it in the transaction that changes a place or a story at `point`. For a move, call it for both points. */
 export function enqueueChunkRebuild(

@@ -56,7 +56,7 @@ export function AreaList({
         />
       }
     >
-      <StorageCard usedBytes={library.usedBytes} />
+      <StorageCard library={library} />
       {library.areas.some(area => area.download) && (
         <View style={styles.section}>
           <SectionHeader title={t('sections.downloading')} />

@@ -1,10 +1,11 @@
 import type { Tile } from '@okolo/map-core/geo';
 import { MAP_PALETTES } from '@okolo/map-core/style';
-import { useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 import { Icon } from '../../../components/common';
+import { useInstalledMaps } from '../../../offline/useInstalledMaps';
 import { usePlatform } from '../../../platform';
 import { defineStyles, radius, useTheme } from '../../../styles';
 import {
@@ -14,13 +15,18 @@ import {
 } from '../thumbnailPaths';
 
 const THUMBNAIL_SIZE = 60;
+const CACHE_TIME_MS = 600_000;
 
 function useThumbnailPaths(
   tile: Tile | null,
 ): ThumbnailPaths | null | undefined {
   const { fileStore } = usePlatform();
+  const version = useInstalledMaps()?.version;
   return useQuery({
-    queryKey: ['offlineThumbnail', tile],
+    queryKey: ['offlineThumbnail', tile, version],
+    placeholderData: keepPreviousData,
+    gcTime: CACHE_TIME_MS,
+    staleTime: Infinity,
     meta: { isEphemeral: true },
     queryFn: () => tile && loadThumbnailPaths(fileStore, tile),
   }).data;

@@ -2,7 +2,7 @@ import type { LatLng } from '@okolo/map-core/geo';
 import type { SearchResult } from '@okolo/map-core/search';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useSearch } from '../../../api/search';
 import {
   EmptyState,
@@ -11,6 +11,7 @@ import {
   Sheet,
 } from '../../../components/common';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
+import { spacing } from '../../../styles';
 import { ResultRow } from '../../search/components/ResultRow';
 
 const TYPING_DELAY_MS = 150;
@@ -37,9 +38,13 @@ export function LocalitySearchSheet({
         autoFocus
         value={text}
         placeholder={t('picker.search')}
+        style={styles.field}
         onChangeText={setText}
       />
-      <ScrollView keyboardShouldPersistTaps="handled">
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.results}
+      >
         {query === '' ? (
           <EmptyState
             icon="earth-outline"
@@ -72,3 +77,8 @@ export function LocalitySearchSheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  field: { marginHorizontal: spacing.lg },
+  results: { paddingHorizontal: spacing.lg },
+});

@@ -1,5 +1,5 @@
 import type { DisplayName } from '@okolo/map-core/names';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getErrorMessage } from '../../../api/apiError';
@@ -13,10 +13,9 @@ import {
 import { useFormatters } from '../../../hooks/useFormatters';
 import { defineStyles, radius, spacing } from '../../../styles';
 import type { AreaEstimate, MeasuredArea } from '../hooks/useAreaEstimate';
-import { useGetFailureMessage } from '../hooks/useFailureMessage';
+import { useGetFailureMessage } from '../hooks/useGetFailureMessage';
 import { AreaTitle } from './AreaTitle';
 
-/** Every state has the same height, because a change would resize the map and with it the selection. */
 const DETAILS_HEIGHT = 66;
 
 function SizeFigures({ estimate }: { estimate: MeasuredArea }): ReactElement {
@@ -24,16 +23,16 @@ function SizeFigures({ estimate }: { estimate: MeasuredArea }): ReactElement {
   const styles = useStyles();
   const { formatFileSize } = useFormatters();
   const figures = [
-    { label: t('picker.downloadSize'), sizeBytes: estimate.downloadBytes },
-    { label: t('picker.installedSize'), sizeBytes: estimate.unpackedBytes },
-    { label: t('picker.freeSpace'), sizeBytes: estimate.freeBytes },
+    { label: t('picker.downloadSize'), size: formatFileSize(estimate.downloadBytes) },
+    { label: t('picker.installedSize'), size: `~${formatFileSize(estimate.installedBytes)}` },
+    { label: t('picker.freeSpace'), size: formatFileSize(estimate.freeBytes) },
   ];
   return (
     <View style={styles.figures}>
-      {figures.map(({ label, sizeBytes }) => (
+      {figures.map(({ label, size }) => (
         <View key={label} accessible style={styles.figure}>
           <AppText variant="bodyStrong" isNumeric numberOfLines={1}>
-            {formatFileSize(sizeBytes)}
+            {size}
           </AppText>
           <AppText variant="caption" color="onSurfaceVariant" numberOfLines={1}>
             {label}
@@ -129,6 +128,8 @@ export function SelectionPanel({
   const { t } = useTranslation(['offline', 'common']);
   const styles = useStyles();
   const { formatFileSize } = useFormatters();
+  // The panel never shrinks: each change of its height resizes the frame, which changes the estimate again.
+  const [minHeight, setMinHeight] = useState(0);
 
   function getAction(): Partial<ButtonProps> {
     switch (estimate.status) {
@@ -155,7 +156,12 @@ export function SelectionPanel({
   }
 
   return (
-    <View style={styles.panel}>
+    <View
+      style={[styles.panel, { minHeight }]}
+      onLayout={({ nativeEvent }) =>
+        setMinHeight(Math.floor(nativeEvent.layout.height))
+      }
+    >
       <View>
         <AreaTitle name={name} />
         <AppText variant="caption" color="onSurfaceVariant">
@@ -176,6 +182,7 @@ export function SelectionPanel({
 
 const useStyles = defineStyles(({ colors }) => ({
   panel: {
+    justifyContent: 'space-between',
     gap: spacing.md,
     padding: spacing.lg,
     paddingBottom: spacing.sm,

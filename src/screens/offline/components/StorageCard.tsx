@@ -3,20 +3,31 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, ProgressBar } from '../../../components/common';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useOfflineState } from '../../../offline/offlineRuntime';
+import type { MapLibraryState } from '../../../offline/storage/types';
 import { spacing } from '../../../styles';
-import { useFreeSpaceBytes } from '../hooks/useFreeSpace';
+import { useFreeSpaceBytes } from '../hooks/useFreeSpaceBytes';
 
 /** A few megabytes are an invisible share of a phone's storage. */
 const MINIMUM_VISIBLE_SHARE = 0.02;
 
 export function StorageCard({
-  usedBytes,
+  library,
 }: {
-  usedBytes: number;
+  library: MapLibraryState;
 }): ReactElement {
   const { t } = useTranslation('offline');
   const { formatFileSize } = useFormatters();
   const freeBytes = useFreeSpaceBytes();
+  const active = useOfflineState(state => state.activeDownload);
+  const usedBytes = library.areas.reduce(
+    (sum, { id, download }) =>
+      sum +
+      (download && active?.areaId === id
+        ? active.downloadedBytes
+        : (download?.downloadedBytes ?? 0)),
+    library.usedBytes,
+  );
   const share =
     usedBytes &&
     Math.max(

@@ -8,21 +8,21 @@ import { isConnectionError } from '../../../api/apiError';
 import { createAreaManifestQuery } from '../../../api/offline';
 import { useOfflineState } from '../../../offline/offlineRuntime';
 import {
+  estimateInstalledBytes,
   getRequiredSpaceBytes,
   planInstall,
   sumSizeBytes,
-  sumUnpackedBytes,
 } from '../../../offline/storage/installPlan';
 import type { DownloadFailureCode } from '../../../offline/storage/types';
 import { useIsOffline } from '../../../offline/useIsOffline';
-import { useFreeSpaceBytes } from './useFreeSpace';
+import { useFreeSpaceBytes } from './useFreeSpaceBytes';
 
 export interface MeasuredArea {
   status: 'measured';
   chunks: ChunkDescriptor[];
   /** Both sizes leave out what is already installed. */
   downloadBytes: number;
-  unpackedBytes: number;
+  installedBytes: number;
   requiredBytes: number;
   freeBytes: number;
 }
@@ -50,13 +50,13 @@ export function useAreaEstimate(bboxes: Bbox[] | null): AreaEstimate {
     return { status: 'refused', reason: refusal };
   }
   if (bboxes && data?.chunks && installedChunks && freeBytes !== undefined) {
-    const { addedChunks } = planInstall(installedChunks, bboxes, data.chunks);
+    const plan = planInstall(installedChunks, bboxes, data.chunks);
     return {
       status: 'measured',
       chunks: data.chunks,
-      downloadBytes: sumSizeBytes(addedChunks),
-      unpackedBytes: sumUnpackedBytes(addedChunks),
-      requiredBytes: getRequiredSpaceBytes(addedChunks),
+      downloadBytes: sumSizeBytes(plan.addedChunks),
+      installedBytes: estimateInstalledBytes(plan.addedChunks),
+      requiredBytes: getRequiredSpaceBytes(plan),
       freeBytes,
     };
   }

@@ -1,4 +1,4 @@
-import { createCorridorBboxes } from '@okolo/map-core/chunks';
+import { createCorridorBboxes, snapToCells } from '@okolo/map-core/chunks';
 import {
   createBboxAround,
   getBboxCenter,
@@ -53,7 +53,7 @@ export function useAreaSelection(
   const bbox = locality ? getLocalityBbox(locality) : frame;
   return {
     kind: locality ? 'locality' : 'frame',
-    bboxes: bbox && [bbox],
+    bboxes: bbox && snapToCells(bbox),
     name: feature && {
       nameLocal: feature.nameLocal,
       names: feature.names,

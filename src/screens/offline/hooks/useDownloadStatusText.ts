@@ -4,7 +4,7 @@ import type { ActiveDownload } from '../../../offline/downloads/DownloadQueue';
 import { useMissingPrerequisite } from '../../../offline/downloadSettings';
 import { useOfflineState } from '../../../offline/offlineRuntime';
 import type { AreaDownload } from '../../../offline/storage/types';
-import { useGetFailureMessage } from './useFailureMessage';
+import { useGetFailureMessage } from './useGetFailureMessage';
 
 /** Seconds are rounded up to this step, so that the estimate does not tick. */
 const SECONDS_STEP = 5;
