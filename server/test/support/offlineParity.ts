@@ -59,8 +59,8 @@ export async function listRouteDifferences(
       (await router.computeRoutes(request)).routes[0],
     );
     if (routes) {
- connectedRequests.push(request);
-}
+      connectedRequests.push(request);
+    }
     if (online !== offline) {
       differences.push({ request, online, offline });
     }

@@ -66,11 +66,17 @@ export function estimateInstalledBytes(chunks: ChunkDescriptor[]): number {
 }
 
 /** Free space needed at the peak of an install, for which `stagedChunks` are already unpacked. */
-export function getRequiredSpaceBytes({ addedChunks, removedChunks }: InstallPlan, stagedChunks: ChunkDescriptor[] = []): number {
+export function getRequiredSpaceBytes(
+  { addedChunks, removedChunks }: InstallPlan,
+  stagedChunks: ChunkDescriptor[] = [],
+): number {
   const addedBytes = sumUnpackedBytes(addedChunks);
   const growthBytes = Math.max(0, addedBytes - sumUnpackedBytes(removedChunks));
   return (
-    addedBytes * (1 + WRITE_AHEAD_LOG_RATIO) + growthBytes * INDEX_SIZE_RATIO - sumUnpackedBytes(stagedChunks) + FREE_SPACE_RESERVE_BYTES
+    addedBytes * (1 + WRITE_AHEAD_LOG_RATIO) +
+    growthBytes * INDEX_SIZE_RATIO -
+    sumUnpackedBytes(stagedChunks) +
+    FREE_SPACE_RESERVE_BYTES
   );
 }
 

@@ -23,8 +23,14 @@ function SizeFigures({ estimate }: { estimate: MeasuredArea }): ReactElement {
   const styles = useStyles();
   const { formatFileSize } = useFormatters();
   const figures = [
-    { label: t('picker.downloadSize'), size: formatFileSize(estimate.downloadBytes) },
-    { label: t('picker.installedSize'), size: `~${formatFileSize(estimate.installedBytes)}` },
+    {
+      label: t('picker.downloadSize'),
+      size: formatFileSize(estimate.downloadBytes),
+    },
+    {
+      label: t('picker.installedSize'),
+      size: `~${formatFileSize(estimate.installedBytes)}`,
+    },
     { label: t('picker.freeSpace'), size: formatFileSize(estimate.freeBytes) },
   ];
   return (
