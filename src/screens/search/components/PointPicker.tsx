@@ -79,7 +79,7 @@ export function PointPicker({
               ? getName(result)
               : { primary: formatCoordinates(point), secondary: null }
           }
-          variant="title"
+          variant="heading"
           numberOfLines={1}
           style={styles.name}
         />
@@ -119,5 +119,5 @@ const useStyles = defineStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   // Two lines are reserved, so that the map keeps its size when a second name appears.
-  name: { height: 64, justifyContent: 'center' },
+  name: { minHeight: 56, justifyContent: 'center' },
 }));
