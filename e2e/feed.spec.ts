@@ -9,6 +9,8 @@ import {
   SAMPLE_CLIP_PATH,
 } from './support/posts';
 
+test.use({ hasBaseMap: false });
+
 async function listOwnPosts(user) {
   return (await user.callApi('GET', `/users/${user.account.id}/posts`)).items;
 }

@@ -4,6 +4,8 @@ import { openComposer } from '../support/posts';
 const HOUR_MS = 3_600_000;
 const location = { lat: 12.3, lng: 45.6 };
 
+test.use({ hasBaseMap: false });
+
 test('a pulse note leaves Nearby after 24 hours', async ({ app, page }) => {
   const user = await app.launchSignedIn({ device: { location } });
   await openComposer(app, 'Dolphins by the pier');

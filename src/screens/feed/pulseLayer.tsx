@@ -5,23 +5,28 @@ import {
 } from '@okolo/map-core/geo';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { usePulses } from '../../api/feeds';
 import { listPagedItems } from '../../api/paging';
-import { usePost, type Post } from '../../api/posts';
-import { Chip, IconButton, isAccessError } from '../../components/common';
+import type { Post } from '../../api/posts';
+import { AppText, Chip } from '../../components/common';
 import type { MapPin, MapViewport } from '../../components/map';
-import { PersonRow, PostCard, PostSheets } from '../../components/social';
+import { PersonRow } from '../../components/social';
+import { usePostDistance } from '../../components/social/usePostDistance';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useNow } from '../../hooks/useNow';
 import { useAppNavigation } from '../../navigation/types';
-import { spacing } from '../../styles';
+import { PreviewCard } from '../map/components/PreviewCard';
 import { SheetList } from '../map/components/SheetList';
 import { SheetTitle } from '../map/components/SheetTitle';
 import { defineMapLayer, type LayerContent } from '../map/layers/types';
-import { clearSelection, setSelection, useMapStore } from '../map/mapStore';
+import { setSelection, useMapStore } from '../map/mapStore';
 
 const EXPIRY_CHECK_INTERVAL_MS = 30_000;
 const MINIMUM_SEARCH_RADIUS_M = 1000;
+
+interface PulsePin extends MapPin {
+  post: Post;
+}
 
 /** A note's pin is up to 177 m from its author, so a street-level view alone would miss notes written in it. */
 function getSearchBbox({ bbox, center }: MapViewport): Bbox {
@@ -32,7 +37,8 @@ function getSearchBbox({ bbox, center }: MapViewport): Bbox {
     : bbox;
 }
 
-function createPulsePins({ id, location, author, createdAt }: Post): MapPin[] {
+function createPulsePins(post: Post): PulsePin[] {
+  const { id, location, author, createdAt } = post;
   const priority = Date.parse(createdAt);
   return location
     ? [
@@ -43,12 +49,13 @@ function createPulsePins({ id, location, author, createdAt }: Post): MapPin[] {
           color: 'coral',
           title: author.displayName,
           priority,
+          post,
         },
       ]
     : [];
 }
 
-function usePulseContent(viewport: MapViewport): LayerContent {
+function usePulseContent(viewport: MapViewport): LayerContent<PulsePin> {
   const { data, isError, refetch } = usePulses(getSearchBbox(viewport));
   const now = useNow(EXPIRY_CHECK_INTERVAL_MS);
   const pins = useMemo(
@@ -61,22 +68,31 @@ function usePulseContent(viewport: MapViewport): LayerContent {
   return { pins, retry: isError ? refetch : null };
 }
 
-function PulsePreviewCard({ pin }: { pin: MapPin }): ReactElement {
-  const { t } = useTranslation();
-  const { data: post, error } = usePost(pin.id);
+function PulsePreviewCard({
+  pin: { post, location },
+}: {
+  pin: PulsePin;
+}): ReactElement {
+  const navigation = useAppNavigation();
+  const { t } = useTranslation('feed');
+  const { formatRelativeTime } = useFormatters();
   return (
-    <PostSheets onPostRemoved={clearSelection}>
-      <View style={styles.preview}>
-        <IconButton
-          icon="close"
-          variant="filled"
-          label={t('close')}
-          onPress={clearSelection}
-          style={styles.closeButton}
-        />
-        {post && !isAccessError(error) && <PostCard post={post} />}
-      </View>
-    </PostSheets>
+    <PreviewCard
+      name={{ primary: t('composer.kinds.pulse'), secondary: null }}
+      location={location}
+      onOpen={() => navigation.navigate('Post', { postId: post.id })}
+    >
+      <AppText variant="caption" color="onSurfaceVariant">
+        {[
+          post.author.displayName,
+          usePostDistance(post),
+          formatRelativeTime(post.createdAt),
+        ]
+          .filter(Boolean)
+          .join(' · ')}
+      </AppText>
+      <AppText numberOfLines={3}>{post.text}</AppText>
+    </PreviewCard>
   );
 }
 
@@ -124,16 +140,11 @@ function PulseList(): ReactElement {
   );
 }
 
-export const pulseLayer = defineMapLayer({
+export const pulseLayer = defineMapLayer<PulsePin>({
   id: 'pulse',
   icon: 'pulse-outline',
   selectedIcon: 'pulse',
   useContent: usePulseContent,
   PreviewCard: PulsePreviewCard,
   browser: { Header: PulseHeader, List: PulseList },
-});
-
-const styles = StyleSheet.create({
-  preview: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-  closeButton: { alignSelf: 'flex-end', marginBottom: -spacing.xs },
 });
