@@ -44,7 +44,7 @@ export function Arrow({
         d={ARROWHEAD_PATH}
         fill={tint}
         strokeWidth={2}
-        transform={`translate(${headX} ${headY}) rotate(${headAngle})`}
+        transform={`translate(${headX} ${headY}) rotate(${headAngle}) scale(${shape.headScale ?? 1})`}
       />
     </G>
   );

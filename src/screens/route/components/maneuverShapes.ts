@@ -6,6 +6,7 @@ export interface ArrowShape {
   path: string;
   /** The base of the arrowhead, and its angle clockwise from up. */
   head: [x: number, y: number, angle: number];
+  headScale?: number;
   /** The road that is not taken. */
   backgroundPath?: string;
   isMirrored?: boolean;
@@ -67,7 +68,7 @@ const EXIT_ANGLES: Record<TurnDirection, number> = {
 };
 const RING_CENTER = 24;
 const RING_RADIUS = 8;
-const EXIT_RADIUS = 14;
+const EXIT_RADIUS = 15.5;
 
 function getTurnShape(direction: TurnDirection, drivingSide: Side): ArrowShape {
   return direction === 'uturn'
@@ -92,6 +93,7 @@ function createRoundaboutShape(
   return {
     path: `M${RING_CENTER} 44V${entryY}A${arc} ${angle < 0 ? 1 : 0} 0 ${getExitPoint(RING_RADIUS)}L${getExitPoint(EXIT_RADIUS)}`,
     head: [...getExitPoint(EXIT_RADIUS), angle],
+    headScale: 0.75,
     backgroundPath: `M${RING_CENTER} ${entryY}a${arc} 1 1 0.01 0`,
     isMirrored,
   };
