@@ -50,9 +50,14 @@ test('location picker', async ({ app }) => {
 
 test('search in a downloaded area', async ({ app }) => {
   await app.launchSignedIn();
-  await new OfflineDriver(app).downloadSampleTown();
+  const offline = new OfflineDriver(app);
+  await offline.openList();
+  // The local name is displayed in every language.
+  await offline.chooseLocality('მზიანი');
+  await offline.downloadButton.click();
+  await offline.waitUntilInstalled();
+  await app.goBack();
   await app.setAirplaneMode(true);
-  await app.restart();
   await openSearch(app, 'rustaveli 6');
   await getResultRows(app).first().waitFor();
   await app.captureScreen('search-offline');
