@@ -151,19 +151,29 @@ export class AStarSearch {
     return cell;
   }
 
-  private relax(
-    cell: VisitedCell,
-    vertex: number,
-    cost: number,
-    parent: number,
-  ): void {
-    const label = cell.firstLabel + vertex;
-    if (cost < this.costs[label]) {
-      this.costs[label] = cost;
-      this.parents[label] = parent;
-      this.queue.push(label, cost, cost + cell.estimateCost(vertex));
-    } else if (cost === this.costs[label] && parent < this.parents[label]) {
-      this.parents[label] = parent;
+  /** Many vertices have one arc, and are passed through without queueing. */
+  private relax(cell: VisitedCell, firstVertex: number, firstCost: number, firstParent: number): void {
+    const { costs, parents } = this;
+    const { firstArcs, arcTargets, arcCosts } = cell.graph;
+    let vertex = firstVertex;
+    let cost = firstCost;
+    let parent = firstParent;
+    let label = cell.firstLabel + vertex;
+    while (cost < costs[label]) {
+      costs[label] = cost;
+      parents[label] = parent;
+      const arc = firstArcs[vertex];
+      if (firstArcs[vertex + 1] !== arc + 1 || cell.goalsByVertex?.has(vertex)) {
+        this.queue.push(label, cost, cost + cell.estimateCost(vertex));
+        return;
+      }
+      cost += arcCosts[arc] + (cell.surchargesByVertex?.get(vertex) ?? 0);
+      vertex = arcTargets[arc];
+      parent = label;
+      label = cell.firstLabel + vertex;
+    }
+    if (cost === costs[label] && parent < parents[label]) {
+      parents[label] = parent;
     }
   }
 

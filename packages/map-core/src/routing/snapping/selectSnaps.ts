@@ -7,7 +7,6 @@
  */
 import {
   getVertexKey,
-  listAdjacent,
   predecessors,
   successors,
   type CellVertex,
@@ -22,7 +21,7 @@ import { findSnaps, listArrivals, listDepartures, type Snap } from './snap';
 const SEARCH_RADII_M = [25, 250, 1000];
 /** How much further than the nearest road its substitute may be. */
 const MAXIMUM_SUBSTITUTE_OFFSET_M = 200;
-const MAXIMUM_ENCLAVE_VERTEX_COUNT = 300;
+const MAXIMUM_ENCLAVE_VERTEX_COUNT = 200;
 
 /** The keys of all vertices that a flood fill reached, or null when it did not end within the limit. */
 type Enclave = Set<number> | null;
@@ -44,16 +43,19 @@ async function findEnclave(
   const keys = new Set(starts.map(getVertexKey));
   for (let index = 0; index < queue.length; index++) {
     const from = queue[index];
-    const border = traversal.findBorder(from);
-    if (
-      keys.size > MAXIMUM_ENCLAVE_VERTEX_COUNT ||
-      (border && !(await roadGraph.loadCellGraph(border.neighbourId)))
-    ) {
+    if (keys.size > MAXIMUM_ENCLAVE_VERTEX_COUNT) {
       return null;
     }
-    for (const next of border
-      ? await listAdjacent(roadGraph, traversal, from)
-      : traversal.listWithinCell(from)) {
+    let adjacent = traversal.listWithinCell(from);
+    const border = adjacent.length === 0 && traversal.findBorder(from);
+    if (border) {
+      const neighbour = await roadGraph.loadCellGraph(border.neighbourId);
+      if (!neighbour) {
+        return null;
+      }
+      adjacent = traversal.listAcrossBorder(from, border, neighbour);
+    }
+    for (const next of adjacent) {
       if (keys.size < keys.add(getVertexKey(next)).size) {
         queue.push(next);
       }

@@ -5,12 +5,14 @@
  * No path joins two components, so one search serves the n-th landmark of all of them.
  */
 import {
+  BEARING_STEP_COUNT,
   buildCellGraph,
   encodeLandmarkTable,
   getCostModel,
   getLngScale,
   groupIndexesByValue,
   type CellGraph,
+  type CostModel,
   type RoadCell,
   type TravelMode,
 } from '@okolo/map-core/routing';
@@ -25,10 +27,10 @@ import {
 } from './flatGraph';
 
 const LANDMARK_COUNTS: Record<TravelMode, number> = {
-  car: 20,
-  motorbike: 20,
+  car: 24,
+  motorbike: 24,
   bicycle: 8,
-  foot: 10,
+  foot: 12,
 };
 const HUB_POSITIONS = [0.3, 0.5, 0.7];
 /** A search exhausts a smaller component quickly without landmarks. */
@@ -36,6 +38,15 @@ const MINIMUM_COMPONENT_SIZE = 100;
 const MAXIMUM_VALUE = 0xffff;
 /** The table's range relative to the longest round trip from a hub. Larger costs saturate, which only weakens the bound. */
 const RANGE_FACTOR = 2;
+
+/**
+ * Lower costs still give lower bounds. Without the U-turn penalty the bounds are tighter, because
+ * they no longer depend on whether a destination's road happens to face the landmark.
+ */
+function createLandmarkModel(mode: TravelMode): CostModel {
+  const model = getCostModel(mode);
+  return { ...model, turnPenalties: model.turnPenalties.with(BEARING_STEP_COUNT / 2, 0) };
+}
 
 /** `lat, lng` pairs by vertex. */
 function listVertexCoordinates(
@@ -125,7 +136,8 @@ export function buildLandmarks(
   cells: RoadCell[],
   mode: TravelMode,
 ): Uint8Array[] {
-  const graphs = cells.map(cell => buildCellGraph(cell, getCostModel(mode)));
+  const model = createLandmarkModel(mode);
+  const graphs = cells.map(cell => buildCellGraph(cell, model));
   const vertexCount = graphs.reduce(
     (count, graph) => count + graph.vertexCount,
     0,
