@@ -29,7 +29,7 @@ import {
 const LANDMARK_COUNTS: Record<TravelMode, number> = {
   car: 24,
   motorbike: 24,
-  bicycle: 8,
+  bicycle: 10,
   foot: 12,
 };
 const HUB_POSITIONS = [0.3, 0.5, 0.7];
