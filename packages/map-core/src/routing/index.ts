@@ -24,6 +24,10 @@ export {
   NO_VERTEX,
   type CellGraph,
 } from './graph/cellGraph';
-export { getCostModel, getTurnDegrees, type CostModel } from './graph/costModel';
+export {
+  getCostModel,
+  getTurnDegrees,
+  type CostModel,
+} from './graph/costModel';
 export { encodeLandmarkTable } from './graph/landmarkTable';
 export { BucketQueue } from './search/BucketQueue';

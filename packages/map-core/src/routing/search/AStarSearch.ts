@@ -152,7 +152,12 @@ export class AStarSearch {
   }
 
   /** Many vertices have one arc, and are passed through without queueing. */
-  private relax(cell: VisitedCell, firstVertex: number, firstCost: number, firstParent: number): void {
+  private relax(
+    cell: VisitedCell,
+    firstVertex: number,
+    firstCost: number,
+    firstParent: number,
+  ): void {
     const { costs, parents } = this;
     const { firstArcs, arcTargets, arcCosts } = cell.graph;
     let vertex = firstVertex;
@@ -163,7 +168,10 @@ export class AStarSearch {
       costs[label] = cost;
       parents[label] = parent;
       const arc = firstArcs[vertex];
-      if (firstArcs[vertex + 1] !== arc + 1 || cell.goalsByVertex?.has(vertex)) {
+      if (
+        firstArcs[vertex + 1] !== arc + 1 ||
+        cell.goalsByVertex?.has(vertex)
+      ) {
         this.queue.push(label, cost, cost + cell.estimateCost(vertex));
         return;
       }

@@ -45,7 +45,10 @@ const RANGE_FACTOR = 2;
  */
 function createLandmarkModel(mode: TravelMode): CostModel {
   const model = getCostModel(mode);
-  return { ...model, turnPenalties: model.turnPenalties.with(BEARING_STEP_COUNT / 2, 0) };
+  return {
+    ...model,
+    turnPenalties: model.turnPenalties.with(BEARING_STEP_COUNT / 2, 0),
+  };
 }
 
 /** `lat, lng` pairs by vertex. */
