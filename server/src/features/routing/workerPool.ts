@@ -39,6 +39,7 @@ const workerPool: ResourceDefinition<
       concurrentTasksPerWorker: TASKS_PER_WORKER,
       // A worker that exits loses its cached cells.
       idleTimeout: Infinity,
+      recordTiming: false,
       // Blocking between tasks would keep the worker from noticing a closed database connection.
       atomics: 'disabled',
     });

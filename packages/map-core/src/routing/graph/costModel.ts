@@ -73,6 +73,8 @@ export interface CostModel extends ModeCosts {
   mode: TravelMode;
   modeIndex: number;
   isMotorised: boolean;
+  /** A U-turn helps only to get around a restriction, and none binds a pedestrian. */
+  reversesAtJunctions: boolean;
   /** Cyclists and pedestrians pay no toll. */
   relevantFlags: number;
   avoidedFlags: number;
@@ -173,6 +175,7 @@ export function getCostModel(
     mode,
     modeIndex,
     isMotorised,
+    reversesAtJunctions: mode !== 'foot',
     relevantFlags,
     avoidedFlags,
     minimumCostPerM: getCostPerM(costs.topSpeedKmh),

@@ -112,7 +112,8 @@ export function buildArcs(
     edgeLabels,
     bordersByNode,
   } = cell;
-  const { turnDurations, turnPenalties, zonePenalties, isMotorised } = model;
+  const { turnDurations, turnPenalties, zonePenalties, reversesAtJunctions } =
+    model;
   const { zones, roadClasses, flags } = roadCosts;
   const { delaysS, accesses, bannedExits } = decodeEdgeEnds(
     cell,
@@ -142,7 +143,8 @@ export function buildArcs(
     const access = accesses[entry];
     const isBlocked = access === Access.None;
     const isJunction = roadCount > 2;
-    const canReverse = roadCount !== 2 || isBlocked || !isMotorised;
+    const canReverse =
+      roadCount === 1 || isBlocked || (isJunction && reversesAtJunctions);
     const topRoadClass = topRoadClasses[node];
     const mustYield =
       isJunction &&

@@ -30,7 +30,7 @@ const LANDMARK_COUNTS: Record<TravelMode, number> = {
   car: 24,
   motorbike: 24,
   bicycle: 10,
-  foot: 12,
+  foot: 16,
 };
 const HUB_POSITIONS = [0.3, 0.5, 0.7];
 /** A search exhausts a smaller component quickly without landmarks. */
@@ -40,13 +40,14 @@ const MAXIMUM_VALUE = 0xffff;
 const RANGE_FACTOR = 2;
 
 /**
- * Lower costs still give lower bounds. Without the U-turn penalty the bounds are tighter, because
+ * Lower costs still give lower bounds. With free U-turns the bounds are tighter, because
  * they no longer depend on whether a destination's road happens to face the landmark.
  */
 function createLandmarkModel(mode: TravelMode): CostModel {
   const model = getCostModel(mode);
   return {
     ...model,
+    reversesAtJunctions: true,
     turnPenalties: model.turnPenalties.with(BEARING_STEP_COUNT / 2, 0),
   };
 }
