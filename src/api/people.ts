@@ -7,6 +7,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { api, type Schema } from './httpClient';
+import { pagesQueryKey } from './pages';
 import { updatePagedItems, type PagedData } from './paging';
 import { removeCachedPosts } from './postCache';
 
@@ -70,6 +71,7 @@ export function useSetFollowed(): UseMutationResult<void, Error, FollowChange> {
         isFollowed: !change.isFollowed,
       }),
     onSuccess() {
+      void queryClient.invalidateQueries({ queryKey: pagesQueryKey });
       void queryClient.invalidateQueries({ queryKey: profilesQueryKey });
       void queryClient.invalidateQueries({
         queryKey: peopleListsQueryKey,

@@ -6,7 +6,7 @@ import {
   useSetConsent,
   useUpdateAccount,
 } from '../../api/account';
-import { ChoiceRow, SectionHeader, SwitchRow } from '../../components/common';
+import { ChoiceRow, ListRow, SectionHeader, SwitchRow } from '../../components/common';
 import { Screen, ScreenScroll } from '../../components/layout';
 import {
   useLanguage,
@@ -19,14 +19,17 @@ import {
   LANGUAGE_NAMES,
   type InterfaceLanguage,
 } from '../../i18n';
+import { useAppNavigation } from '../../navigation/types';
 import { CONSENT_ICONS } from '../auth/consentIcons';
 import { NameLanguageRow } from '../place/components/NameLanguageRow';
+import { SupportSection } from './components/SupportSection';
 
 const THEMES = ['system', 'light', 'dark'] as const;
 const UNIT_SYSTEMS = ['metric', 'imperial'] as const;
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation(['profile', 'auth']);
+  const navigation = useAppNavigation();
   const language = useLanguage();
   const unitSystem = useUnitSystem();
   const theme = useSettingsStore(settings => settings.theme);
@@ -88,7 +91,10 @@ export function SettingsScreen(): ReactElement {
               isGranted ? turnOnLocation() : setConsent('location', false)
             }
           />
+<ListRow icon="ban-outline" title={t('blocked.title')} onPress={() => navigation.navigate('BlockedPeople')} />
+<ListRow icon="phone-portrait-outline" title={t('sessions.title')} onPress={() => navigation.navigate('Sessions')} />
         </View>
+<SupportSection />
       </ScreenScroll>
     </Screen>
   );

@@ -1,5 +1,6 @@
 import type { LatLng } from '@okolo/map-core/geo';
 import type { ComponentType } from 'react';
+import { PeopleSearchSection } from '../people/components/PeopleSearchSection';
 
 export interface SearchSectionProps {
   /** Debounced, and never blank. */
@@ -8,4 +9,4 @@ export interface SearchSectionProps {
 }
 
 /** Results from outside the map, shown below the places. A section loads its own data, and renders null without any. */
-export const extraSections: ComponentType<SearchSectionProps>[] = [];
+export const extraSections: ComponentType<SearchSectionProps>[] = [PeopleSearchSection,];

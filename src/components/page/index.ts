@@ -1,0 +1,4 @@
+export * from './blockKinds';
+export * from './PageBlocks';
+export * from './QrCode';
+export * from './ShareLinkSheet';

@@ -1,0 +1,22 @@
+import type { IconName } from '../../components/common';
+import { i18n } from '../../i18n';
+import type { AppNavigation } from '../../navigation/types';
+import type { AccentName } from '../../styles';
+
+/** In display order. A group without rows is not shown. */
+export const PROFILE_GROUPS = ['travel', 'activity', 'account'] as const;
+
+interface ProfileRow {
+  group: (typeof PROFILE_GROUPS)[number];
+  icon: IconName;
+  accent?: AccentName;
+  getTitle(): string;
+  open(navigation: AppNavigation): void;
+}
+
+export const PROFILE_ROWS: ProfileRow[] = [
+  { group: 'travel', icon: 'bookmark-outline', accent: 'coral', getTitle: () => i18n.t('place:saved.title'), open: navigation => navigation.navigate('SavedPlaces') },
+  { group: 'travel', icon: 'cloud-download-outline', accent: 'teal', getTitle: () => i18n.t('offline:title'), open: navigation => navigation.navigate('OfflineMaps') },
+  { group: 'travel', icon: 'trail-sign-outline', accent: 'blue', getTitle: () => i18n.t('route:history.title'), open: navigation => navigation.navigate('TripHistory') },
+  { group: 'account', icon: 'settings-outline', getTitle: () => i18n.t('profile:settings.title'), open: navigation => navigation.navigate('Settings') },
+];
