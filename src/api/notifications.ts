@@ -1,4 +1,9 @@
-import { useMutation, useQuery, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+} from '@tanstack/react-query';
 import { api, type Schema } from './httpClient';
 import { usePagedQuery, type PagedQuery } from './paging';
 import { useSocketEvent } from './socket';
@@ -12,20 +17,29 @@ const unreadCountQueryKey = [...notificationsQueryKey, 'unreadCount'];
 export function useNotifications(): PagedQuery<Notification> {
   return usePagedQuery({
     queryKey: inboxQueryKey,
-    fetchPage: (cursor, signal) => api.get('/notifications', { query: { cursor }, signal }),
+    fetchPage: (cursor, signal) =>
+      api.get('/notifications', { query: { cursor }, signal }),
   });
 }
 
 /** Clears the badge at once. The open inbox keeps its highlights until it is next loaded. */
-export function useMarkNotificationsRead(): UseMutationResult<{ unreadCount: number }, Error, string> {
+export function useMarkNotificationsRead(): UseMutationResult<
+  { unreadCount: number },
+  Error,
+  string
+> {
   const queryClient = useQueryClient();
   return useMutation({
     // A failed request is repeated when the inbox is next seen.
     meta: { isErrorShownInline: true },
-    mutationFn: createdUntil => api.put('/notifications/read', { body: { createdUntil } }),
+    mutationFn: createdUntil =>
+      api.put('/notifications/read', { body: { createdUntil } }),
     onSuccess(result) {
       queryClient.setQueryData(unreadCountQueryKey, result);
-      void queryClient.invalidateQueries({ queryKey: inboxQueryKey, refetchType: 'none' });
+      void queryClient.invalidateQueries({
+        queryKey: inboxQueryKey,
+        refetchType: 'none',
+      });
     },
   });
 }

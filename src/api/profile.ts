@@ -1,4 +1,9 @@
-import { useMutation, useQueryClient, type QueryClient, type UseMutationResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  useQueryClient,
+  type QueryClient,
+  type UseMutationResult,
+} from '@tanstack/react-query';
 import { updateStoredAccount } from '../auth/sessionStore';
 import { usePlatform } from '../platform';
 import type { LocalMedia } from '../platform/media';
@@ -11,17 +16,26 @@ function refreshProfile(queryClient: QueryClient): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: ['people'] });
 }
 
-export function useUpdateProfile(): UseMutationResult<void, Error, { displayName: string; bio: string }> {
+export function useUpdateProfile(): UseMutationResult<
+  void,
+  Error,
+  { displayName: string; bio: string }
+> {
   const queryClient = useQueryClient();
   return useMutation({
     meta: { isErrorShownInline: true },
-    mutationFn: async body => updateStoredAccount(await api.patch('/account', { body })),
+    mutationFn: async body =>
+      updateStoredAccount(await api.patch('/account', { body })),
     onSuccess: () => refreshProfile(queryClient),
   });
 }
 
 /** Null removes the avatar. */
-export function useSetAvatar(): UseMutationResult<void, Error, LocalMedia | null> {
+export function useSetAvatar(): UseMutationResult<
+  void,
+  Error,
+  LocalMedia | null
+> {
   const platform = usePlatform();
   const queryClient = useQueryClient();
   return useMutation({

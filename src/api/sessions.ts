@@ -1,4 +1,10 @@
-import { useMutation, useQuery, useQueryClient, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { api, type Schema } from './httpClient';
 
 export type DeviceSession = Schema<'DeviceSession'>;
@@ -14,11 +20,18 @@ export function useSessions(): UseQueryResult<{ items: DeviceSession[] }> {
 }
 
 /** Without `sessionId` it ends every session except the current one. */
-export function useEndSessions(): UseMutationResult<void, Error, { sessionId?: string }> {
+export function useEndSessions(): UseMutationResult<
+  void,
+  Error,
+  { sessionId?: string }
+> {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: ({ sessionId }) =>
-      sessionId ? api.delete('/sessions/{sessionId}', { params: { sessionId } }) : api.delete('/sessions'),
-    onSettled: () => queryClient.invalidateQueries({ queryKey: sessionsQueryKey }),
+      sessionId
+        ? api.delete('/sessions/{sessionId}', { params: { sessionId } })
+        : api.delete('/sessions'),
+    onSettled: () =>
+      queryClient.invalidateQueries({ queryKey: sessionsQueryKey }),
   });
 }

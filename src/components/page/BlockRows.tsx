@@ -1,4 +1,8 @@
-import { formatWebUrl, getContactUrl, parseWebUrl } from '@okolo/map-core/pages';
+import {
+  formatWebUrl,
+  getContactUrl,
+  parseWebUrl,
+} from '@okolo/map-core/pages';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -13,24 +17,39 @@ interface BlockRowsProps<Kind> {
   onLinkPress?(): void;
 }
 
-export function ServiceRows({ block }: BlockRowsProps<'services'>): ReactElement {
+export function ServiceRows({
+  block,
+}: BlockRowsProps<'services'>): ReactElement {
   const styles = useStyles();
   return (
     <Card style={styles.services}>
       {block.services.map(({ title, description, priceLabel }, index) => (
         <View key={index} style={[styles.service, index > 0 && styles.divider]}>
           <View style={styles.serviceHeader}>
-            <AppText variant="bodyStrong" style={styles.serviceTitle}>{title}</AppText>
-            {priceLabel ? <AppText variant="bodyStrong" color="primary" isNumeric>{priceLabel}</AppText> : null}
+            <AppText variant="bodyStrong" style={styles.serviceTitle}>
+              {title}
+            </AppText>
+            {priceLabel ? (
+              <AppText variant="bodyStrong" color="primary" isNumeric>
+                {priceLabel}
+              </AppText>
+            ) : null}
           </View>
-          {description ? <AppText variant="caption" color="onSurfaceVariant">{description}</AppText> : null}
+          {description ? (
+            <AppText variant="caption" color="onSurfaceVariant">
+              {description}
+            </AppText>
+          ) : null}
         </View>
       ))}
     </Card>
   );
 }
 
-export function ContactRows({ block, onLinkPress }: BlockRowsProps<'contacts'>): ReactElement {
+export function ContactRows({
+  block,
+  onLinkPress,
+}: BlockRowsProps<'contacts'>): ReactElement {
   const { t } = useTranslation(['people', 'common']);
   const { copyText, openUrl } = useSystemActions();
   return (
@@ -45,14 +64,23 @@ export function ContactRows({ block, onLinkPress }: BlockRowsProps<'contacts'>):
             icon={CONTACT_ICONS[kind]}
             accent="green"
             title={formatWebUrl(value)}
-            subtitle={visibility === 'everyone' ? kindLabel : `${kindLabel} · ${t(`audiences.${visibility}`)}`}
+            subtitle={
+              visibility === 'everyone'
+                ? kindLabel
+                : `${kindLabel} · ${t(`audiences.${visibility}`)}`
+            }
             hasDivider={index < block.contacts.length - 1}
             onPress={() => {
               onLinkPress?.();
               return url ? openUrl(url) : copyText(value);
             }}
             trailing={
-              <IconButton icon="copy-outline" color="onSurfaceVariant" label={`${t('common:copy')}: ${value}`} onPress={() => copyText(value)} />
+              <IconButton
+                icon="copy-outline"
+                color="onSurfaceVariant"
+                label={`${t('common:copy')}: ${value}`}
+                onPress={() => copyText(value)}
+              />
             }
           />
         );
@@ -61,7 +89,10 @@ export function ContactRows({ block, onLinkPress }: BlockRowsProps<'contacts'>):
   );
 }
 
-export function LinkRows({ block, onLinkPress }: BlockRowsProps<'links'>): ReactElement {
+export function LinkRows({
+  block,
+  onLinkPress,
+}: BlockRowsProps<'links'>): ReactElement {
   const { openUrl } = useSystemActions();
   return (
     <View>
@@ -87,7 +118,15 @@ export function LinkRows({ block, onLinkPress }: BlockRowsProps<'links'>): React
 const useStyles = defineStyles(({ colors }) => ({
   services: { gap: 0, paddingVertical: spacing.xs },
   service: { gap: 2, paddingVertical: spacing.md },
-  serviceHeader: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.md },
+  serviceHeader: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
   serviceTitle: { flexShrink: 1 },
-  divider: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.outline },
+  divider: {
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.outline,
+  },
 }));

@@ -19,7 +19,10 @@ interface PageBlocksProps {
   onLinkPress?(): void;
 }
 
-function renderContent(block: PageBlock, onLinkPress?: () => void): ReactElement {
+function renderContent(
+  block: PageBlock,
+  onLinkPress?: () => void,
+): ReactElement {
   switch (block.kind) {
     case 'text':
       return <AppText selectable>{block.text}</AppText>;
@@ -35,17 +38,34 @@ function renderContent(block: PageBlock, onLinkPress?: () => void): ReactElement
 }
 
 /** Loads and shows a page's blocks. Its parent scrolls, and supplies the screen margin. */
-export function PageBlocks({ owner, previewAudience, emptyContent = null, onLinkPress }: PageBlocksProps): ReactNode {
+export function PageBlocks({
+  owner,
+  previewAudience,
+  emptyContent = null,
+  onLinkPress,
+}: PageBlocksProps): ReactNode {
   const { t } = useTranslation('people');
-  const { data, error, isFetching, refetch } = usePageBlocks(owner, previewAudience);
+  const { data, error, isFetching, refetch } = usePageBlocks(
+    owner,
+    previewAudience,
+  );
 
   function getHeading({ kind, title }: PageBlock): string {
-    return title || (kind === 'text' || kind === 'gallery' ? '' : t(`blocks.${kind}.name`));
+    return (
+      title ||
+      (kind === 'text' || kind === 'gallery' ? '' : t(`blocks.${kind}.name`))
+    );
   }
 
   if (!data || isAccessError(error)) {
     return error && !isFetching ? (
-      <Banner tone="warning" icon="refresh" title={t('blocksUnavailable')} message={getErrorMessage(error)} onPress={refetch} />
+      <Banner
+        tone="warning"
+        icon="refresh"
+        title={t('blocksUnavailable')}
+        message={getErrorMessage(error)}
+        onPress={refetch}
+      />
     ) : (
       <Skeleton height={120} borderRadius={radius.card} />
     );
@@ -57,7 +77,11 @@ export function PageBlocks({ owner, previewAudience, emptyContent = null, onLink
     <View style={styles.blocks}>
       {data.items.map(block => (
         <View key={block.id} style={styles.block}>
-          {getHeading(block) ? <AppText role="heading" variant="heading">{getHeading(block)}</AppText> : null}
+          {getHeading(block) ? (
+            <AppText role="heading" variant="heading">
+              {getHeading(block)}
+            </AppText>
+          ) : null}
           {renderContent(block, onLinkPress)}
         </View>
       ))}

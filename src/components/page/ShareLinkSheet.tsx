@@ -16,7 +16,12 @@ interface ShareLinkSheetProps {
 }
 
 /** A link as a QR code, with Copy and Share. Mount it to open it. */
-export function ShareLinkSheet({ title, url, message, onClose }: ShareLinkSheetProps): ReactElement {
+export function ShareLinkSheet({
+  title,
+  url,
+  message,
+  onClose,
+}: ShareLinkSheetProps): ReactElement {
   const { t } = useTranslation(['people', 'common']);
   const { copyText, shareText } = useSystemActions();
   return (
@@ -26,14 +31,28 @@ export function ShareLinkSheet({ title, url, message, onClose }: ShareLinkSheetP
       onClose={onClose}
       footer={
         <>
-          <Button label={t('share.send')} icon="share-outline" onPress={() => shareText(message ? `${message}\n${url}` : url)} />
-          <Button label={t('share.copy')} icon="copy-outline" variant="secondary" onPress={() => copyText(url)} />
+          <Button
+            label={t('share.send')}
+            icon="share-outline"
+            onPress={() => shareText(message ? `${message}\n${url}` : url)}
+          />
+          <Button
+            label={t('share.copy')}
+            icon="copy-outline"
+            variant="secondary"
+            onPress={() => copyText(url)}
+          />
         </>
       }
     >
       <Card variant="hero" style={styles.card}>
         <QrCode value={url} />
-        <AppText variant="bodyStrong" color="onInverseSurface" isCentered selectable>
+        <AppText
+          variant="bodyStrong"
+          color="onInverseSurface"
+          isCentered
+          selectable
+        >
           {formatWebUrl(url)}
         </AppText>
       </Card>

@@ -3,7 +3,10 @@ import type { BlockKind } from '../../api/pages';
 import type { AccentName } from '../../styles';
 import type { IconName } from '../common';
 
-export const BLOCK_ICONS: Record<BlockKind, { icon: IconName; accent: AccentName }> = {
+export const BLOCK_ICONS: Record<
+  BlockKind,
+  { icon: IconName; accent: AccentName }
+> = {
   text: { icon: 'document-text-outline', accent: 'blue' },
   gallery: { icon: 'images-outline', accent: 'pink' },
   services: { icon: 'pricetags-outline', accent: 'amber' },

@@ -25,8 +25,20 @@ export const admin = {
     note: 'Note for the audit log (optional)',
     empty: 'No open reports',
     emptyMessage: 'Anything that people report will appear here.',
-    restore: { action: 'Restore', title: 'Restore this item?', message: 'Its reports will be closed, and everyone will be able to see it.', done: 'Restored' },
-    remove: { action: 'Remove', title: 'Remove this item?', message: "It will be removed for everyone, and its author will be told. This can't be undone.", done: 'Removed' },
+    restore: {
+      action: 'Restore',
+      title: 'Restore this item?',
+      message:
+        'Its reports will be closed, and everyone will be able to see it.',
+      done: 'Restored',
+    },
+    remove: {
+      action: 'Remove',
+      title: 'Remove this item?',
+      message:
+        "It will be removed for everyone, and its author will be told. This can't be undone.",
+      done: 'Removed',
+    },
   },
   audit: {
     title: 'Audit log',

@@ -16,7 +16,12 @@ export const people = {
     following: { title: 'Following', empty: 'Not following anyone yet' },
     findPeople: 'Find people',
   },
-  share: { title: 'Share page', send: 'Share link', copy: 'Copy link', qrCode: 'QR code of the link' },
+  share: {
+    title: 'Share page',
+    send: 'Share link',
+    copy: 'Copy link',
+    qrCode: 'QR code of the link',
+  },
   editProfile: {
     title: 'Name, photo and bio',
     name: 'Name',
@@ -34,17 +39,47 @@ export const people = {
     me: 'Nobody else sees it',
   },
   blocks: {
-    text: { name: 'Text', description: 'A story or an announcement', titlePlaceholder: 'About' },
-    gallery: { name: 'Gallery', description: 'Photos of work and places', titlePlaceholder: 'Recent work' },
-    services: { name: 'Services', description: 'What you offer, with prices', titlePlaceholder: 'Services' },
-    contacts: { name: 'Contacts', description: 'You choose who sees each one', titlePlaceholder: 'Contacts' },
-    links: { name: 'Links', description: 'Sites, portfolios and social pages', titlePlaceholder: 'Links' },
+    text: {
+      name: 'Text',
+      description: 'A story or an announcement',
+      titlePlaceholder: 'About',
+    },
+    gallery: {
+      name: 'Gallery',
+      description: 'Photos of work and places',
+      titlePlaceholder: 'Recent work',
+    },
+    services: {
+      name: 'Services',
+      description: 'What you offer, with prices',
+      titlePlaceholder: 'Services',
+    },
+    contacts: {
+      name: 'Contacts',
+      description: 'You choose who sees each one',
+      titlePlaceholder: 'Contacts',
+    },
+    links: {
+      name: 'Links',
+      description: 'Sites, portfolios and social pages',
+      titlePlaceholder: 'Links',
+    },
   },
   contacts: {
     kind: 'Type',
     visibility: 'Who can see it',
-    kinds: { phone: 'Phone', email: 'E-mail', messenger: 'Messenger', site: 'Website' },
-    fields: { phone: 'Phone number', email: 'E-mail address', messenger: 'Link or username', site: 'Web address' },
+    kinds: {
+      phone: 'Phone',
+      email: 'E-mail',
+      messenger: 'Messenger',
+      site: 'Website',
+    },
+    fields: {
+      phone: 'Phone number',
+      email: 'E-mail address',
+      messenger: 'Link or username',
+      site: 'Web address',
+    },
     invalid: {
       phone: 'Enter a number such as +995 555 01 02 03',
       email: 'Enter an address such as name@example.com',
@@ -64,7 +99,8 @@ export const people = {
     moveDown: 'Move down',
     moved: 'Moved to position {{position}} of {{total}}',
     deleteTitle: 'Delete “{{title}}”?',
-    deleteMessage: 'The block and everything in it will be removed from the page.',
+    deleteMessage:
+      'The block and everything in it will be removed from the page.',
     photoCount_one: '{{count}} photo',
     photoCount_other: '{{count}} photos',
     previewAs: {
@@ -83,8 +119,16 @@ export const people = {
     pricePlaceholder: 'From €20 an hour',
     description: 'Details (optional)',
     linkTitle: 'Label (optional)',
-    item: { services: 'Service {{number}}', contacts: 'Contact {{number}}', links: 'Link {{number}}' },
-    add: { services: 'Add a service', contacts: 'Add a contact', links: 'Add a link' },
+    item: {
+      services: 'Service {{number}}',
+      contacts: 'Contact {{number}}',
+      links: 'Link {{number}}',
+    },
+    add: {
+      services: 'Add a service',
+      contacts: 'Add a contact',
+      links: 'Add a link',
+    },
   },
   notifications: {
     title: 'Notifications',

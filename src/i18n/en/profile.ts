@@ -2,12 +2,17 @@ export const profile = {
   points: 'Your points',
   pointsHint: '+5 each day you visit, +10 for a trip of 1 km or more',
   myPage: 'My page',
-  groups: { travel: 'Places and trips', activity: 'My activity', account: 'Account' },
+  groups: {
+    travel: 'Places and trips',
+    activity: 'My activity',
+    account: 'Account',
+  },
   blocked: {
     title: 'Blocked people',
     unblock: 'Unblock',
     unblockTitle: 'Unblock {{name}}?',
-    unblockMessage: "You'll see each other's pages and posts, and can exchange messages again.",
+    unblockMessage:
+      "You'll see each other's pages and posts, and can exchange messages again.",
     empty: "You haven't blocked anyone",
     emptyMessage: 'You can block someone from the menu on their page or post.',
   },

@@ -16,7 +16,12 @@ export const people = {
     following: { title: 'Подписки', empty: 'Подписок пока нет' },
     findPeople: 'Найти людей',
   },
-  share: { title: 'Поделиться страницей', send: 'Отправить ссылку', copy: 'Скопировать ссылку', qrCode: 'QR-код ссылки' },
+  share: {
+    title: 'Поделиться страницей',
+    send: 'Отправить ссылку',
+    copy: 'Скопировать ссылку',
+    qrCode: 'QR-код ссылки',
+  },
   editProfile: {
     title: 'Имя, фото и описание',
     name: 'Имя',
@@ -34,17 +39,47 @@ export const people = {
     me: 'Больше никто не увидит',
   },
   blocks: {
-    text: { name: 'Текст', description: 'Рассказ или объявление', titlePlaceholder: 'Коротко о главном' },
-    gallery: { name: 'Галерея', description: 'Фото работ и мест', titlePlaceholder: 'Новые работы' },
-    services: { name: 'Услуги', description: 'Что вы предлагаете и по какой цене', titlePlaceholder: 'Услуги' },
-    contacts: { name: 'Контакты', description: 'Вы решаете, кто видит каждый', titlePlaceholder: 'Контакты' },
-    links: { name: 'Ссылки', description: 'Сайты, портфолио и соцсети', titlePlaceholder: 'Ссылки' },
+    text: {
+      name: 'Текст',
+      description: 'Рассказ или объявление',
+      titlePlaceholder: 'Коротко о главном',
+    },
+    gallery: {
+      name: 'Галерея',
+      description: 'Фото работ и мест',
+      titlePlaceholder: 'Новые работы',
+    },
+    services: {
+      name: 'Услуги',
+      description: 'Что вы предлагаете и по какой цене',
+      titlePlaceholder: 'Услуги',
+    },
+    contacts: {
+      name: 'Контакты',
+      description: 'Вы решаете, кто видит каждый',
+      titlePlaceholder: 'Контакты',
+    },
+    links: {
+      name: 'Ссылки',
+      description: 'Сайты, портфолио и соцсети',
+      titlePlaceholder: 'Ссылки',
+    },
   },
   contacts: {
     kind: 'Тип',
     visibility: 'Кто видит',
-    kinds: { phone: 'Телефон', email: 'Эл. почта', messenger: 'Мессенджер', site: 'Сайт' },
-    fields: { phone: 'Номер телефона', email: 'Адрес эл. почты', messenger: 'Ссылка или ник', site: 'Адрес сайта' },
+    kinds: {
+      phone: 'Телефон',
+      email: 'Эл. почта',
+      messenger: 'Мессенджер',
+      site: 'Сайт',
+    },
+    fields: {
+      phone: 'Номер телефона',
+      email: 'Адрес эл. почты',
+      messenger: 'Ссылка или ник',
+      site: 'Адрес сайта',
+    },
     invalid: {
       phone: 'Введите номер, например +995 555 01 02 03',
       email: 'Введите адрес, например name@example.com',
@@ -85,8 +120,16 @@ export const people = {
     pricePlaceholder: 'От 20 € в час',
     description: 'Подробности (необязательно)',
     linkTitle: 'Подпись (необязательно)',
-    item: { services: 'Услуга {{number}}', contacts: 'Контакт {{number}}', links: 'Ссылка {{number}}' },
-    add: { services: 'Добавить услугу', contacts: 'Добавить контакт', links: 'Добавить ссылку' },
+    item: {
+      services: 'Услуга {{number}}',
+      contacts: 'Контакт {{number}}',
+      links: 'Ссылка {{number}}',
+    },
+    add: {
+      services: 'Добавить услугу',
+      contacts: 'Добавить контакт',
+      links: 'Добавить ссылку',
+    },
   },
   notifications: {
     title: 'Уведомления',
@@ -102,5 +145,7 @@ export const people = {
       contentRemoved: 'Модератор удалил вашу публикацию',
     },
   },
-  errors: { page_full: 'Страница заполнена. Удалите блок, чтобы добавить новый.' },
+  errors: {
+    page_full: 'Страница заполнена. Удалите блок, чтобы добавить новый.',
+  },
 };

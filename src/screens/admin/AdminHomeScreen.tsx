@@ -2,15 +2,22 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useModerationQueues } from '../../api/admin';
-import { AppText, Card, ListRow, QueryView, SectionHeader } from '../../components/common';
+import {
+  AppText,
+  Card,
+  ListRow,
+  QueryView,
+  SectionHeader,
+} from '../../components/common';
 import { Screen, ScreenScroll } from '../../components/layout';
 import { useFormatters } from '../../hooks/useFormatters';
-import type { ScreenProps } from '../../navigation/types';
+import { useAppNavigation } from '../../navigation/types';
 import { ADMIN_QUEUES, countWaitingItems } from './adminQueues';
 
-export function AdminHomeScreen({ navigation }: ScreenProps<'AdminHome'>): ReactElement {
+export function AdminHomeScreen(): ReactElement {
   const { t } = useTranslation('admin');
   const { formatNumber } = useFormatters();
+  const navigation = useAppNavigation();
   const query = useModerationQueues();
   return (
     <Screen title={t('title')}>
@@ -18,8 +25,12 @@ export function AdminHomeScreen({ navigation }: ScreenProps<'AdminHome'>): React
         {({ items: queues }) => (
           <ScreenScroll>
             <Card variant="hero">
-              <AppText variant="caption" color="onInverseSurfaceVariant">{t('waitingTotal')}</AppText>
-              <AppText variant="display" color="onInverseSurface" isNumeric>{formatNumber(countWaitingItems(queues))}</AppText>
+              <AppText variant="caption" color="onInverseSurfaceVariant">
+                {t('waitingTotal')}
+              </AppText>
+              <AppText variant="display" color="onInverseSurface" isNumeric>
+                {formatNumber(countWaitingItems(queues))}
+              </AppText>
             </Card>
             <View>
               <SectionHeader title={t('queuesTitle')} />
@@ -31,7 +42,11 @@ export function AdminHomeScreen({ navigation }: ScreenProps<'AdminHome'>): React
                     icon={icon}
                     accent={accent}
                     title={t(`queues.${kind}`)}
-                    subtitle={waitingCount > 0 ? t('waitingCount', { count: waitingCount }) : t('nothingWaiting')}
+                    subtitle={
+                      waitingCount > 0
+                        ? t('waitingCount', { count: waitingCount })
+                        : t('nothingWaiting')
+                    }
                     onPress={() => open(navigation)}
                   />
                 );
@@ -39,7 +54,12 @@ export function AdminHomeScreen({ navigation }: ScreenProps<'AdminHome'>): React
             </View>
             <View>
               <SectionHeader title={t('toolsTitle')} />
-              <ListRow icon="receipt-outline" title={t('audit.title')} subtitle={t('audit.description')} onPress={() => navigation.navigate('AuditLog')} />
+              <ListRow
+                icon="receipt-outline"
+                title={t('audit.title')}
+                subtitle={t('audit.description')}
+                onPress={() => navigation.navigate('AuditLog')}
+              />
             </View>
           </ScreenScroll>
         )}

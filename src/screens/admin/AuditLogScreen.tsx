@@ -11,10 +11,14 @@ function AuditRow({ entry }: { entry: AuditEntry }): ReactElement {
   const { formatDate, formatTime } = useFormatters();
   const { actor, targetPerson, note, createdAt } = entry;
   // The log is open to new actions and targets, and an older app still shows their entries.
-  const action = t(`audit.actions.${entry.action}`, { defaultValue: t('audit.otherAction') });
+  const action = t(`audit.actions.${entry.action}`, {
+    defaultValue: t('audit.otherAction'),
+  });
   const target = targetPerson
     ? `@${targetPerson.username}`
-    : t(`targets.${entry.targetKind}`, { defaultValue: t('audit.otherTarget') });
+    : t(`targets.${entry.targetKind}`, {
+        defaultValue: t('audit.otherTarget'),
+      });
   const byline = `${actor?.displayName ?? t('audit.noActor')} · ${formatDate(createdAt)}, ${formatTime(createdAt)}`;
   return (
     <ListRow
@@ -35,7 +39,12 @@ export function AuditLogScreen(): ReactElement {
         query={query}
         getKey={entry => entry.id}
         renderItem={entry => <AuditRow entry={entry} />}
-        emptyState={{ icon: 'receipt-outline', accent: 'slate', title: t('audit.empty'), message: t('audit.description') }}
+        emptyState={{
+          icon: 'receipt-outline',
+          accent: 'slate',
+          title: t('audit.empty'),
+          message: t('audit.description'),
+        }}
       />
     </Screen>
   );

@@ -4,7 +4,10 @@ import { useReportQueue } from '../../api/admin';
 import { PagedList } from '../../components/common';
 import { Screen } from '../../components/layout';
 import { ReportCard } from './components/ReportCard';
-import { ResolutionSheet, type PendingResolution } from './components/ResolutionSheet';
+import {
+  ResolutionSheet,
+  type PendingResolution,
+} from './components/ResolutionSheet';
 
 export function ReportQueueScreen(): ReactElement {
   const { t } = useTranslation('admin');
@@ -15,10 +18,22 @@ export function ReportQueueScreen(): ReactElement {
       <PagedList
         query={query}
         getKey={item => item.targetId}
-        renderItem={item => <ReportCard item={item} onResolve={action => setResolution({ target: item, action })} />}
-        emptyState={{ icon: 'checkmark-done-outline', accent: 'green', title: t('reports.empty'), message: t('reports.emptyMessage') }}
+        renderItem={item => (
+          <ReportCard
+            item={item}
+            onResolve={action => setResolution({ target: item, action })}
+          />
+        )}
+        emptyState={{
+          icon: 'checkmark-done-outline',
+          accent: 'green',
+          title: t('reports.empty'),
+          message: t('reports.emptyMessage'),
+        }}
       />
-      {resolution && <ResolutionSheet {...resolution} onClose={() => setResolution(null)} />}
+      {resolution && (
+        <ResolutionSheet {...resolution} onClose={() => setResolution(null)} />
+      )}
     </Screen>
   );
 }

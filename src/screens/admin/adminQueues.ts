@@ -11,7 +11,11 @@ interface AdminQueue {
 
 /** The title of a queue is `admin:queues.<kind>`. The server gives their order and counts. */
 export const ADMIN_QUEUES: Record<Schema<'ModerationQueueKind'>, AdminQueue> = {
-  reports: { icon: 'flag-outline', accent: 'coral', open: navigation => navigation.navigate('ReportQueue') },
+  reports: {
+    icon: 'flag-outline',
+    accent: 'coral',
+    open: navigation => navigation.navigate('ReportQueue'),
+  },
 };
 
 export function countWaitingItems(queues: { waitingCount: number }[]): number {

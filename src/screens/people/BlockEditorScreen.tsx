@@ -8,14 +8,25 @@ import { Screen, ScreenScroll } from '../../components/layout';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import type { ScreenProps } from '../../navigation/types';
 import { createBlockContent, createFormValues } from './blockForm';
-import { GalleryField, LinkFields, ServiceFields } from './components/BlockFields';
+import {
+  GalleryField,
+  LinkFields,
+  ServiceFields,
+} from './components/BlockFields';
 import { ContactFields } from './components/ContactFields';
 import { blockFormSchema } from './formSchemas';
 
-export function BlockEditorScreen({ route, navigation }: ScreenProps<'BlockEditor'>): ReactElement {
+export function BlockEditorScreen({
+  route,
+  navigation,
+}: ScreenProps<'BlockEditor'>): ReactElement {
   const { t } = useTranslation(['people', 'common']);
   const { owner, kind, block } = route.params;
-  const { mutate: saveBlock, isPending, error } = useSaveBlock(owner, block?.id);
+  const {
+    mutate: saveBlock,
+    isPending,
+    error,
+  } = useSaveBlock(owner, block?.id);
   const [isUploading, setIsUploading] = useState(false);
   const { control, handleSubmit, formState } = useForm({
     resolver: valibotResolver(blockFormSchema),
@@ -38,14 +49,33 @@ export function BlockEditorScreen({ route, navigation }: ScreenProps<'BlockEdito
       footer={
         <>
           <FormError error={error} />
-          <Button label={t('common:save')} isPending={isPending} isDisabled={isUploading} onPress={submitForm} />
+          <Button
+            label={t('common:save')}
+            isPending={isPending}
+            isDisabled={isUploading}
+            onPress={submitForm}
+          />
         </>
       }
     >
       <ScreenScroll>
-        <FormTextField control={control} name="title" label={t('editor.title')} placeholder={t(`blocks.${kind}.titlePlaceholder`)} />
-        {kind === 'text' && <FormTextField control={control} name="text" label={t('editor.text')} multiline />}
-        {kind === 'gallery' && <GalleryField control={control} onPendingChange={setIsUploading} />}
+        <FormTextField
+          control={control}
+          name="title"
+          label={t('editor.title')}
+          placeholder={t(`blocks.${kind}.titlePlaceholder`)}
+        />
+        {kind === 'text' && (
+          <FormTextField
+            control={control}
+            name="text"
+            label={t('editor.text')}
+            multiline
+          />
+        )}
+        {kind === 'gallery' && (
+          <GalleryField control={control} onPendingChange={setIsUploading} />
+        )}
         {kind === 'services' && <ServiceFields control={control} />}
         {kind === 'contacts' && <ContactFields control={control} />}
         {kind === 'links' && <LinkFields control={control} />}

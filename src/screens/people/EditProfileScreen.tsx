@@ -11,7 +11,9 @@ import type { ScreenProps } from '../../navigation/types';
 import { AvatarEditor } from './components/AvatarEditor';
 import { profileFormSchema } from './formSchemas';
 
-export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): ReactElement {
+export function EditProfileScreen({
+  navigation,
+}: ScreenProps<'EditProfile'>): ReactElement {
   const { t } = useTranslation(['people', 'common']);
   const { displayName, bio } = useAccount();
   const { mutate: updateProfile, isPending, error } = useUpdateProfile();
@@ -36,14 +38,30 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
       footer={
         <>
           <FormError error={error} />
-          <Button label={t('common:save')} isPending={isPending} onPress={submitForm} />
+          <Button
+            label={t('common:save')}
+            isPending={isPending}
+            onPress={submitForm}
+          />
         </>
       }
     >
       <ScreenScroll>
         <AvatarEditor />
-        <FormTextField control={control} name="displayName" label={t('editProfile.name')} autoComplete="name" autoCapitalize="words" />
-        <FormTextField control={control} name="bio" label={t('editProfile.bio')} hint={t('editProfile.bioHint')} multiline />
+        <FormTextField
+          control={control}
+          name="displayName"
+          label={t('editProfile.name')}
+          autoComplete="name"
+          autoCapitalize="words"
+        />
+        <FormTextField
+          control={control}
+          name="bio"
+          label={t('editProfile.bio')}
+          hint={t('editProfile.bioHint')}
+          multiline
+        />
       </ScreenScroll>
     </Screen>
   );

@@ -10,7 +10,10 @@ import { spacing } from '../../styles';
 
 const RELATIONS = ['followers', 'following'] as const;
 
-export function FollowListScreen({ route, navigation }: ScreenProps<'FollowList'>): ReactElement {
+export function FollowListScreen({
+  route,
+  navigation,
+}: ScreenProps<'FollowList'>): ReactElement {
   const { t } = useTranslation('people');
   const { userId, displayName, relation } = route.params;
   const query = useFollowList(userId, relation);
@@ -18,7 +21,10 @@ export function FollowListScreen({ route, navigation }: ScreenProps<'FollowList'
     <Screen title={displayName}>
       <View style={styles.relations}>
         <SegmentedControl
-          options={RELATIONS.map(value => ({ value, label: t(`relations.${value}.title`) }))}
+          options={RELATIONS.map(value => ({
+            value,
+            label: t(`relations.${value}.title`),
+          }))}
           value={relation}
           onChange={value => navigation.setParams({ relation: value })}
         />
@@ -27,11 +33,20 @@ export function FollowListScreen({ route, navigation }: ScreenProps<'FollowList'
         key={relation}
         query={query}
         getKey={person => person.id}
-        renderItem={person => <PersonRow person={person} trailing={<FollowButton person={person} isCompact />} />}
+        renderItem={person => (
+          <PersonRow
+            person={person}
+            trailing={<FollowButton person={person} isCompact />}
+          />
+        )}
         emptyState={{
           icon: 'people-outline',
           title: t(`relations.${relation}.empty`),
-          action: { label: t('relations.findPeople'), icon: 'search-outline', onPress: () => navigation.navigate('Search', {}) },
+          action: {
+            label: t('relations.findPeople'),
+            icon: 'search-outline',
+            onPress: () => navigation.navigate('Search', {}),
+          },
         }}
       />
     </Screen>

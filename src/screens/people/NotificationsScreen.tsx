@@ -1,7 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMarkNotificationsRead, useNotifications } from '../../api/notifications';
+import {
+  useMarkNotificationsRead,
+  useNotifications,
+} from '../../api/notifications';
 import { listPagedItems } from '../../api/paging';
 import { PagedList } from '../../components/common';
 import { Screen } from '../../components/layout';
@@ -14,7 +17,9 @@ export function NotificationsScreen(): ReactElement {
   const { mutate: markRead } = useMarkNotificationsRead();
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
-  const newestUnreadTime = listPagedItems(query.data).find(notification => !notification.isRead)?.createdAt;
+  const newestUnreadTime = listPagedItems(query.data).find(
+    notification => !notification.isRead,
+  )?.createdAt;
   const isSeen = isFocused && isForeground && !query.isFetching;
 
   useEffect(() => {
@@ -29,8 +34,14 @@ export function NotificationsScreen(): ReactElement {
         query={query}
         isFullWidth
         getKey={notification => notification.id}
-        renderItem={notification => <NotificationRow notification={notification} />}
-        emptyState={{ icon: 'notifications-outline', title: t('notifications.empty'), message: t('notifications.emptyMessage') }}
+        renderItem={notification => (
+          <NotificationRow notification={notification} />
+        )}
+        emptyState={{
+          icon: 'notifications-outline',
+          title: t('notifications.empty'),
+          message: t('notifications.emptyMessage'),
+        }}
       />
     </Screen>
   );

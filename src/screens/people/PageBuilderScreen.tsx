@@ -3,7 +3,13 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePageBlocks } from '../../api/pages';
-import { Button, OptionSheet, QueryView, SegmentedControl, showToast } from '../../components/common';
+import {
+  Button,
+  OptionSheet,
+  QueryView,
+  SegmentedControl,
+  showToast,
+} from '../../components/common';
 import { Screen } from '../../components/layout';
 import { BLOCK_ICONS, BLOCK_KINDS } from '../../components/page';
 import type { ScreenProps } from '../../navigation/types';
@@ -14,7 +20,10 @@ import { PagePreview } from './components/PagePreview';
 
 const MODES = ['edit', 'preview'] as const;
 
-export function PageBuilderScreen({ route: { params: owner }, navigation }: ScreenProps<'PageBuilder'>): ReactElement {
+export function PageBuilderScreen({
+  route: { params: owner },
+  navigation,
+}: ScreenProps<'PageBuilder'>): ReactElement {
   const { t } = useTranslation('people');
   const query = usePageBlocks(owner);
   const [mode, setMode] = useState<(typeof MODES)[number]>('edit');
@@ -24,7 +33,11 @@ export function PageBuilderScreen({ route: { params: owner }, navigation }: Scre
   const profileRow =
     owner.ownerKind === 'user' ? (
       <View style={styles.profileRow}>
-        <OwnProfileRow subtitle={t('editProfile.title')} avatarSize={52} onPress={() => navigation.navigate('EditProfile')} />
+        <OwnProfileRow
+          subtitle={t('editProfile.title')}
+          avatarSize={52}
+          onPress={() => navigation.navigate('EditProfile')}
+        />
       </View>
     ) : null;
 
@@ -32,16 +45,36 @@ export function PageBuilderScreen({ route: { params: owner }, navigation }: Scre
     <Screen
       title={t('builder.title')}
       footer={
-        mode === 'edit' && query.data && (
-          <Button label={t('builder.addBlock')} icon="add" onPress={() => (isFull ? showToast(t('errors.page_full')) : setIsChoosingKind(true))} />
+        mode === 'edit' &&
+        query.data && (
+          <Button
+            label={t('builder.addBlock')}
+            icon="add"
+            onPress={() =>
+              isFull
+                ? showToast(t('errors.page_full'))
+                : setIsChoosingKind(true)
+            }
+          />
         )
       }
     >
       <View style={styles.modes}>
-        <SegmentedControl options={MODES.map(value => ({ value, label: t(`builder.modes.${value}`) }))} value={mode} onChange={setMode} />
+        <SegmentedControl
+          options={MODES.map(value => ({
+            value,
+            label: t(`builder.modes.${value}`),
+          }))}
+          value={mode}
+          onChange={value => setMode(value)}
+        />
       </View>
       {mode === 'edit' ? (
-        <QueryView query={query}>{({ items }) => <BlockList owner={owner} savedBlocks={items} header={profileRow} />}</QueryView>
+        <QueryView query={query}>
+          {({ items }) => (
+            <BlockList owner={owner} savedBlocks={items} header={profileRow} />
+          )}
+        </QueryView>
       ) : (
         <PagePreview owner={owner} />
       )}
@@ -61,6 +94,10 @@ export function PageBuilderScreen({ route: { params: owner }, navigation }: Scre
 }
 
 const styles = StyleSheet.create({
-  modes: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.sm },
+  modes: {
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.sm,
+  },
   profileRow: { paddingBottom: spacing.sm },
 });

@@ -6,7 +6,13 @@ import { pagesQueryKey } from '../../api/pages';
 import { usePerson, type Person } from '../../api/people';
 import { usePersonPosts } from '../../api/posts';
 import { useAccount } from '../../auth/sessionStore';
-import { IconButton, isAccessError, OptionSheet, QueryView, Skeleton } from '../../components/common';
+import {
+  IconButton,
+  isAccessError,
+  OptionSheet,
+  QueryView,
+  Skeleton,
+} from '../../components/common';
 import { Screen } from '../../components/layout';
 import { ShareLinkSheet } from '../../components/page';
 import { PostList, useConfirmBlock } from '../../components/social';
@@ -22,9 +28,25 @@ function PersonActions({ person }: { person: Person }): ReactElement {
   const [openSheet, setOpenSheet] = useState<'share' | 'menu' | null>(null);
   return (
     <>
-      <IconButton icon="qr-code-outline" label={t('share.title')} onPress={() => setOpenSheet('share')} />
-      {!isOwnPage && <IconButton icon="ellipsis-horizontal" label={t('common:more')} onPress={() => setOpenSheet('menu')} />}
-      {openSheet === 'share' && <ShareLinkSheet title={person.displayName} url={person.pageUrl} onClose={() => setOpenSheet(null)} />}
+      <IconButton
+        icon="qr-code-outline"
+        label={t('share.title')}
+        onPress={() => setOpenSheet('share')}
+      />
+      {!isOwnPage && (
+        <IconButton
+          icon="ellipsis-horizontal"
+          label={t('common:more')}
+          onPress={() => setOpenSheet('menu')}
+        />
+      )}
+      {openSheet === 'share' && (
+        <ShareLinkSheet
+          title={person.displayName}
+          url={person.pageUrl}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
       <OptionSheet
         isVisible={openSheet === 'menu'}
         title={person.displayName}
@@ -42,7 +64,13 @@ function PersonActions({ person }: { person: Person }): ReactElement {
   );
 }
 
-function PersonContent({ person, onRefresh }: { person: Person; onRefresh(): void }): ReactElement {
+function PersonContent({
+  person,
+  onRefresh,
+}: {
+  person: Person;
+  onRefresh(): void;
+}): ReactElement {
   const { t } = useTranslation(['people', 'feed']);
   const navigation = useAppNavigation();
   const queryClient = useQueryClient();
@@ -62,8 +90,15 @@ function PersonContent({ person, onRefresh }: { person: Person; onRefresh(): voi
       emptyState={{
         icon: 'newspaper-outline',
         title: t('person.noPosts'),
-        message: t(isOwnPage ? 'person.noOwnPostsMessage' : 'person.noPostsMessage'),
-        action: isOwnPage ? { label: t('feed:newPost'), onPress: () => navigation.navigate('Composer') } : undefined,
+        message: t(
+          isOwnPage ? 'person.noOwnPostsMessage' : 'person.noPostsMessage',
+        ),
+        action: isOwnPage
+          ? {
+              label: t('feed:newPost'),
+              onPress: () => navigation.navigate('Composer'),
+            }
+          : undefined,
       }}
     />
   );
@@ -74,10 +109,18 @@ export function PersonScreen({ route }: ScreenProps<'Person'>): ReactElement {
   const query = usePerson(username);
   const { data: person, error, refetch } = query;
   return (
-    <Screen title={`@${username}`} actions={person && !isAccessError(error) && <PersonActions person={person} />}>
+    <Screen
+      title={`@${username}`}
+      actions={
+        person && !isAccessError(error) && <PersonActions person={person} />
+      }
+    >
       <QueryView
         // The post list shows the notice about stale data.
-        query={{ ...query, error: person && !isAccessError(error) ? null : error }}
+        query={{
+          ...query,
+          error: person && !isAccessError(error) ? null : error,
+        }}
         skeleton={
           <View style={styles.skeleton}>
             <Skeleton height={240} borderRadius={radius.card} />
@@ -85,7 +128,9 @@ export function PersonScreen({ route }: ScreenProps<'Person'>): ReactElement {
           </View>
         }
       >
-        {loadedPerson => <PersonContent person={loadedPerson} onRefresh={refetch} />}
+        {loadedPerson => (
+          <PersonContent person={loadedPerson} onRefresh={refetch} />
+        )}
       </QueryView>
     </Screen>
   );

@@ -2,10 +2,17 @@ import type { BlockContent, BlockKind, PageBlock } from '../../api/pages';
 import type { BlockFormValues } from './formSchemas';
 
 export const NEW_SERVICE = { title: '', description: '', priceLabel: '' };
-export const NEW_CONTACT = { kind: 'phone', value: '', visibility: 'me' } as const;
+export const NEW_CONTACT = {
+  kind: 'phone',
+  value: '',
+  visibility: 'me',
+} as const;
 export const NEW_LINK = { title: '', url: '' };
 
-export function createFormValues(kind: BlockKind, block?: PageBlock): BlockFormValues {
+export function createFormValues(
+  kind: BlockKind,
+  block?: PageBlock,
+): BlockFormValues {
   return {
     kind,
     title: '',
@@ -18,7 +25,11 @@ export function createFormValues(kind: BlockKind, block?: PageBlock): BlockFormV
   };
 }
 
-export function createBlockContent({ kind, title, ...values }: BlockFormValues): BlockContent {
+export function createBlockContent({
+  kind,
+  title,
+  ...values
+}: BlockFormValues): BlockContent {
   switch (kind) {
     case 'text':
       return { kind, title, text: values.text };

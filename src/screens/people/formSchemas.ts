@@ -1,4 +1,11 @@
-import { AUDIENCES, CONTACT_KINDS, isValidContact, PAGE_LIMITS, parseWebUrl, type ContactKind } from '@okolo/map-core/pages';
+import {
+  AUDIENCES,
+  CONTACT_KINDS,
+  isValidContact,
+  PAGE_LIMITS,
+  parseWebUrl,
+  type ContactKind,
+} from '@okolo/map-core/pages';
 import * as v from 'valibot';
 import type { Media } from '../../api/media';
 import type { BlockKind } from '../../api/pages';
@@ -10,7 +17,11 @@ const MAXIMUM_BIO_LENGTH = 300;
 const getRequiredMessage = (): string => i18n.t('validation.required');
 
 function createTextSchema(maximum: number): v.GenericSchema<string> {
-  return v.pipe(v.string(), v.trim(), v.maxLength(maximum, () => i18n.t('validation.tooLong', { maximum })));
+  return v.pipe(
+    v.string(),
+    v.trim(),
+    v.maxLength(maximum, () => i18n.t('validation.tooLong', { maximum })),
+  );
 }
 
 function createRequiredTextSchema(maximum: number): v.GenericSchema<string> {
@@ -37,7 +48,8 @@ const contactSchema = v.pipe(
   v.forward(
     v.check(
       contact => isValidContact(contact),
-      issue => i18n.t(`people:contacts.invalid.${issue.input.kind as ContactKind}`),
+      issue =>
+        i18n.t(`people:contacts.invalid.${issue.input.kind as ContactKind}`),
     ),
     ['value'],
   ),
@@ -47,7 +59,10 @@ const linkSchema = v.object({
   title: createTextSchema(PAGE_LIMITS.titleLength),
   url: v.pipe(
     createRequiredTextSchema(PAGE_LIMITS.addressLength),
-    v.check(url => parseWebUrl(url) !== null, () => i18n.t('people:contacts.invalid.site')),
+    v.check(
+      url => parseWebUrl(url) !== null,
+      () => i18n.t('people:contacts.invalid.site'),
+    ),
   ),
 });
 
@@ -62,8 +77,20 @@ export const blockFormSchema = v.pipe(
     contacts: v.array(contactSchema),
     links: v.array(linkSchema),
   }),
-  v.forward(v.check(({ kind, text }) => kind !== 'text' || text !== '', getRequiredMessage), ['text']),
-  v.forward(v.check(({ kind, media }) => kind !== 'gallery' || media.length > 0, () => i18n.t('people:editor.photoRequired')), ['media']),
+  v.forward(
+    v.check(
+      ({ kind, text }) => kind !== 'text' || text !== '',
+      getRequiredMessage,
+    ),
+    ['text'],
+  ),
+  v.forward(
+    v.check(
+      ({ kind, media }) => kind !== 'gallery' || media.length > 0,
+      () => i18n.t('people:editor.photoRequired'),
+    ),
+    ['media'],
+  ),
 );
 
 export type BlockFormValues = v.InferOutput<typeof blockFormSchema>;

@@ -4,7 +4,10 @@ import type { AppNavigation } from '../../navigation/types';
 import type { AccentName } from '../../styles';
 
 /** The text of a kind is `people:notifications.kinds.<kind>`, in which `{{name}}` is the actor. */
-export const NOTIFICATION_KINDS: Record<Notification['kind'], { icon: IconName; accent: AccentName }> = {
+export const NOTIFICATION_KINDS: Record<
+  Notification['kind'],
+  { icon: IconName; accent: AccentName }
+> = {
   follow: { icon: 'person-add', accent: 'blue' },
   postLike: { icon: 'heart', accent: 'coral' },
   postComment: { icon: 'chatbubble', accent: 'teal' },
@@ -12,11 +15,19 @@ export const NOTIFICATION_KINDS: Record<Notification['kind'], { icon: IconName; 
   contentRemoved: { icon: 'shield', accent: 'amber' },
 };
 
-type SubjectOpener = (navigation: AppNavigation, notification: Notification) => void;
+type SubjectOpener = (
+  navigation: AppNavigation,
+  notification: Notification,
+) => void;
 
 /** A null opener makes the row plain text. */
-export const SUBJECT_OPENERS: Record<Notification['subject']['kind'], SubjectOpener | null> = {
+export const SUBJECT_OPENERS: Record<
+  Notification['subject']['kind'],
+  SubjectOpener | null
+> = {
   none: null,
-  person: (navigation, { actor }) => actor && navigation.push('Person', { username: actor.username }),
-  post: (navigation, { subject }) => navigation.push('Post', { postId: subject.id }),
+  person: (navigation, { actor }) =>
+    actor && navigation.push('Person', { username: actor.username }),
+  post: (navigation, { subject }) =>
+    navigation.push('Post', { postId: subject.id }),
 };

@@ -11,7 +11,10 @@ export function BlockedPeopleScreen(): ReactElement {
   const query = useBlockedPeople();
   const { mutate: setBlocked } = useSetBlocked();
 
-  async function confirmUnblock({ id, displayName }: PersonSummary): Promise<void> {
+  async function confirmUnblock({
+    id,
+    displayName,
+  }: PersonSummary): Promise<void> {
     const isConfirmed = await confirmAction({
       title: t('blocked.unblockTitle', { name: displayName }),
       message: t('blocked.unblockMessage'),
@@ -31,10 +34,22 @@ export function BlockedPeopleScreen(): ReactElement {
           <PersonRow
             person={person}
             onPress={() => confirmUnblock(person)}
-            trailing={<Button label={t('blocked.unblock')} variant="secondary" isCompact onPress={() => confirmUnblock(person)} />}
+            trailing={
+              <Button
+                label={t('blocked.unblock')}
+                variant="secondary"
+                isCompact
+                onPress={() => confirmUnblock(person)}
+              />
+            }
           />
         )}
-        emptyState={{ icon: 'ban-outline', accent: 'slate', title: t('blocked.empty'), message: t('blocked.emptyMessage') }}
+        emptyState={{
+          icon: 'ban-outline',
+          accent: 'slate',
+          title: t('blocked.empty'),
+          message: t('blocked.emptyMessage'),
+        }}
       />
     </Screen>
   );

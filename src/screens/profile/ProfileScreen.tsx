@@ -22,7 +22,9 @@ export function ProfileScreen(): ReactElement {
   const pageUrl = usePerson(username).data?.pageUrl;
   const unreadCount = useUnreadNotificationCount();
   const [isSharing, setIsSharing] = useState(false);
-  const groups = PROFILE_GROUPS.filter(group => PROFILE_ROWS.some(row => row.group === group));
+  const groups = PROFILE_GROUPS.filter(group =>
+    PROFILE_ROWS.some(row => row.group === group),
+  );
 
   return (
     <Screen
@@ -30,7 +32,13 @@ export function ProfileScreen(): ReactElement {
       title={t('common:tabs.profile')}
       actions={
         <>
-          {pageUrl && <IconButton icon="qr-code-outline" label={t('people:share.title')} onPress={() => setIsSharing(true)} />}
+          {pageUrl && (
+            <IconButton
+              icon="qr-code-outline"
+              label={t('people:share.title')}
+              onPress={() => setIsSharing(true)}
+            />
+          )}
           <IconButton
             icon="notifications-outline"
             label={t('people:notifications.title')}
@@ -41,20 +49,38 @@ export function ProfileScreen(): ReactElement {
       }
     >
       <ScreenScroll contentContainerStyle={styles.content}>
-        <OwnProfileRow subtitle={`${t('myPage')} · @${username}`} avatarSize={64} onPress={() => navigation.navigate('Person', { username })} />
+        <OwnProfileRow
+          subtitle={`${t('myPage')} · @${username}`}
+          avatarSize={64}
+          onPress={() => navigation.navigate('Person', { username })}
+        />
         <PointsCard />
         {isStaff && <ModerationRow />}
         {groups.map(group => (
           <View key={group}>
             <SectionHeader title={t(`groups.${group}`)} />
-            {PROFILE_ROWS.filter(row => row.group === group).map(({ icon, accent, getTitle, open }) => (
-              <ListRow key={getTitle()} icon={icon} accent={accent} title={getTitle()} onPress={() => open(navigation)} />
-            ))}
+            {PROFILE_ROWS.filter(row => row.group === group).map(
+              ({ icon, accent, getTitle, open }) => (
+                <ListRow
+                  key={getTitle()}
+                  icon={icon}
+                  accent={accent}
+                  title={getTitle()}
+                  onPress={() => open(navigation)}
+                />
+              ),
+            )}
             {group === 'account' && <SignOutRow />}
           </View>
         ))}
       </ScreenScroll>
-      {isSharing && pageUrl && <ShareLinkSheet title={displayName} url={pageUrl} onClose={() => setIsSharing(false)} />}
+      {isSharing && pageUrl && (
+        <ShareLinkSheet
+          title={displayName}
+          url={pageUrl}
+          onClose={() => setIsSharing(false)}
+        />
+      )}
     </Screen>
   );
 }

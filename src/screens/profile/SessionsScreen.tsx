@@ -1,8 +1,19 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useEndSessions, useSessions, type DeviceSession } from '../../api/sessions';
-import { AppText, Button, confirmAction, IconButton, ListRow, QueryView } from '../../components/common';
+import {
+  useEndSessions,
+  useSessions,
+  type DeviceSession,
+} from '../../api/sessions';
+import {
+  AppText,
+  Button,
+  confirmAction,
+  IconButton,
+  ListRow,
+  QueryView,
+} from '../../components/common';
 import { Screen, ScreenScroll } from '../../components/layout';
 import { useFormatters } from '../../hooks/useFormatters';
 
@@ -11,7 +22,9 @@ export function SessionsScreen(): ReactElement {
   const { formatDate, formatRelativeTime } = useFormatters();
   const query = useSessions();
   const { mutate: endSessions, isPending } = useEndSessions();
-  const hasOtherSessions = query.data?.items.some(session => !session.isCurrent);
+  const hasOtherSessions = query.data?.items.some(
+    session => !session.isCurrent,
+  );
 
   async function confirmEnding(sessionId?: string): Promise<void> {
     const isConfirmed = await confirmAction({
@@ -25,9 +38,17 @@ export function SessionsScreen(): ReactElement {
     }
   }
 
-  function renderSession({ id, deviceName, isCurrent, createdAt, lastUsedAt }: DeviceSession): ReactElement {
+  function renderSession({
+    id,
+    deviceName,
+    isCurrent,
+    createdAt,
+    lastUsedAt,
+  }: DeviceSession): ReactElement {
     const title = deviceName || t('sessions.unknownDevice');
-    const activity = isCurrent ? t('sessions.current') : t('sessions.lastActive', { time: formatRelativeTime(lastUsedAt) });
+    const activity = isCurrent
+      ? t('sessions.current')
+      : t('sessions.lastActive', { time: formatRelativeTime(lastUsedAt) });
     return (
       <ListRow
         key={id}
@@ -35,7 +56,16 @@ export function SessionsScreen(): ReactElement {
         accent={isCurrent ? 'green' : undefined}
         title={title}
         subtitle={`${activity}\n${t('sessions.signedIn', { date: formatDate(createdAt) })}`}
-        trailing={!isCurrent && <IconButton icon="log-out-outline" color="error" label={`${t('sessions.end')}: ${title}`} onPress={() => confirmEnding(id)} />}
+        trailing={
+          !isCurrent && (
+            <IconButton
+              icon="log-out-outline"
+              color="error"
+              label={`${t('sessions.end')}: ${title}`}
+              onPress={() => confirmEnding(id)}
+            />
+          )
+        }
       />
     );
   }
@@ -43,13 +73,24 @@ export function SessionsScreen(): ReactElement {
   return (
     <Screen
       title={t('sessions.title')}
-      footer={hasOtherSessions && <Button label={t('sessions.endOthers')} variant="destructive" isPending={isPending} onPress={() => confirmEnding()} />}
+      footer={
+        hasOtherSessions && (
+          <Button
+            label={t('sessions.endOthers')}
+            variant="destructive"
+            isPending={isPending}
+            onPress={() => confirmEnding()}
+          />
+        )
+      }
     >
       <QueryView query={query}>
         {({ items }) => (
           <ScreenScroll>
             <View>{items.map(renderSession)}</View>
-            <AppText variant="caption" color="onSurfaceVariant">{t(hasOtherSessions ? 'sessions.hint' : 'sessions.noOthers')}</AppText>
+            <AppText variant="caption" color="onSurfaceVariant">
+              {t(hasOtherSessions ? 'sessions.hint' : 'sessions.noOthers')}
+            </AppText>
           </ScreenScroll>
         )}
       </QueryView>

@@ -6,7 +6,12 @@ import {
   useSetConsent,
   useUpdateAccount,
 } from '../../api/account';
-import { ChoiceRow, ListRow, SectionHeader, SwitchRow } from '../../components/common';
+import {
+  ChoiceRow,
+  ListRow,
+  SectionHeader,
+  SwitchRow,
+} from '../../components/common';
 import { Screen, ScreenScroll } from '../../components/layout';
 import {
   useLanguage,
@@ -22,6 +27,7 @@ import {
 import { useAppNavigation } from '../../navigation/types';
 import { CONSENT_ICONS } from '../auth/consentIcons';
 import { NameLanguageRow } from '../place/components/NameLanguageRow';
+import { CurrencyRow } from './components/CurrencyRow';
 import { SupportSection } from './components/SupportSection';
 
 const THEMES = ['system', 'light', 'dark'] as const;
@@ -79,6 +85,7 @@ export function SettingsScreen(): ReactElement {
             value={unitSystem}
             onChange={value => useSettingsStore.setState({ unitSystem: value })}
           />
+          <CurrencyRow />
         </View>
         <View>
           <SectionHeader title={t('settings.privacy')} />
@@ -91,10 +98,18 @@ export function SettingsScreen(): ReactElement {
               isGranted ? turnOnLocation() : setConsent('location', false)
             }
           />
-<ListRow icon="ban-outline" title={t('blocked.title')} onPress={() => navigation.navigate('BlockedPeople')} />
-<ListRow icon="phone-portrait-outline" title={t('sessions.title')} onPress={() => navigation.navigate('Sessions')} />
+          <ListRow
+            icon="ban-outline"
+            title={t('blocked.title')}
+            onPress={() => navigation.navigate('BlockedPeople')}
+          />
+          <ListRow
+            icon="phone-portrait-outline"
+            title={t('sessions.title')}
+            onPress={() => navigation.navigate('Sessions')}
+          />
         </View>
-<SupportSection />
+        <SupportSection />
       </ScreenScroll>
     </Screen>
   );

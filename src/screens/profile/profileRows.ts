@@ -15,8 +15,31 @@ interface ProfileRow {
 }
 
 export const PROFILE_ROWS: ProfileRow[] = [
-  { group: 'travel', icon: 'bookmark-outline', accent: 'coral', getTitle: () => i18n.t('place:saved.title'), open: navigation => navigation.navigate('SavedPlaces') },
-  { group: 'travel', icon: 'cloud-download-outline', accent: 'teal', getTitle: () => i18n.t('offline:title'), open: navigation => navigation.navigate('OfflineMaps') },
-  { group: 'travel', icon: 'trail-sign-outline', accent: 'blue', getTitle: () => i18n.t('route:history.title'), open: navigation => navigation.navigate('TripHistory') },
-  { group: 'account', icon: 'settings-outline', getTitle: () => i18n.t('profile:settings.title'), open: navigation => navigation.navigate('Settings') },
+  {
+    group: 'travel',
+    icon: 'bookmark-outline',
+    accent: 'coral',
+    getTitle: () => i18n.t('place:saved.title'),
+    open: navigation => navigation.navigate('SavedPlaces'),
+  },
+  {
+    group: 'travel',
+    icon: 'cloud-download-outline',
+    accent: 'teal',
+    getTitle: () => i18n.t('offline:title'),
+    open: navigation => navigation.navigate('OfflineMaps'),
+  },
+  {
+    group: 'travel',
+    icon: 'trail-sign-outline',
+    accent: 'blue',
+    getTitle: () => i18n.t('route:history.title'),
+    open: navigation => navigation.navigate('TripHistory'),
+  },
+  {
+    group: 'account',
+    icon: 'settings-outline',
+    getTitle: () => i18n.t('profile:settings.title'),
+    open: navigation => navigation.navigate('Settings'),
+  },
 ];

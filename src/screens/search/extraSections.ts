@@ -9,4 +9,6 @@ export interface SearchSectionProps {
 }
 
 /** Results from outside the map, shown below the places. A section loads its own data, and renders null without any. */
-export const extraSections: ComponentType<SearchSectionProps>[] = [PeopleSearchSection,];
+export const extraSections: ComponentType<SearchSectionProps>[] = [
+  PeopleSearchSection,
+];

@@ -14,17 +14,25 @@ interface ReportCardProps {
   onResolve(action: ResolutionAction): void;
 }
 
-function ReportReasons({ reports }: Pick<ReportQueueItem, 'reports'>): ReactElement {
+function ReportReasons({
+  reports,
+}: Pick<ReportQueueItem, 'reports'>): ReactElement {
   const { t } = useTranslation('feed');
   return (
     <Card style={styles.reasons}>
       {[...new Set(reports.map(report => report.reason))].map(reason => {
-        const matchingReports = reports.filter(report => report.reason === reason);
+        const matchingReports = reports.filter(
+          report => report.reason === reason,
+        );
         return (
           <View key={reason}>
             <AppText variant="captionStrong">{`${t(`report.reasons.${reason}`)} · ${matchingReports.length}`}</AppText>
             {matchingReports.map(({ comment }, index) =>
-              comment ? <AppText key={index} variant="caption" color="onSurfaceVariant">{comment}</AppText> : null,
+              comment ? (
+                <AppText key={index} variant="caption" color="onSurfaceVariant">
+                  {comment}
+                </AppText>
+              ) : null,
             )}
           </View>
         );
@@ -43,22 +51,53 @@ export function ReportCard({ item, onResolve }: ReportCardProps): ReactElement {
     <Card variant="outlined" style={styles.card}>
       <View style={styles.row}>
         <Badge label={t(`targets.${item.targetKind}`)} />
-        <Badge tone="error" icon="flag" label={t('reports.count', { count: item.reportCount })} />
-        {content?.isHidden && <Badge tone="warning" icon="eye-off" label={t('reports.hidden')} />}
+        <Badge
+          tone="error"
+          icon="flag"
+          label={t('reports.count', { count: item.reportCount })}
+        />
+        {content?.isHidden && (
+          <Badge tone="warning" icon="eye-off" label={t('reports.hidden')} />
+        )}
       </View>
-      {content?.author && <PersonRow person={content.author} hasDivider={false} />}
-      {content ? <AppText selectable>{content.text}</AppText> : <AppText color="onSurfaceVariant">{t('reports.missing')}</AppText>}
+      {content?.author && (
+        <PersonRow person={content.author} hasDivider={false} />
+      )}
+      {content ? (
+        <AppText selectable>{content.text}</AppText>
+      ) : (
+        <AppText color="onSurfaceVariant">{t('reports.missing')}</AppText>
+      )}
       {content && <MediaGallery key={content.id} media={content.media} />}
       {location && (
-        <Button label={t('reports.showOnMap')} icon="map-outline" variant="secondary" isCompact onPress={() => showOnMap({ kind: 'point', location })} style={styles.mapButton} />
+        <Button
+          label={t('reports.showOnMap')}
+          icon="map-outline"
+          variant="secondary"
+          isCompact
+          onPress={() => showOnMap({ kind: 'point', location })}
+          style={styles.mapButton}
+        />
       )}
       <ReportReasons reports={item.reports} />
       <AppText variant="caption" color="onSurfaceVariant">
-        {t('reports.firstReported', { time: formatRelativeTime(item.firstReportedAt) })}
+        {t('reports.firstReported', {
+          time: formatRelativeTime(item.firstReportedAt),
+        })}
       </AppText>
       <View style={styles.row}>
-        <Button label={t('reports.restore.action')} variant="secondary" onPress={() => onResolve('restore')} style={styles.action} />
-        <Button label={t('reports.remove.action')} variant="destructive" onPress={() => onResolve('remove')} style={styles.action} />
+        <Button
+          label={t('reports.restore.action')}
+          variant="secondary"
+          onPress={() => onResolve('restore')}
+          style={styles.action}
+        />
+        <Button
+          label={t('reports.remove.action')}
+          variant="destructive"
+          onPress={() => onResolve('remove')}
+          style={styles.action}
+        />
       </View>
     </Card>
   );

@@ -2,7 +2,14 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useResolveReports, type ResolutionAction } from '../../../api/admin';
 import type { ReportTarget } from '../../../api/reports';
-import { AppText, Button, FormError, Sheet, showToast, TextField } from '../../../components/common';
+import {
+  AppText,
+  Button,
+  FormError,
+  Sheet,
+  showToast,
+  TextField,
+} from '../../../components/common';
 
 const MAXIMUM_NOTE_LENGTH = 500;
 
@@ -12,9 +19,17 @@ export interface PendingResolution {
 }
 
 /** Confirms a decision, with a note for the audit log. Mount it to open it. */
-export function ResolutionSheet({ target, action, onClose }: PendingResolution & { onClose(): void }): ReactElement {
+export function ResolutionSheet({
+  target,
+  action,
+  onClose,
+}: PendingResolution & { onClose(): void }): ReactElement {
   const { t } = useTranslation('admin');
-  const { mutate: resolveReports, isPending, error } = useResolveReports(target);
+  const {
+    mutate: resolveReports,
+    isPending,
+    error,
+  } = useResolveReports(target);
   const [note, setNote] = useState('');
 
   function submitResolution(): void {
@@ -37,12 +52,25 @@ export function ResolutionSheet({ target, action, onClose }: PendingResolution &
       footer={
         <>
           <FormError error={error} />
-          <Button label={t(`reports.${action}.action`)} variant={action === 'remove' ? 'destructive' : 'primary'} isPending={isPending} onPress={submitResolution} />
+          <Button
+            label={t(`reports.${action}.action`)}
+            variant={action === 'remove' ? 'destructive' : 'primary'}
+            isPending={isPending}
+            onPress={submitResolution}
+          />
         </>
       }
     >
-      <AppText color="onSurfaceVariant">{t(`reports.${action}.message`)}</AppText>
-      <TextField label={t('reports.note')} value={note} onChangeText={setNote} maxLength={MAXIMUM_NOTE_LENGTH} multiline />
+      <AppText color="onSurfaceVariant">
+        {t(`reports.${action}.message`)}
+      </AppText>
+      <TextField
+        label={t('reports.note')}
+        value={note}
+        onChangeText={setNote}
+        maxLength={MAXIMUM_NOTE_LENGTH}
+        multiline
+      />
     </Sheet>
   );
 }

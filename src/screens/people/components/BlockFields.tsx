@@ -12,7 +12,10 @@ interface FieldsProps {
   control: Control<BlockFormValues>;
 }
 
-export function GalleryField({ control, onPendingChange }: FieldsProps & { onPendingChange(isPending: boolean): void }): ReactElement {
+export function GalleryField({
+  control,
+  onPendingChange,
+}: FieldsProps & { onPendingChange(isPending: boolean): void }): ReactElement {
   const { t } = useTranslation('people');
   const { field, fieldState } = useController({ control, name: 'media' });
   return (
@@ -29,7 +32,10 @@ export function GalleryField({ control, onPendingChange }: FieldsProps & { onPen
 
 export function ServiceFields({ control }: FieldsProps): ReactElement {
   const { t } = useTranslation('people');
-  const { fields, append, remove } = useFieldArray({ control, name: 'services' });
+  const { fields, append, remove } = useFieldArray({
+    control,
+    name: 'services',
+  });
   return (
     <ItemGroups
       kind="services"
@@ -38,9 +44,23 @@ export function ServiceFields({ control }: FieldsProps): ReactElement {
       onRemove={remove}
       renderFields={index => (
         <>
-          <FormTextField control={control} name={`services.${index}.title`} label={t('editor.serviceTitle')} />
-          <FormTextField control={control} name={`services.${index}.priceLabel`} label={t('editor.price')} placeholder={t('editor.pricePlaceholder')} />
-          <FormTextField control={control} name={`services.${index}.description`} label={t('editor.description')} multiline />
+          <FormTextField
+            control={control}
+            name={`services.${index}.title`}
+            label={t('editor.serviceTitle')}
+          />
+          <FormTextField
+            control={control}
+            name={`services.${index}.priceLabel`}
+            label={t('editor.price')}
+            placeholder={t('editor.pricePlaceholder')}
+          />
+          <FormTextField
+            control={control}
+            name={`services.${index}.description`}
+            label={t('editor.description')}
+            multiline
+          />
         </>
       )}
     />
@@ -67,7 +87,11 @@ export function LinkFields({ control }: FieldsProps): ReactElement {
             autoCapitalize="none"
             autoCorrect={false}
           />
-          <FormTextField control={control} name={`links.${index}.title`} label={t('editor.linkTitle')} />
+          <FormTextField
+            control={control}
+            name={`links.${index}.title`}
+            label={t('editor.linkTitle')}
+          />
         </>
       )}
     />

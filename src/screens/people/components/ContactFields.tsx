@@ -1,8 +1,17 @@
-import { AUDIENCES, CONTACT_KINDS, type ContactKind } from '@okolo/map-core/pages';
+import {
+  AUDIENCES,
+  CONTACT_KINDS,
+  type ContactKind,
+} from '@okolo/map-core/pages';
 import { useState, type ReactElement } from 'react';
 import { useController, useFieldArray, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormTextField, OptionSheet, PickerField, type TextFieldProps } from '../../../components/common';
+import {
+  FormTextField,
+  OptionSheet,
+  PickerField,
+  type TextFieldProps,
+} from '../../../components/common';
 import { AUDIENCE_ICONS, CONTACT_ICONS } from '../../../components/page';
 import { NEW_CONTACT } from '../blockForm';
 import type { BlockFormValues } from '../formSchemas';
@@ -15,16 +24,35 @@ const INPUT_PROPS: Record<ContactKind, Partial<TextFieldProps>> = {
   site: { keyboardType: 'url', placeholder: 'example.com' },
 };
 
-function ContactItem({ control, index }: { control: Control<BlockFormValues>; index: number }): ReactElement {
+function ContactItem({
+  control,
+  index,
+}: {
+  control: Control<BlockFormValues>;
+  index: number;
+}): ReactElement {
   const { t } = useTranslation('people');
-  const { field: kindField } = useController({ control, name: `contacts.${index}.kind` });
-  const { field: visibilityField } = useController({ control, name: `contacts.${index}.visibility` });
-  const [openSheet, setOpenSheet] = useState<'kind' | 'visibility' | null>(null);
+  const { field: kindField } = useController({
+    control,
+    name: `contacts.${index}.kind`,
+  });
+  const { field: visibilityField } = useController({
+    control,
+    name: `contacts.${index}.visibility`,
+  });
+  const [openSheet, setOpenSheet] = useState<'kind' | 'visibility' | null>(
+    null,
+  );
   const kind = kindField.value;
   const visibility = visibilityField.value;
   return (
     <>
-      <PickerField label={t('contacts.kind')} text={t(`contacts.kinds.${kind}`)} icon={CONTACT_ICONS[kind]} onPress={() => setOpenSheet('kind')} />
+      <PickerField
+        label={t('contacts.kind')}
+        text={t(`contacts.kinds.${kind}`)}
+        icon={CONTACT_ICONS[kind]}
+        onPress={() => setOpenSheet('kind')}
+      />
       <FormTextField
         control={control}
         name={`contacts.${index}.value`}
@@ -66,8 +94,15 @@ function ContactItem({ control, index }: { control: Control<BlockFormValues>; in
   );
 }
 
-export function ContactFields({ control }: { control: Control<BlockFormValues> }): ReactElement {
-  const { fields, append, remove } = useFieldArray({ control, name: 'contacts' });
+export function ContactFields({
+  control,
+}: {
+  control: Control<BlockFormValues>;
+}): ReactElement {
+  const { fields, append, remove } = useFieldArray({
+    control,
+    name: 'contacts',
+  });
   return (
     <ItemGroups
       kind="contacts"

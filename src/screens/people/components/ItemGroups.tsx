@@ -14,7 +14,13 @@ interface ItemGroupsProps {
 }
 
 /** One card of fields for each item of a block. The last remaining item cannot be removed. */
-export function ItemGroups({ kind, fields, renderFields, onAdd, onRemove }: ItemGroupsProps): ReactElement {
+export function ItemGroups({
+  kind,
+  fields,
+  renderFields,
+  onAdd,
+  onRemove,
+}: ItemGroupsProps): ReactElement {
   const { t } = useTranslation(['people', 'common']);
   return (
     <>
@@ -23,16 +29,30 @@ export function ItemGroups({ kind, fields, renderFields, onAdd, onRemove }: Item
         return (
           <Card key={field.id} variant="outlined" style={styles.card}>
             <View style={styles.header}>
-              <AppText role="heading" variant="heading">{title}</AppText>
+              <AppText role="heading" variant="heading">
+                {title}
+              </AppText>
               {fields.length > 1 && (
-                <IconButton icon="trash-outline" color="onSurfaceVariant" label={`${t('common:delete')}: ${title}`} onPress={() => onRemove(index)} />
+                <IconButton
+                  icon="trash-outline"
+                  color="onSurfaceVariant"
+                  label={`${t('common:delete')}: ${title}`}
+                  onPress={() => onRemove(index)}
+                />
               )}
             </View>
             {renderFields(index)}
           </Card>
         );
       })}
-      {fields.length < PAGE_LIMITS.itemCount && <Button label={t(`editor.add.${kind}`)} icon="add" variant="tonal" onPress={onAdd} />}
+      {fields.length < PAGE_LIMITS.itemCount && (
+        <Button
+          label={t(`editor.add.${kind}`)}
+          icon="add"
+          variant="tonal"
+          onPress={onAdd}
+        />
+      )}
     </>
   );
 }

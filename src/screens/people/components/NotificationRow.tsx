@@ -9,7 +9,11 @@ import { useAppNavigation } from '../../../navigation/types';
 import { defineStyles, radius, spacing, useTheme } from '../../../styles';
 import { NOTIFICATION_KINDS, SUBJECT_OPENERS } from '../notificationKinds';
 
-export function NotificationRow({ notification }: { notification: Notification }): ReactElement {
+export function NotificationRow({
+  notification,
+}: {
+  notification: Notification;
+}): ReactElement {
   const { t } = useTranslation('people');
   const styles = useStyles();
   const { accents } = useTheme();
@@ -18,11 +22,15 @@ export function NotificationRow({ notification }: { notification: Notification }
   const { kind, subject, actor, preview, isRead, createdAt } = notification;
   const { icon, accent } = NOTIFICATION_KINDS[kind];
   const openSubject = SUBJECT_OPENERS[subject.kind];
-  const text = t(`notifications.kinds.${kind}`, { name: actor?.displayName ?? t('notifications.unknownActor') });
+  const text = t(`notifications.kinds.${kind}`, {
+    name: actor?.displayName ?? t('notifications.unknownActor'),
+  });
   const time = formatRelativeTime(createdAt);
   return (
     <Touchable
-      label={[text, preview, time, !isRead && t('notifications.unread')].filter(Boolean).join('. ')}
+      label={[text, preview, time, !isRead && t('notifications.unread')]
+        .filter(Boolean)
+        .join('. ')}
       disabled={!openSubject}
       onPress={() => openSubject?.(navigation, notification)}
       style={[styles.row, !isRead && styles.unreadRow]}
@@ -30,7 +38,12 @@ export function NotificationRow({ notification }: { notification: Notification }
       {actor ? (
         <View>
           <PersonAvatar person={actor} />
-          <View style={[styles.kindBadge, { backgroundColor: accents[accent].solid }]}>
+          <View
+            style={[
+              styles.kindBadge,
+              { backgroundColor: accents[accent].solid },
+            ]}
+          >
             <Icon name={icon} size={11} color="onMedia" />
           </View>
         </View>
@@ -39,8 +52,14 @@ export function NotificationRow({ notification }: { notification: Notification }
       )}
       <View style={styles.text}>
         <AppText variant={isRead ? 'body' : 'bodyStrong'}>{text}</AppText>
-        {preview ? <AppText color="onSurfaceVariant" numberOfLines={2}>{preview}</AppText> : null}
-        <AppText variant="caption" color="onSurfaceVariant">{time}</AppText>
+        {preview ? (
+          <AppText color="onSurfaceVariant" numberOfLines={2}>
+            {preview}
+          </AppText>
+        ) : null}
+        <AppText variant="caption" color="onSurfaceVariant">
+          {time}
+        </AppText>
       </View>
       {!isRead && <View style={styles.unreadDot} />}
     </Touchable>
@@ -48,7 +67,13 @@ export function NotificationRow({ notification }: { notification: Notification }
 }
 
 const useStyles = defineStyles(({ colors }) => ({
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: 14, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: 14,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
   unreadRow: { backgroundColor: colors.surfaceVariant },
   kindBadge: {
     position: 'absolute',
@@ -63,5 +88,11 @@ const useStyles = defineStyles(({ colors }) => ({
     borderColor: colors.surface,
   },
   text: { flex: 1, gap: 2 },
-  unreadDot: { width: 8, height: 8, marginTop: 7, borderRadius: radius.full, backgroundColor: colors.primary },
+  unreadDot: {
+    width: 8,
+    height: 8,
+    marginTop: 7,
+    borderRadius: radius.full,
+    backgroundColor: colors.primary,
+  },
 }));

@@ -10,12 +10,18 @@ interface OwnProfileRowProps {
   onPress(): void;
 }
 
-export function OwnProfileRow({ subtitle, avatarSize, onPress }: OwnProfileRowProps): ReactElement {
+export function OwnProfileRow({
+  subtitle,
+  avatarSize,
+  onPress,
+}: OwnProfileRowProps): ReactElement {
   const { username, displayName } = useAccount();
   const avatarUrl = usePerson(username).data?.avatarUrl ?? null;
   return (
     <ListRow
-      leading={<PersonAvatar person={{ displayName, avatarUrl }} size={avatarSize} />}
+      leading={
+        <PersonAvatar person={{ displayName, avatarUrl }} size={avatarSize} />
+      }
       title={displayName}
       subtitle={subtitle}
       hasDivider={false}

@@ -13,15 +13,29 @@ export function PagePreview({ owner }: { owner: PageOwner }): ReactElement {
     <>
       <ChipRow>
         {AUDIENCES.map(value => (
-          <Chip key={value} label={t(`audiences.${value}`)} isSelected={value === audience} onPress={() => setAudience(value)} />
+          <Chip
+            key={value}
+            label={t(`audiences.${value}`)}
+            isSelected={value === audience}
+            onPress={() => setAudience(value)}
+          />
         ))}
       </ChipRow>
       <ScreenScroll>
-        <Banner icon={AUDIENCE_ICONS[audience]} message={t(`builder.previewAs.${audience}`)} />
+        <Banner
+          icon={AUDIENCE_ICONS[audience]}
+          message={t(`builder.previewAs.${audience}`)}
+        />
         <PageBlocks
           owner={owner}
           previewAudience={audience}
-          emptyContent={<EmptyState icon="eye-off-outline" accent="slate" title={t('builder.emptyPreview')} />}
+          emptyContent={
+            <EmptyState
+              icon="eye-off-outline"
+              accent="slate"
+              title={t('builder.emptyPreview')}
+            />
+          }
         />
       </ScreenScroll>
     </>

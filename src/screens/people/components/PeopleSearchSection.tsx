@@ -7,7 +7,9 @@ import { PersonRow } from '../../../components/social';
 import { spacing } from '../../../styles';
 import type { SearchSectionProps } from '../../search/extraSections';
 
-export function PeopleSearchSection({ query }: SearchSectionProps): ReactElement | null {
+export function PeopleSearchSection({
+  query,
+}: SearchSectionProps): ReactElement | null {
   const { t } = useTranslation('people');
   const people = usePeopleSearch(query).data?.items ?? [];
   if (people.length === 0) {
@@ -16,7 +18,9 @@ export function PeopleSearchSection({ query }: SearchSectionProps): ReactElement
   return (
     <View style={styles.section}>
       <SectionHeader title={t('searchTitle')} />
-      {people.map(person => <PersonRow key={person.id} person={person} />)}
+      {people.map(person => (
+        <PersonRow key={person.id} person={person} />
+      ))}
     </View>
   );
 }

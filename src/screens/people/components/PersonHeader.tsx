@@ -12,7 +12,13 @@ import { MessageButton } from '../../messages/components/MessageButton';
 import { PersonCard } from './PersonCard';
 
 /** Everything above a person's posts. */
-export function PersonHeader({ person, isOwnPage }: { person: Person; isOwnPage: boolean }): ReactElement {
+export function PersonHeader({
+  person,
+  isOwnPage,
+}: {
+  person: Person;
+  isOwnPage: boolean;
+}): ReactElement {
   const { t } = useTranslation('people');
   const navigation = useAppNavigation();
   const owner: PageOwner = { ownerKind: 'user', ownerId: person.id };
@@ -21,28 +27,49 @@ export function PersonHeader({ person, isOwnPage }: { person: Person; isOwnPage:
     <View style={styles.header}>
       <PersonCard person={person} />
       {isOwnPage ? (
-        <Button label={t('person.editPage')} icon="create-outline" onPress={openBuilder} />
+        <Button
+          label={t('person.editPage')}
+          icon="create-outline"
+          onPress={openBuilder}
+        />
       ) : (
         <View style={styles.buttons}>
           <FollowButton person={person} style={styles.button} />
-          <MessageButton recipient={{ userId: person.id }} label={t('person.message')} variant="secondary" style={styles.button} />
+          <MessageButton
+            recipient={{ userId: person.id }}
+            label={t('person.message')}
+            variant="secondary"
+            style={styles.button}
+          />
         </View>
       )}
       <PageBlocks
         owner={owner}
         emptyContent={
           isOwnPage && (
-            <Banner tone="primary" icon="sparkles-outline" title={t('builder.empty')} message={t('builder.emptyMessage')} onPress={openBuilder} />
+            <Banner
+              tone="primary"
+              icon="sparkles-outline"
+              title={t('builder.empty')}
+              message={t('builder.emptyMessage')}
+              onPress={openBuilder}
+            />
           )
         }
       />
-      <AppText role="heading" variant="heading">{t('person.posts')}</AppText>
+      <AppText role="heading" variant="heading">
+        {t('person.posts')}
+      </AppText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
+  header: {
+    gap: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.lg,
+  },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   button: { flexGrow: 1, minWidth: '40%' },
 });

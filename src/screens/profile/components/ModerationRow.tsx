@@ -8,13 +8,17 @@ import { countWaitingItems } from '../../admin/adminQueues';
 export function ModerationRow(): ReactElement {
   const { t } = useTranslation('admin');
   const navigation = useAppNavigation();
-  const waitingCount = countWaitingItems(useModerationQueues().data?.items ?? []);
+  const waitingCount = countWaitingItems(
+    useModerationQueues().data?.items ?? [],
+  );
   return (
     <ListRow
       icon="shield-checkmark-outline"
       accent="purple"
       title={t('title')}
-      subtitle={waitingCount > 0 ? t('waitingCount', { count: waitingCount }) : null}
+      subtitle={
+        waitingCount > 0 ? t('waitingCount', { count: waitingCount }) : null
+      }
       hasDivider={false}
       onPress={() => navigation.navigate('AdminHome')}
     />

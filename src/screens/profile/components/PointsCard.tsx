@@ -10,9 +10,15 @@ export function PointsCard(): ReactElement {
   const { formatNumber } = useFormatters();
   return (
     <Card variant="hero">
-      <AppText variant="caption" color="onInverseSurfaceVariant">{t('points')}</AppText>
-      <AppText variant="display" color="onInverseSurface" isNumeric>{formatNumber(points)}</AppText>
-      <AppText variant="caption" color="onInverseSurfaceVariant">{t('pointsHint')}</AppText>
+      <AppText variant="caption" color="onInverseSurfaceVariant">
+        {t('points')}
+      </AppText>
+      <AppText variant="display" color="onInverseSurface" isNumeric>
+        {formatNumber(points)}
+      </AppText>
+      <AppText variant="caption" color="onInverseSurfaceVariant">
+        {t('pointsHint')}
+      </AppText>
     </Card>
   );
 }
