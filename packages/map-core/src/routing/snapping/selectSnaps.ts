@@ -21,7 +21,7 @@ import { findSnaps, listArrivals, listDepartures, type Snap } from './snap';
 const SEARCH_RADII_M = [25, 250, 1000];
 /** How much further than the nearest road its substitute may be. */
 const MAXIMUM_SUBSTITUTE_OFFSET_M = 200;
-const MAXIMUM_ENCLAVE_VERTEX_COUNT = 200;
+const MAXIMUM_ENCLAVE_VERTEX_COUNT = 300;
 
 /** The keys of all vertices that a flood fill reached, or null when it did not end within the limit. */
 type Enclave = Set<number> | null;
