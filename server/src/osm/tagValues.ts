@@ -20,7 +20,8 @@ export function parseWebUrl(value: string | null): string | null {
     return null;
   }
   const url = /^[a-z][a-z0-9+-]*:(?!\d)/i.test(text) ? text : `https://${text}`;
-  return /^https?:\/\/[^/\s]+\.[^/\s]/i.test(url) && URL.canParse(url)
+  // In Node 20, URL.canParse rejects a host with a letter such as "ä" once its caller is optimized.
+  return /^https?:\/\/[^/\s]+\.[^/\s]/i.test(url) && URL.parse(url)
     ? url
     : null;
 }
