@@ -18,6 +18,7 @@ interface MediaOwnerRule {
 
 export const MEDIA_OWNER_RULES: Record<MediaOwnerKind, MediaOwnerRule> = {
   avatar: { table: 'users', canView: async () => true },
+  community: { table: 'communities', canView: async () => true },
   message: { table: 'messages', canView: canViewMessageMedia },
   pageBlock: { table: 'pageBlocks', canView: canViewBlockMedia },
   post: { table: 'posts', canView: canViewPostMedia },

@@ -3,7 +3,8 @@ import { z } from 'zod';
 export const MAXIMUM_UPLOAD_SIZE_BYTES = 100_000_000;
 
 /** What a file can be attached to. Each kind has an entry in `ownerRules.ts`. */
-export type MediaOwnerKind = 'avatar' | 'pageBlock' | 'post' | 'message';
+export type MediaOwnerKind =
+  'community' | 'avatar' | 'pageBlock' | 'post' | 'message';
 
 export interface MediaOwner {
   kind: MediaOwnerKind;
