@@ -33,6 +33,10 @@ import {
   coursesScreens,
   type CoursesParamList,
 } from '../screens/courses/screens';
+import {
+  suggestionsScreens,
+  type SuggestionsParamList,
+} from '../screens/suggestions/screens';
 
 export type FeatureParamList = ProfileParamList &
   PlaceParamList &
@@ -49,7 +53,8 @@ export type FeatureParamList = ProfileParamList &
   PointsParamList &
   EventsParamList &
   CommunitiesParamList &
-  CoursesParamList;
+  CoursesParamList &
+  SuggestionsParamList;
 
 export const featureScreens: ScreenRegistry<FeatureParamList> = {
   ...profileScreens,
@@ -68,4 +73,5 @@ export const featureScreens: ScreenRegistry<FeatureParamList> = {
   ...eventsScreens,
   ...communitiesScreens,
   ...coursesScreens,
+  ...suggestionsScreens,
 };

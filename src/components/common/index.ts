@@ -21,6 +21,7 @@ export * from './QueryView';
 export * from './SearchField';
 export * from './SectionHeader';
 export * from './SegmentedControl';
+export * from './SelectField';
 export * from './SendField';
 export * from './Sheet';
 export * from './Skeleton';

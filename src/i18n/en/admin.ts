@@ -7,9 +7,11 @@ export const admin = {
   queuesTitle: 'Queues',
   toolsTitle: 'Tools',
   queues: {
+    suggestions: 'Map edits',
     reports: 'Reports',
   },
   targets: {
+    suggestion: 'Map edit',
     post: 'Post',
     place: 'Place',
     listing: 'Listing',
@@ -48,6 +50,8 @@ export const admin = {
     otherAction: 'changed',
     otherTarget: 'Item',
     actions: {
+      approveSuggestion: 'approved',
+      rejectSuggestion: 'rejected',
       restore: 'restored',
       remove: 'removed',
       grantStaff: 'staff role granted',

@@ -12,6 +12,7 @@ export const common = {
   edit: 'Edit',
   loading: 'Loading',
   more: 'More',
+  noMatches: 'Nothing found',
   offline: 'Offline',
   retry: 'Retry',
   route: 'Route',

@@ -138,6 +138,10 @@ export const people = {
     emptyMessage: 'Follows, likes and comments will appear here.',
     kinds: {
       follow: '{{name}} started following you',
+      invitationAccepted: '{{name}} joined with your invite. +50 points',
+      pointsReceived: '{{name}} paid with points',
+      suggestionApproved: 'Your map edit was approved',
+      suggestionRejected: 'Your map edit was not accepted',
       postLike: '{{name}} liked your post',
       postComment: '{{name}} commented on your post',
       commentReply: '{{name}} replied to your comment',

@@ -1,6 +1,4 @@
 export const profile = {
-  points: 'Your points',
-  pointsHint: '+5 each day you visit, +10 for a trip of 1 km or more',
   myPage: 'My page',
   groups: {
     travel: 'Places and trips',

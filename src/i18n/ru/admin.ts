@@ -9,9 +9,11 @@ export const admin = {
   queuesTitle: 'Очереди',
   toolsTitle: 'Инструменты',
   queues: {
+    suggestions: 'Правки карты',
     reports: 'Жалобы',
   },
   targets: {
+    suggestion: 'Правка карты',
     post: 'Запись',
     place: 'Место',
     listing: 'Объявление',
@@ -51,6 +53,8 @@ export const admin = {
     otherAction: 'изменение',
     otherTarget: 'Материал',
     actions: {
+      approveSuggestion: 'одобрение',
+      rejectSuggestion: 'отклонение',
       restore: 'восстановление',
       remove: 'удаление',
       grantStaff: 'выдана роль модератора',

@@ -12,6 +12,7 @@ export const common = {
   edit: 'Изменить',
   loading: 'Загрузка',
   more: 'Ещё',
+  noMatches: 'Ничего не найдено',
   offline: 'Офлайн',
   retry: 'Повторить',
   route: 'Маршрут',

@@ -139,6 +139,11 @@ export const people = {
     emptyMessage: 'Здесь появятся подписки, отметки «Нравится» и комментарии.',
     kinds: {
       follow: '{{name}} теперь читает вас',
+      invitationAccepted:
+        '{{name}} теперь в Okolo по вашему приглашению. +50 баллов',
+      pointsReceived: '{{name}} расплачивается баллами',
+      suggestionApproved: 'Ваша правка карты принята',
+      suggestionRejected: 'Ваша правка карты отклонена',
       postLike: '{{name}} отмечает вашу запись как понравившуюся',
       postComment: '{{name}} комментирует вашу запись',
       commentReply: '{{name}} отвечает на ваш комментарий',

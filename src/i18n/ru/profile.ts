@@ -1,6 +1,4 @@
 export const profile = {
-  points: 'Ваши баллы',
-  pointsHint: '+5 за вход каждый день, +10 за поездку от 1 км',
   myPage: 'Моя страница',
   groups: {
     travel: 'Места и поездки',

@@ -11,6 +11,11 @@ interface AdminQueue {
 
 /** The title of a queue is `admin:queues.<kind>`. The server gives their order and counts. */
 export const ADMIN_QUEUES: Record<Schema<'ModerationQueueKind'>, AdminQueue> = {
+  suggestions: {
+    icon: 'map-outline',
+    accent: 'teal',
+    open: navigation => navigation.navigate('SuggestionQueue'),
+  },
   reports: {
     icon: 'flag-outline',
     accent: 'coral',

@@ -9,6 +9,10 @@ export const NOTIFICATION_KINDS: Record<
   { icon: IconName; accent: AccentName }
 > = {
   follow: { icon: 'person-add', accent: 'blue' },
+  invitationAccepted: { icon: 'people', accent: 'purple' },
+  pointsReceived: { icon: 'receipt', accent: 'green' },
+  suggestionApproved: { icon: 'map', accent: 'green' },
+  suggestionRejected: { icon: 'map', accent: 'slate' },
   postLike: { icon: 'heart', accent: 'coral' },
   postComment: { icon: 'chatbubble', accent: 'teal' },
   commentReply: { icon: 'chatbubbles', accent: 'teal' },
@@ -26,6 +30,9 @@ export const SUBJECT_OPENERS: Record<
   SubjectOpener | null
 > = {
   none: null,
+  receipt: (navigation, { subject }) =>
+    navigation.push('Receipt', { redemptionId: subject.id }),
+  suggestion: navigation => navigation.push('Suggestions'),
   person: (navigation, { actor }) =>
     actor && navigation.push('Person', { username: actor.username }),
   post: (navigation, { subject }) =>

@@ -6,6 +6,7 @@ import { AppText, isAccessError, QueryView } from '../../components/common';
 import { Screen } from '../../components/layout';
 import { PlacePhotos } from '../../components/social';
 import type { ScreenProps } from '../../navigation/types';
+import { SuggestEditButton } from '../suggestions/components/SuggestEditButton';
 import { AboutSection } from './components/AboutSection';
 import { DetailsSection } from './components/DetailsSection';
 import { NamesSection } from './components/NamesSection';
@@ -41,6 +42,7 @@ export function PlaceScreen({ route }: ScreenProps<'Place'>): ReactElement {
       <DetailsSection place={place} />
       <AboutSection place={place} />
       <NamesSection place={place} />
+      {!place.isRetired && <SuggestEditButton placeId={place.id} />}
       {!place.isRetired && <ReportButton placeId={place.id} />}
       <AppText variant="caption" color="onSurfaceVariant" isCentered>
         {t('source')}

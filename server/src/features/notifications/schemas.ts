@@ -4,13 +4,26 @@ import { personSummarySchema } from '../people/schemas';
 
 /** What happened. The app words each kind. */
 export const notificationKindSchema = z
-  .enum(['follow', 'postLike', 'postComment', 'commentReply', 'contentRemoved'])
+  .enum([
+    'follow',
+    'invitationAccepted',
+    'pointsReceived',
+    'suggestionApproved',
+    'suggestionRejected',
+    'postLike',
+    'postComment',
+    'commentReply',
+    'contentRemoved',
+  ])
   .meta({ id: 'NotificationKind' });
 export type NotificationKind = z.infer<typeof notificationKindSchema>;
 
 /** What the notification opens. The id of a `person` is the actor's. */
 export const notificationSubjectSchema = z
-  .object({ kind: z.enum(['person', 'post', 'none']), id: z.string() })
+  .object({
+    kind: z.enum(['person', 'receipt', 'suggestion', 'post', 'none']),
+    id: z.string(),
+  })
   .meta({ id: 'NotificationSubject' });
 export type NotificationSubject = z.infer<typeof notificationSubjectSchema>;
 

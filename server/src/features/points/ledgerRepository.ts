@@ -1,6 +1,9 @@
-import type { Insertable, Selectable } from 'kysely';
+import type { Insertable } from 'kysely';
 import type { Database } from '../../database/connection';
 import type { PointsEntries } from '../../database/generated/schema';
+import { isAfterCursor } from '../../database/timeOrder';
+import type { TimeCursor } from '../../http/pagination';
+import type { PointsEntry } from './schemas';
 
 /** Returns false when the user already has an entry with this reason and deduplication key. */
 export async function insertEntry(
@@ -16,31 +19,58 @@ export async function insertEntry(
   return row !== undefined;
 }
 
+/** Returns false when the balance would become negative. Concurrent calls wait for the row lock and check again. */
 export async function addToBalance(
   database: Database,
   userId: string,
   delta: number,
-): Promise<void> {
-  await database
+): Promise<boolean> {
+  const { numUpdatedRows } = await database
     .updateTable('users')
     .set(expression => ({
       points: expression('points', '+', delta),
       lifetimePoints: expression('lifetimePoints', '+', Math.max(delta, 0)),
     }))
     .where('id', '=', userId)
-    .execute();
+    .where('points', '>=', -delta)
+    .executeTakeFirstOrThrow();
+  return numUpdatedRows > 0n;
 }
 
-export function listAllEntries(
+export function getTotals(
   database: Database,
   userId: string,
-): Promise<
-  Pick<Selectable<PointsEntries>, 'delta' | 'reason' | 'createdAt'>[]
-> {
+): Promise<{ balance: number; lifetimePoints: number }> {
   return database
-    .selectFrom('pointsEntries')
-    .select(['delta', 'reason', 'createdAt'])
-    .where('userId', '=', userId)
-    .orderBy('createdAt')
+    .selectFrom('users')
+    .select(['points as balance', 'lifetimePoints'])
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+}
+
+/** A null `limit` lists all entries. */
+export function listEntries(
+  database: Database,
+  userId: string,
+  cursor: TimeCursor | null,
+  limit: number | null,
+): Promise<PointsEntry[]> {
+  return database
+    .selectFrom('pointsEntries as entry')
+    .leftJoin('redemptions', 'redemptions.id', 'entry.redemptionId')
+    .select([
+      'entry.id',
+      'delta',
+      'reason',
+      'redemptionId',
+      'businessName',
+      'entry.createdAt',
+    ])
+    .$narrowType<Pick<PointsEntry, 'reason'>>()
+    .where('entry.userId', '=', userId)
+    .where(isAfterCursor(cursor, 'entry.createdAt', 'entry.id'))
+    .orderBy('entry.createdAt', 'desc')
+    .orderBy('entry.id', 'desc')
+    .limit(limit)
     .execute();
 }

@@ -1,8 +1,11 @@
 import { z } from 'zod';
 import type { AppContext } from '../../context';
+import { countPendingSuggestions } from '../suggestions/service';
 import { countReportQueue } from './service';
 
-const queueKindSchema = z.enum(['reports']).meta({ id: 'ModerationQueueKind' });
+const queueKindSchema = z
+  .enum(['reports', 'suggestions'])
+  .meta({ id: 'ModerationQueueKind' });
 
 export const queueSummarySchema = z.object({
   kind: queueKindSchema,
@@ -14,6 +17,7 @@ const QUEUE_COUNTERS: Record<
   (context: AppContext) => Promise<number>
 > = {
   reports: countReportQueue,
+  suggestions: countPendingSuggestions,
 };
 
 export function listModerationQueues(

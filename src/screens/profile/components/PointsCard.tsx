@@ -1,24 +1,20 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../../auth/sessionStore';
-import { AppText, Card } from '../../../components/common';
-import { useFormatters } from '../../../hooks/useFormatters';
+import { Touchable } from '../../../components/common';
+import { useAppNavigation } from '../../../navigation/types';
+import { BalanceCard } from '../../points/components/BalanceCard';
 
 export function PointsCard(): ReactElement {
-  const { t } = useTranslation('profile');
+  const { t } = useTranslation('points');
+  const navigation = useAppNavigation();
   const { points } = useAccount();
-  const { formatNumber } = useFormatters();
   return (
-    <Card variant="hero">
-      <AppText variant="caption" color="onInverseSurfaceVariant">
-        {t('points')}
-      </AppText>
-      <AppText variant="display" color="onInverseSurface" isNumeric>
-        {formatNumber(points)}
-      </AppText>
-      <AppText variant="caption" color="onInverseSurfaceVariant">
-        {t('pointsHint')}
-      </AppText>
-    </Card>
+    <Touchable
+      label={`${t('balance')}: ${points}`}
+      onPress={() => navigation.navigate('Points')}
+    >
+      <BalanceCard />
+    </Touchable>
   );
 }
