@@ -47,9 +47,22 @@ test('blocks are added, edited, reordered and deleted', async ({
   await page.mouse.up();
   await expect.poll(listTitles).toEqual(['Third', 'First', 'Second']);
 
+  // A tap on a handle must not leave the list in a drag.
+  await page.getByTestId('drag-handle').first().tap();
   await app.tapButton('More: Second');
   await app.tapButton('Move up');
   await expect.poll(listTitles).toEqual(['Third', 'Second', 'First']);
+
+  await app.setServerReachable(false);
+  await app.tapButton('More: Second');
+  await app.tapButton('Move up');
+  await app.getText("Can't reach Okolo").waitFor();
+  await expect(page.getByRole('button', { name: 'Edit: ' })).toHaveText([
+    /Third/,
+    /Second/,
+    /First/,
+  ]);
+  await app.setServerReachable(true);
 
   await app.tapButton('Edit: Second');
   await app.getField('Heading (optional)').fill('Renamed');
@@ -142,4 +155,23 @@ test('a moderator removes a reported post, and the audit log records it', async 
   await app.goBack();
   await app.tapButton('Audit log');
   await expect(app.getText('A scam')).toBeVisible();
+});
+
+test('settings change the currency and end the other sessions', async ({
+  app,
+}) => {
+  const otherDevice = await createTestUser();
+  await app.launchSignedIn({ username: otherDevice.account.username });
+  await app.openLink('okolo://settings');
+  await app.tapButton('Currency');
+  await app.page.getByRole('textbox').last().fill('yen');
+  await app.getText('Japanese yen').click();
+  await expect(app.getButton('Currency, Japanese yen')).toBeVisible();
+
+  await app.tapButton('Signed-in devices');
+  await app.tapButton('Sign out on all other devices');
+  await app.getText('Sign out on all other devices?').waitFor();
+  await app.tapButton('End session');
+  await app.getText("You aren't signed in anywhere else.").waitFor();
+  await expect(otherDevice.callApi('GET', '/account')).rejects.toThrow('401');
 });

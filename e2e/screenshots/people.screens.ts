@@ -53,6 +53,12 @@ test('page builder', async ({ app, page }) => {
     .getByRole('radio', { name: app.translate('people:builder.modes.preview') })
     .click();
   await app.captureScreen('people-builder-preview');
+
+  await app.setAirplaneMode(true);
+  await openPersonPage(app, 'keti');
+  await app.captureScreen('people-person-offline');
+  await openPersonPage(app, 'nino');
+  await app.captureScreen('people-person-cached');
 });
 
 test('a new moderator: empty page, settings and queues', async ({ app }) => {
@@ -75,6 +81,9 @@ test('a new moderator: empty page, settings and queues', async ({ app }) => {
     .getText(app.translate('profile:settings.copySupportDetails'))
     .scrollIntoViewIfNeeded();
   await app.captureScreen('people-settings');
+  await app.tapButton(app.translate('profile:blocked.title'));
+  await app.captureScreen('people-blocked-empty');
+  await app.goBack();
   await app.tapButton(app.translate('profile:sessions.title'));
   await app.captureScreen('people-sessions');
 

@@ -29,5 +29,20 @@ it('names the user whom an audit entry concerns', async () => {
   await server.createTestUser({ username: 'promoted' });
   await setStaffRole(server.context, 'promoted', true);
   const [entry] = await listItems(moderator, '/admin/audit-log');
-  expect(entry.targetPerson.username).toBe('promoted');
+  expect(entry.affectedPerson.username).toBe('promoted');
+});
+
+it('names the author of a removed post in the audit log', async () => {
+  const [author, reporter] = await createUsers(server, 2);
+  const post = await createPost(author);
+  await reporter.api
+    .post('/reports')
+    .send({ targetKind: 'post', targetId: post.id, reason: 'spam' });
+  server.clock.advance(1000);
+  await moderator.api
+    .post(`/admin/reports/post/${post.id}/resolution`)
+    .send({ action: 'remove' })
+    .expect(204);
+  const [entry] = await listItems(moderator, '/admin/audit-log');
+  expect(entry.affectedPerson.id).toBe(author.id);
 });

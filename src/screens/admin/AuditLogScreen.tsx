@@ -9,22 +9,24 @@ import { useFormatters } from '../../hooks/useFormatters';
 function AuditRow({ entry }: { entry: AuditEntry }): ReactElement {
   const { t } = useTranslation('admin');
   const { formatDate, formatTime } = useFormatters();
-  const { actor, targetPerson, note, createdAt } = entry;
+  const { actor, affectedPerson, note, createdAt } = entry;
   // The log is open to new actions and targets, and an older app still shows their entries.
   const action = t(`audit.actions.${entry.action}`, {
     defaultValue: t('audit.otherAction'),
   });
-  const target = targetPerson
-    ? `@${targetPerson.username}`
-    : t(`targets.${entry.targetKind}`, {
-        defaultValue: t('audit.otherTarget'),
-      });
+  const target = t(`targets.${entry.targetKind}`, {
+    defaultValue: t('audit.otherTarget'),
+  });
   const byline = `${actor?.displayName ?? t('audit.noActor')} · ${formatDate(createdAt)}, ${formatTime(createdAt)}`;
   return (
     <ListRow
       icon="terminal-outline"
       leading={actor && <PersonAvatar person={actor} size={40} />}
-      title={`${target} · ${action}`}
+      title={
+        affectedPerson
+          ? `${target} (@${affectedPerson.username}): ${action}`
+          : `${target}: ${action}`
+      }
       subtitle={note ? `${byline}\n${note}` : byline}
     />
   );

@@ -1,4 +1,4 @@
-import { sql, type Insertable } from 'kysely';
+import type { Insertable } from 'kysely';
 import type { Database } from '../../database/connection';
 import type { AuditEntries } from '../../database/generated/schema';
 import { isAfterCursor } from '../../database/timeOrder';
@@ -20,26 +20,19 @@ export function listEntries(
 ): Promise<AuditEntry[]> {
   return database
     .selectFrom('auditEntries')
-    .leftJoin('users as target', join =>
-      join.on(
-        'target.id',
-        '=',
-        sql<string>`case when target_kind = 'user' then target_id::uuid end`,
-      ),
-    )
     .select([
-      'auditEntries.id',
+      'id',
       'action',
       'targetKind',
       'targetId',
       'note',
-      'auditEntries.createdAt',
-      selectPersonSummary('target.id').as('targetPerson'),
+      'createdAt',
       selectPersonSummary('auditEntries.actorId').as('actor'),
+      selectPersonSummary('auditEntries.affectedUserId').as('affectedPerson'),
     ])
-    .where(isAfterCursor(cursor, 'auditEntries.createdAt', 'auditEntries.id'))
-    .orderBy('auditEntries.createdAt', 'desc')
-    .orderBy('auditEntries.id', 'desc')
+    .where(isAfterCursor(cursor, 'createdAt', 'id'))
+    .orderBy('createdAt', 'desc')
+    .orderBy('id', 'desc')
     .limit(rowCount)
     .execute();
 }

@@ -16,6 +16,8 @@ interface NewAuditEntry {
   action: string;
   targetKind: string;
   targetId: string;
+  /** The target's author or owner, or the target itself when it is a user. */
+  affectedUserId?: string;
   note?: string;
 }
 
@@ -63,6 +65,7 @@ export function setStaffRole(
       action: isStaff ? 'grantStaff' : 'revokeStaff',
       targetKind: 'user',
       targetId: userId,
+      affectedUserId: userId,
     });
     return true;
   });

@@ -67,9 +67,7 @@ export const auditEntrySchema = z
     action: z.string(),
     targetKind: z.string(),
     targetId: z.string(),
-    targetPerson: personSummarySchema
-      .nullable()
-      .describe('Set when the target is a user'),
+    affectedPerson: personSummarySchema.nullable(),
     note: z.string(),
     createdAt: timestampSchema,
   })

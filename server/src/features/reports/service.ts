@@ -88,10 +88,9 @@ export function countReportQueue(context: AppContext): Promise<number> {
 async function removeTarget(
   context: AppContext,
   { targetKind, targetId }: ReportTarget,
+  content: ReportedContent | undefined,
 ): Promise<void> {
-  const rule = REPORT_TARGET_RULES[targetKind];
-  const [content] = await rule.listContent(context, [targetId]);
-  await rule.remove(context, targetId);
+  await REPORT_TARGET_RULES[targetKind].remove(context, targetId);
   if (content?.author) {
     await notifyUsers(context, [content.author.id], {
       kind: 'contentRemoved',
@@ -121,18 +120,17 @@ export function resolveReports(
         target.targetId,
       );
     }
+    const rule = REPORT_TARGET_RULES[target.targetKind];
+    const [content] = await rule.listContent(context, [target.targetId]);
     if (action === 'remove') {
-      await removeTarget(context, target);
+      await removeTarget(context, target, content);
     } else {
-      await REPORT_TARGET_RULES[target.targetKind].setHidden(
-        context,
-        target.targetId,
-        false,
-      );
+      await rule.setHidden(context, target.targetId, false);
     }
     await recordAuditEntry(context, {
       ...target,
       actorId: staffId,
+      affectedUserId: content?.author?.id,
       action,
       note,
     });

@@ -19,14 +19,17 @@ function ReportReasons({
 }: Pick<ReportQueueItem, 'reports'>): ReactElement {
   const { t } = useTranslation('feed');
   return (
-    <Card style={styles.reasons}>
+    <View style={styles.reasons}>
       {[...new Set(reports.map(report => report.reason))].map(reason => {
         const matchingReports = reports.filter(
           report => report.reason === reason,
         );
         return (
           <View key={reason}>
-            <AppText variant="captionStrong">{`${t(`report.reasons.${reason}`)} · ${matchingReports.length}`}</AppText>
+            <AppText
+              variant="captionStrong"
+              color="error"
+            >{`${t(`report.reasons.${reason}`)} · ${matchingReports.length}`}</AppText>
             {matchingReports.map(({ comment }, index) =>
               comment ? (
                 <AppText key={index} variant="caption" color="onSurfaceVariant">
@@ -37,7 +40,7 @@ function ReportReasons({
           </View>
         );
       })}
-    </Card>
+    </View>
   );
 }
 

@@ -26,5 +26,5 @@ export function PeopleSearchSection({
 }
 
 const styles = StyleSheet.create({
-  section: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  section: { padding: spacing.lg },
 });
