@@ -23,7 +23,7 @@ export const people = {
     qrCode: 'QR-код ссылки',
   },
   editProfile: {
-    title: 'Имя, фото и описание',
+    title: 'Имя и фото',
     name: 'Имя',
     bio: 'О себе',
     bioHint: 'Это увидят все, кто откроет вашу страницу.',
@@ -88,7 +88,7 @@ export const people = {
     },
   },
   builder: {
-    title: 'Конструктор страницы',
+    title: 'Конструктор',
     modes: { edit: 'Блоки', preview: 'Просмотр' },
     addBlock: 'Добавить блок',
     empty: 'Соберите свою страницу',
@@ -136,7 +136,7 @@ export const people = {
     unread: 'Новое',
     unknownActor: 'Кто-то',
     empty: 'Ничего нового',
-    emptyMessage: 'Здесь появятся подписки, отметки «Нравится» и комментарии.',
+    emptyMessage: 'Здесь появятся подписки, лайки и комментарии.',
     kinds: {
       follow: '{{name}} теперь читает вас',
       invitationAccepted:
@@ -144,7 +144,7 @@ export const people = {
       pointsReceived: '{{name}} расплачивается баллами',
       suggestionApproved: 'Ваша правка карты принята',
       suggestionRejected: 'Ваша правка карты отклонена',
-      postLike: '{{name}} отмечает вашу запись как понравившуюся',
+      postLike: '{{name}} ставит лайк вашей записи',
       postComment: '{{name}} комментирует вашу запись',
       commentReply: '{{name}} отвечает на ваш комментарий',
       contentRemoved: 'Модератор удалил вашу публикацию',

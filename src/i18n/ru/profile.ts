@@ -7,7 +7,7 @@ export const profile = {
   },
   blocked: {
     title: 'Заблокированные',
-    unblock: 'Снять блок',
+    unblock: 'Разблокировать',
     unblockTitle: '{{name}}: снять блокировку?',
     unblockMessage:
       'Вы снова увидите страницы и записи друг друга и сможете переписываться.',
@@ -38,7 +38,7 @@ export const profile = {
     themes: { system: 'Как в телефоне', light: 'Светлое', dark: 'Тёмное' },
     currency: 'Валюта',
     support: 'Поддержка',
-    copySupportDetails: 'Скопировать данные для поддержки',
+    copySupportDetails: 'Данные для поддержки',
     units: 'Единицы',
     unitSystems: { metric: 'Километры', imperial: 'Мили' },
   },

@@ -4,9 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { useFollowList } from '../../api/peopleLists';
 import { PagedList, SegmentedControl } from '../../components/common';
 import { Screen } from '../../components/layout';
-import { FollowButton, PersonRow } from '../../components/social';
+import { PersonRow } from '../../components/social';
 import type { ScreenProps } from '../../navigation/types';
 import { spacing } from '../../styles';
+import { FollowToggle } from './components/FollowToggle';
 
 const RELATIONS = ['followers', 'following'] as const;
 
@@ -36,7 +37,7 @@ export function FollowListScreen({
         renderItem={person => (
           <PersonRow
             person={person}
-            trailing={<FollowButton person={person} isCompact />}
+            trailing={<FollowToggle person={person} />}
           />
         )}
         emptyState={{

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSetBlocked, type PersonSummary } from '../../api/people';
 import { useBlockedPeople } from '../../api/peopleLists';
-import { Button, confirmAction, PagedList } from '../../components/common';
+import { confirmAction, IconButton, PagedList } from '../../components/common';
 import { Screen } from '../../components/layout';
 import { PersonRow } from '../../components/social';
 
@@ -35,10 +35,10 @@ export function BlockedPeopleScreen(): ReactElement {
             person={person}
             onPress={() => confirmUnblock(person)}
             trailing={
-              <Button
-                label={t('blocked.unblock')}
-                variant="secondary"
-                isCompact
+              <IconButton
+                variant="filled"
+                icon="lock-open-outline"
+                label={`${t('blocked.unblock')}: ${person.displayName}`}
                 onPress={() => confirmUnblock(person)}
               />
             }
