@@ -63,7 +63,7 @@ export function DevPanel({
           ))}
         </ul>
       </section>
-      <LocationControls device={device} />
+      <LocationControls device={device} isServerReady={devState !== null} />
       <DrivingControls device={device} />
       <DeviceControls
         device={device}

@@ -1,23 +1,27 @@
-import { offsetPoint } from '@okolo/map-core/geo';
-import type { ReactElement } from 'react';
+import { offsetPoint, type LatLng } from '@okolo/map-core/geo';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { TOWN_CENTER } from '../../server/dev/seed/sampleTown';
 import { useLocationStore } from '../../src/hooks/useUserLocation';
 import type { PermissionStatus } from '../../src/platform';
 import type { SimulatedDevice } from '../simulatedDevice';
+import { fetchRegions } from './devApi';
 
 const STEP_M = 100;
 const DIRECTIONS = { '←': [-1, 0], '↑': [0, 1], '↓': [0, -1], '→': [1, 0] };
 
-export function LocationControls({
-  device,
-}: {
-  device: SimulatedDevice;
-}): ReactElement {
+export function LocationControls({ device, isServerReady }: { device: SimulatedDevice; isServerReady: boolean }): ReactElement {
   const { location, locationPermission, locationWatchers } = useStore(device);
   const coordinates = location
     ? `${location.lat.toFixed(5)}, ${location.lng.toFixed(5)}`
     : '';
+
+  const [regions, setRegions] = useState<{ label: string; center: LatLng }[]>([]);
+  useEffect(() => {
+    if (isServerReady) {
+      fetchRegions().then(setRegions, () => setRegions([]));
+    }
+  }, [isServerReady]);
 
   function moveToCoordinates(text: string): void {
     const [lat, lng] = text
@@ -69,6 +73,7 @@ export function LocationControls({
         <button onClick={() => device.setState({ location: TOWN_CENTER })}>
           Sample town
         </button>
+        {regions.map(({ label, center }, index) => (<button key={index} onClick={() => device.setState({ location: center })}>{label}</button>))}
         <button onClick={() => device.setState({ location: null })}>
           No signal
         </button>

@@ -1,3 +1,5 @@
+import type { LatLng } from '@okolo/map-core/geo';
+import type { ResponseBody } from '../../src/api/httpClient';
 import type { Account } from '../../src/auth/sessionStore';
 
 export interface DevState {
@@ -36,4 +38,11 @@ export async function moveServerClock(offsetMs: number): Promise<void> {
 export async function setServerClockOffset(offsetMs: number): Promise<void> {
   await moveServerClock(offsetMs);
   await callDevRoute('POST', 'recurring-jobs');
+}
+
+/** A point in each imported region, labelled with its country. */
+export async function fetchRegions(): Promise<{ label: string; center: LatLng }[]> {
+  const response = await fetch(`${import.meta.env.API_URL}/countries?language=en`);
+  const { items }: ResponseBody<'listCountries'> = await response.json();
+  return items.flatMap(country => country.regions.map(({ center }) => ({ label: country.names.en ?? country.code, center })));
 }

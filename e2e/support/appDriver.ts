@@ -39,7 +39,7 @@ export class AppDriver {
 
   constructor(
     readonly page: Page,
-    private readonly options: AppOptions,
+    readonly options: AppOptions,
     private readonly testInfo: TestInfo,
   ) {
     const countRequest = (change: number) => (request: { url(): string }) => {

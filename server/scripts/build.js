@@ -1,10 +1,10 @@
 import { build } from 'esbuild';
-import { rm } from 'node:fs/promises';
-
-await rm('dist', { recursive: true, force: true });
+import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
 
 // map-core is bundled through the `paths` entry of tsconfig.json. Packages stay external.
-await build({
+const { outputFiles } = await build({
+  write: false,
   entryPoints: [
     'src/main.ts',
     'src/commands/*.ts',
@@ -22,5 +22,18 @@ await build({
   target: 'node20',
   sourcemap: true,
   logLevel: 'warning',
-  logOverride: { 'empty-glob': 'silent' },
 });
+
+// Only differences are written, because a running server or test loads its workers from dist.
+for (const file of outputFiles) {
+  if (!existsSync(file.path) || !readFileSync(file.path).equals(file.contents)) {
+    mkdirSync(path.dirname(file.path), { recursive: true });
+    writeFileSync(file.path, file.contents);
+  }
+}
+for (const entry of readdirSync('dist', { recursive: true, withFileTypes: true })) {
+  const filePath = path.resolve(entry.parentPath, entry.name);
+  if (entry.isFile() && !outputFiles.some(file => file.path === filePath)) {
+    rmSync(filePath);
+  }
+}

@@ -27,6 +27,7 @@ import {
 import { useAppNavigation } from '../../navigation/types';
 import { CONSENT_ICONS } from '../auth/consentIcons';
 import { NameLanguageRow } from '../place/components/NameLanguageRow';
+import { CreditsSection } from './components/CreditsSection';
 import { CurrencyRow } from './components/CurrencyRow';
 import { SupportSection } from './components/SupportSection';
 
@@ -110,6 +111,7 @@ export function SettingsScreen(): ReactElement {
           />
         </View>
         <SupportSection />
+        <CreditsSection />
       </ScreenScroll>
     </Screen>
   );
