@@ -10,13 +10,21 @@ import { fetchRegions } from './devApi';
 const STEP_M = 100;
 const DIRECTIONS = { '←': [-1, 0], '↑': [0, 1], '↓': [0, -1], '→': [1, 0] };
 
-export function LocationControls({ device, isServerReady }: { device: SimulatedDevice; isServerReady: boolean }): ReactElement {
+export function LocationControls({
+  device,
+  isServerReady,
+}: {
+  device: SimulatedDevice;
+  isServerReady: boolean;
+}): ReactElement {
   const { location, locationPermission, locationWatchers } = useStore(device);
   const coordinates = location
     ? `${location.lat.toFixed(5)}, ${location.lng.toFixed(5)}`
     : '';
 
-  const [regions, setRegions] = useState<{ label: string; center: LatLng }[]>([]);
+  const [regions, setRegions] = useState<{ label: string; center: LatLng }[]>(
+    [],
+  );
   useEffect(() => {
     if (isServerReady) {
       fetchRegions().then(setRegions, () => setRegions([]));
@@ -73,7 +81,14 @@ export function LocationControls({ device, isServerReady }: { device: SimulatedD
         <button onClick={() => device.setState({ location: TOWN_CENTER })}>
           Sample town
         </button>
-        {regions.map(({ label, center }, index) => (<button key={index} onClick={() => device.setState({ location: center })}>{label}</button>))}
+        {regions.map(({ label, center }, index) => (
+          <button
+            key={index}
+            onClick={() => device.setState({ location: center })}
+          >
+            {label}
+          </button>
+        ))}
         <button onClick={() => device.setState({ location: null })}>
           No signal
         </button>

@@ -41,8 +41,17 @@ export async function setServerClockOffset(offsetMs: number): Promise<void> {
 }
 
 /** A point in each imported region, labelled with its country. */
-export async function fetchRegions(): Promise<{ label: string; center: LatLng }[]> {
-  const response = await fetch(`${import.meta.env.API_URL}/countries?language=en`);
+export async function fetchRegions(): Promise<
+  { label: string; center: LatLng }[]
+> {
+  const response = await fetch(
+    `${import.meta.env.API_URL}/countries?language=en`,
+  );
   const { items }: ResponseBody<'listCountries'> = await response.json();
-  return items.flatMap(country => country.regions.map(({ center }) => ({ label: country.names.en ?? country.code, center })));
+  return items.flatMap(country =>
+    country.regions.map(({ center }) => ({
+      label: country.names.en ?? country.code,
+      center,
+    })),
+  );
 }

@@ -30,7 +30,9 @@ test('the queue of map edits', async ({ app }) => {
   await app.openLink('okolo://admin/suggestions');
   await app.captureScreen('points-suggestion-queue');
 
-  await app.tapButton(app.options.language === 'en' ? 'Public Library' : 'Публичная библиотека');
+  await app.tapButton(
+    app.options.language === 'en' ? 'Public Library' : 'Публичная библиотека',
+  );
   await app.tapButton(app.translate('points:suggestions.suggestEdit'));
   await app.captureScreen('points-suggest-edit');
 });

@@ -1,5 +1,12 @@
 import { build } from 'esbuild';
-import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import {
+  existsSync,
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
 import path from 'node:path';
 
 // map-core is bundled through the `paths` entry of tsconfig.json. Packages stay external.
@@ -26,12 +33,18 @@ const { outputFiles } = await build({
 
 // Only differences are written, because a running server or test loads its workers from dist.
 for (const file of outputFiles) {
-  if (!existsSync(file.path) || !readFileSync(file.path).equals(file.contents)) {
+  if (
+    !existsSync(file.path) ||
+    !readFileSync(file.path).equals(file.contents)
+  ) {
     mkdirSync(path.dirname(file.path), { recursive: true });
     writeFileSync(file.path, file.contents);
   }
 }
-for (const entry of readdirSync('dist', { recursive: true, withFileTypes: true })) {
+for (const entry of readdirSync('dist', {
+  recursive: true,
+  withFileTypes: true,
+})) {
   const filePath = path.resolve(entry.parentPath, entry.name);
   if (entry.isFile() && !outputFiles.some(file => file.path === filePath)) {
     rmSync(filePath);

@@ -1,4 +1,4 @@
-import path from 'node:path';
+import { resolveCommandSource } from '../commandSource';
 import { parseArgs } from 'node:util';
 import { assertDatabaseMigrated } from '../database/migrate';
 import { OperatorError } from '../operatorError';
@@ -28,10 +28,7 @@ function parseOptions(): ImportOptions {
   }
   const [source] = positionals;
   return {
-    // npm runs scripts in the package's directory. INIT_CWD is where the operator typed the command.
-    source: source.includes('://')
-      ? source
-      : path.resolve(process.env.INIT_CWD ?? '', source),
+    source: resolveCommandSource(source),
     regionName: region?.trim(),
   };
 }

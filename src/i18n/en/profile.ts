@@ -28,7 +28,13 @@ export const profile = {
     hint: "If you don't recognise a device, end its session.",
     noOthers: "You aren't signed in anywhere else.",
   },
-  credits: { title: 'Credits', openStreetMap: '© OpenStreetMap contributors, ODbL', geoNames: 'World cities, CC BY 4.0', others: 'Borders: Natural Earth. Language and country names: Unicode CLDR. Fonts: Inter and Noto Sans (SIL OFL). Icons: Ionicons, Maki and Temaki.' },
+  credits: {
+    title: 'Credits',
+    openStreetMap: '© OpenStreetMap contributors, ODbL',
+    geoNames: 'World cities, CC BY 4.0',
+    others:
+      'Borders: Natural Earth. Language and country names: Unicode CLDR. Fonts: Inter and Noto Sans (SIL OFL). Icons: Ionicons, Maki and Temaki.',
+  },
   settings: {
     title: 'Settings',
     general: 'General',

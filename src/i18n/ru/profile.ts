@@ -29,7 +29,13 @@ export const profile = {
     hint: 'Если устройство вам незнакомо, завершите его сеанс.',
     noOthers: 'На других устройствах вход не выполнен.',
   },
-  credits: { title: 'Источники', openStreetMap: '© участники OpenStreetMap, ODbL', geoNames: 'Города мира, CC BY 4.0', others: 'Границы: Natural Earth. Названия языков и стран: Unicode CLDR. Шрифты: Inter и Noto Sans (SIL OFL). Значки: Ionicons, Maki и Temaki.' },
+  credits: {
+    title: 'Источники',
+    openStreetMap: '© участники OpenStreetMap, ODbL',
+    geoNames: 'Города мира, CC BY 4.0',
+    others:
+      'Границы: Natural Earth. Названия языков и стран: Unicode CLDR. Шрифты: Inter и Noto Sans (SIL OFL). Значки: Ionicons, Maki и Temaki.',
+  },
   settings: {
     title: 'Настройки',
     general: 'Основное',

@@ -1,3 +1,4 @@
+import { resolveCommandSource } from '../../../src/commandSource';
 import type { AppContext } from '../../../src/context';
 import { importOsm } from '../../../src/osm/importOsm';
 import { importElements } from '../../osm/importElements';
@@ -12,7 +13,7 @@ export async function seedExtract(
   context: AppContext,
   source: string,
 ): Promise<void> {
-  await importOsm(context, { source, onProgress: console.log });
+  await importOsm(context, { source: resolveCommandSource(source), onProgress: console.log });
 }
 
 /** The id of a sample place by its English name. `landmarks.ts` lists the fixed ones. */

@@ -10,8 +10,21 @@ export function CreditsSection(): ReactElement {
   return (
     <View>
       <SectionHeader title={t('credits.title')} />
-      <ListRow icon="map-outline" title="OpenStreetMap" subtitle={t('credits.openStreetMap')} trailingIcon="open-outline" onPress={() => openUrl('https://www.openstreetmap.org/copyright')} />
-      <ListRow icon="earth-outline" title="GeoNames" subtitle={t('credits.geoNames')} trailingIcon="open-outline" hasDivider={false} onPress={() => openUrl('https://www.geonames.org')} />
+      <ListRow
+        icon="map-outline"
+        title="OpenStreetMap"
+        subtitle={t('credits.openStreetMap')}
+        trailingIcon="open-outline"
+        onPress={() => openUrl('https://www.openstreetmap.org/copyright')}
+      />
+      <ListRow
+        icon="earth-outline"
+        title="GeoNames"
+        subtitle={t('credits.geoNames')}
+        trailingIcon="open-outline"
+        hasDivider={false}
+        onPress={() => openUrl('https://www.geonames.org')}
+      />
       <AppText variant="caption" color="onSurfaceVariant">
         {t('credits.others')}
       </AppText>
