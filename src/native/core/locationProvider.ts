@@ -14,6 +14,9 @@ import type {
   PermissionStatus,
 } from '../../platform';
 
+/** Android otherwise starts a watch with its last known location, however old. */
+const MAXIMUM_FIX_AGE_MS = 60_000;
+
 interface Watcher {
   listener: (fix: LocationFix) => void;
   continuesInBackground: boolean;
@@ -39,11 +42,11 @@ function combineStatuses(
 }
 
 function convertToFix({ coords, timestamp }: GeolocationResponse): LocationFix {
-  // iOS reports an unknown speed or heading as -1. Android reports a heading of 0 at a standstill.
+  // iOS reports an unknown speed or heading as -1. Android reports both as 0.
   const speedMps =
     coords.speed !== null && coords.speed >= 0 ? coords.speed : null;
   const heading =
-    speedMps && coords.heading !== null && coords.heading >= 0
+    speedMps && coords.heading !== null && coords.heading > 0
       ? coords.heading
       : null;
   return {
@@ -60,6 +63,14 @@ function convertToFix({ coords, timestamp }: GeolocationResponse): LocationFix {
 export function createNativeLocationProvider(): LocationProvider {
   const watchers = new Set<Watcher>();
   let nativeWatch: { id: number; continuesInBackground: boolean } | null = null;
+
+  function notifyWatchers(position: GeolocationResponse): void {
+    // iOS marks invalid coordinates with a negative accuracy.
+    if (position.coords.accuracy >= 0) {
+      const fix = convertToFix(position);
+      [...watchers].forEach(watcher => watcher.listener(fix));
+    }
+  }
 
   function updateNativeWatch(): void {
     const continuesInBackground = [...watchers].some(
@@ -83,10 +94,7 @@ export function createNativeLocationProvider(): LocationProvider {
       enableBackgroundLocationUpdates: continuesInBackground,
     });
     const id = Geolocation.watchPosition(
-      position =>
-        [...watchers].forEach(watcher =>
-          watcher.listener(convertToFix(position)),
-        ),
+      notifyWatchers,
       // A lost signal is reported as an error, and the watch stays active.
       () => {},
       {
@@ -94,6 +102,7 @@ export function createNativeLocationProvider(): LocationProvider {
         distanceFilter: 0,
         interval: 1000,
         fastestInterval: 1000,
+        maximumAge: MAXIMUM_FIX_AGE_MS,
       },
     );
     nativeWatch = { id, continuesInBackground };
