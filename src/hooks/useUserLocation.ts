@@ -1,7 +1,9 @@
 import { computeDistanceM, type LatLng } from '@okolo/map-core/geo';
 import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { create } from 'zustand';
 import { useHasConsent, useSetConsent } from '../api/account';
+import { showToast } from '../components/common/overlayStore';
 import {
   usePlatform,
   type LocationFix,
@@ -53,6 +55,7 @@ interface LocationAccess {
 }
 
 export function useLocationAccess(): LocationAccess {
+  const { t } = useTranslation();
   const { locationProvider, links } = usePlatform();
   const hasConsent = useHasConsent('location');
   const setConsent = useSetConsent();
@@ -68,6 +71,13 @@ export function useLocationAccess(): LocationAccess {
     }
     const nextPermission = await locationProvider.requestPermission();
     useLocationStore.setState({ permission: nextPermission });
+    // Android reveals `blocked` only as the result of a request, which then shows no dialog.
+    if (nextPermission === 'blocked') {
+      showToast(t('locationBlocked.message'), {
+        label: t('locationBlocked.action'),
+        onPress: () => links.openSystemSettings(),
+      });
+    }
     return nextPermission === 'granted';
   }
 

@@ -27,6 +27,10 @@ export const common = {
   unavailableTitle: 'Not available',
   showingSavedData: 'Offline · showing what was loaded earlier',
   cannotOpenLink: 'No app on this phone can open this link.',
+  locationBlocked: {
+    message: 'Okolo has no access to your location.',
+    action: 'Open settings',
+  },
   discard: {
     title: 'Discard changes?',
     message: "What you've entered will be lost.",

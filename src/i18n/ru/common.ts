@@ -27,6 +27,10 @@ export const common = {
   unavailableTitle: 'Недоступно',
   showingSavedData: 'Офлайн · показано загруженное ранее',
   cannotOpenLink: 'На телефоне нет приложения для этой ссылки.',
+  locationBlocked: {
+    message: 'У Okolo нет доступа к геопозиции.',
+    action: 'В настройки',
+  },
   discard: {
     title: 'Выйти без сохранения?',
     message: 'Введённые данные пропадут.',
