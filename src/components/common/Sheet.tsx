@@ -11,13 +11,13 @@ import {
   Modal,
   Platform,
   Pressable,
-  ScrollView,
   StyleSheet,
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { defineStyles, radius, spacing } from '../../styles';
 import { AppText } from './AppText';
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { OverlayHost } from './OverlayHost';
 
@@ -107,13 +107,12 @@ export function Sheet({
           {isTall ? (
             <View style={styles.tall}>{children}</View>
           ) : (
-            <ScrollView
+            <FormScrollView
               scrollEnabled={!isScrollDisabled}
-              keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.content}
             >
               {children}
-            </ScrollView>
+            </FormScrollView>
           )}
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </View>

@@ -1,12 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  View,
-  type ScrollViewProps,
-} from 'react-native';
+import { KeyboardAvoidingView, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { defineStyles, spacing } from '../../styles';
+import { FormScrollView } from '../common/FormScrollView';
 import {
   ScreenHeader,
   TabHeader,
@@ -55,8 +51,7 @@ export function ScreenScroll({
 }: ScrollViewProps): ReactElement {
   const styles = useStyles();
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
+    <FormScrollView
       contentContainerStyle={[styles.content, contentContainerStyle]}
       {...props}
     />

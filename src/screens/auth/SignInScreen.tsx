@@ -2,7 +2,7 @@ import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { getErrorMessage } from '../../api/apiError';
 import {
   useRequestCode,
@@ -42,7 +42,9 @@ export function SignInScreen({
     defaultValues: { address: '' },
   });
 
-  const submitForm = form.handleSubmit(values =>
+  const submitForm = form.handleSubmit(values => {
+    // Android sends no event for a keyboard that stays open, so it would cover the next screen's footer.
+    Keyboard.dismiss();
     requestCode.mutate(
       { channel, address: values.address },
       {
@@ -51,8 +53,8 @@ export function SignInScreen({
         onError: error =>
           form.setError('address', { message: getErrorMessage(error) }),
       },
-    ),
-  );
+    );
+  });
 
   function selectChannel(nextChannel: SignInChannel): void {
     setChannel(nextChannel);
