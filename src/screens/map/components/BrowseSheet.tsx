@@ -1,8 +1,16 @@
 import type BottomSheet from '@gorhom/bottom-sheet';
-import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SkeletonList } from '../../../components/common';
+import { useBackInterceptor } from '../../../hooks/useBackInterceptor';
 import { spacing } from '../../../styles';
 import { createLayoutHandler } from '../../../utils/createLayoutHandler';
 import type { MapLayer } from '../layers/types';
@@ -56,6 +64,9 @@ export function BrowseSheet({
       hasSelection ? 0 : useMapStore.getState().browseSheetIndex,
     );
   }, [hasSelection]);
+
+  const collapseSheet = useCallback(() => sheetRef.current?.snapToIndex(0), []);
+  useBackInterceptor(index > 0 && !hasSelection ? collapseSheet : null);
 
   return (
     <MapSheet

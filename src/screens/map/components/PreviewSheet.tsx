@@ -1,8 +1,7 @@
 import { BottomSheetView } from '@gorhom/bottom-sheet';
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, type ReactElement } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import type { ReactElement } from 'react';
 import { SkeletonList } from '../../../components/common';
+import { useBackInterceptor } from '../../../hooks/useBackInterceptor';
 import { createLayoutHandler } from '../../../utils/createLayoutHandler';
 import { useSelectedLayer } from '../layers';
 import { clearSelection, useMapStore, type Selection } from '../mapStore';
@@ -27,23 +26,12 @@ function SelectionCard({ selection }: { selection: Selection }): ReactElement {
   }
 }
 
-function closeOnBackPress(): (() => void) | undefined {
-  if (Platform.OS !== 'android') {
-    return undefined;
-  }
-  const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-    clearSelection();
-    return true;
-  });
-  return () => subscription.remove();
-}
-
 export function PreviewSheet({
   selection,
 }: {
   selection: Selection;
 }): ReactElement {
-  useFocusEffect(useCallback(closeOnBackPress, []));
+  useBackInterceptor(clearSelection);
   return (
     <MapSheet enablePanDownToClose onClose={clearSelection}>
       <BottomSheetView

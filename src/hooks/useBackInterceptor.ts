@@ -1,12 +1,12 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 
 /** While `onBack` is set, Android's back button calls it instead of closing the screen. It must be memoised. */
 export function useBackInterceptor(onBack: (() => void) | null): void {
   useFocusEffect(
     useCallback(() => {
-      if (!onBack) {
+      if (!onBack || Platform.OS !== 'android') {
         return undefined;
       }
       const subscription = BackHandler.addEventListener(
