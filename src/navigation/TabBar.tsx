@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { AppText, CountBadge, Icon, Touchable } from '../components/common';
 import { defineStyles, spacing } from '../styles';
 
@@ -21,13 +21,15 @@ export function TabBar({
 }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  // The home indicator leaves the top of its inset free. Android's navigation buttons fill theirs.
+  const insetOverlap = Platform.OS === 'android' ? 0 : spacing.sm;
 
   return (
     <View
       role="tablist"
       style={[
         styles.bar,
-        { paddingBottom: Math.max(insets.bottom - spacing.sm, spacing.xs) },
+        { paddingBottom: Math.max(insets.bottom - insetOverlap, spacing.xs) },
       ]}
     >
       {state.routes.map((route, index) => {
