@@ -16,6 +16,16 @@ it.each([
   ],
   ['okolo://Settings', undefined],
   ['okolo://', undefined],
+  ['okolo://p/%E0%A4%A', undefined],
+  ['okolo://%', undefined],
+  [
+    'okolo://p/42?ref=%',
+    { name: 'Place', params: { placeId: '42', ref: '%' } },
+  ],
+  [
+    'https://okolo.example/p/42#hours',
+    { name: 'Place', params: { placeId: '42' } },
+  ],
 ])('resolves %s', (url, expected) => {
   expect(resolveDeepLink(url, screens)).toEqual(expected);
 });

@@ -27,6 +27,7 @@ export function resolveDeepLink(
 ): { name: string; params?: object } | undefined {
   const path = url
     .replace(/^(okolo:\/\/|https?:\/\/[^/]+)\/?/, '')
+    .replace(/#.*/, '')
     .replace(/^@/, 'people/');
   const pathByScreen = Object.fromEntries(
     Object.entries(screens).flatMap(([name, screen]) =>
