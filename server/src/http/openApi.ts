@@ -20,10 +20,11 @@ function describeResponses(route: Route): ZodOpenApiResponsesObject {
   const responses: ZodOpenApiResponsesObject = {
     default: { $ref: '#/components/responses/Error' },
   };
-  if (route.response) {
+  const schema = route.response ?? route.documentedResponse;
+  if (schema) {
     responses['200'] = {
       description: 'OK',
-      content: { 'application/json': { schema: route.response } },
+      content: { 'application/json': { schema } },
     };
   } else if (route.contentType) {
     responses['200'] = {

@@ -69,6 +69,8 @@ interface RawRoute<
   Body,
 > extends RouteDeclaration<RouteAccess, Params, Query, Body> {
   contentType: string;
+  /** Documents a JSON body that the handler sends as text. It is not applied to that text. */
+  documentedResponse?: z.ZodType;
   handle(input: RouteInput<RouteAccess, Params, Query, Body>): Promise<void>;
 }
 
@@ -80,6 +82,7 @@ export interface Route extends RouteDeclaration<
 > {
   response?: z.ZodType;
   contentType?: string;
+  documentedResponse?: z.ZodType;
   handle(
     input: RouteInput<Access, z.ZodType, z.ZodType, z.ZodType>,
   ): Promise<unknown>;

@@ -2,6 +2,7 @@ import { offsetPoint } from '@okolo/map-core/geo';
 import { createLocalRouter } from '@okolo/map-core/routing';
 import { describe, expect, it } from 'vitest';
 import { importElements } from '../../dev/osm/importElements';
+import { routesResponseSchema } from '../../src/features/routing/schemas';
 import { listRoadCells } from '../../src/features/routing/service';
 import { createChunkTestDatabase } from '../support/offlineDatabase';
 import { startTestServer } from '../support/testServer';
@@ -35,6 +36,14 @@ describe('POST /routes', async () => {
         secondary: 'რუსთაველის გამზირი',
       },
     });
+  });
+
+  it('responds with exactly the documented fields', async () => {
+    const { body } = await server.api
+      .post('/routes')
+      .send({ mode: 'foot', waypoints: [a, c], language: 'en' })
+      .expect(200);
+    expect(routesResponseSchema.parse(body)).toEqual(body);
   });
 
   it.each([

@@ -5,7 +5,7 @@ import {
   type TripReport,
 } from '../../../dev/standIns/trip/simulateTrip';
 import type { StorageContext } from '../../src/context';
-import { computeRoutes } from '../../src/features/routing/service';
+import { computeRoutesJson } from '../../src/features/routing/service';
 import { ApiError } from '../../src/http/apiError';
 import { createRouteWorkload } from './offlineParity';
 
@@ -24,7 +24,9 @@ export async function createTripRoutes(
   const routes: Route[] = [];
   for (const request of requests.filter(candidate => candidate.mode === mode)) {
     try {
-      routes.push((await computeRoutes(context, request))[0]);
+      routes.push(
+        JSON.parse(await computeRoutesJson(context, request, 'en')).routes[0],
+      );
     } catch (error) {
       if (!(error instanceof ApiError && error.status === 422)) {
         throw error;

@@ -13,7 +13,7 @@ export const points = {
   highestRank: 'You have reached the highest rank',
   earn: 'Earn more',
   earnHint:
-    'You also get +5 each day you visit, and +10 for a trip of 1 km or more.',
+    'You also get +5 each day you visit, and +10 for a trip of 1 km or more.',
   history: 'History',
   historyEmpty: 'No points yet',
   reasons: {
@@ -29,7 +29,7 @@ export const points = {
   medals: {
     firstTrip: {
       title: 'First trip',
-      description: 'Complete a trip of 1 km or more.',
+      description: 'Complete a trip of 1 km or more.',
     },
     regular: {
       title: 'Regular',

@@ -14,7 +14,7 @@ export const points = {
   toNextRank: 'До звания «{{rank}}» — {{amount}}',
   highestRank: 'У вас высшее звание',
   earn: 'Как получить больше',
-  earnHint: 'Ещё +5 за вход каждый день и +10 за поездку от 1 км.',
+  earnHint: 'Ещё +5 за вход каждый день и +10 за поездку от 1 км.',
   history: 'История',
   historyEmpty: 'Баллов пока нет',
   reasons: {
@@ -28,7 +28,7 @@ export const points = {
   medalProgress: '{{count}} из {{targetCount}}',
   medalEarned: 'Получена {{date}}',
   medals: {
-    firstTrip: { title: 'В путь', description: 'Завершите поездку от 1 км.' },
+    firstTrip: { title: 'В путь', description: 'Завершите поездку от 1 км.' },
     regular: {
       title: 'Свой человек',
       description: 'Заходите в Okolo 7 разных дней.',

@@ -1,13 +1,15 @@
 import {
   TRAVEL_MODES,
-  type RouteResult,
+  type Route,
   type RouteSummaries,
   type TravelMode,
 } from './types';
 
 /** Computes one mode after another, so that only one search is in memory at a time. */
 export async function collectSummaries(
-  computeRoutes: (mode: TravelMode) => Promise<RouteResult>,
+  computeRoutes: (
+    mode: TravelMode,
+  ) => Promise<{ routes: Pick<Route, 'distanceM' | 'durationS'>[] }>,
 ): Promise<RouteSummaries> {
   const summaries: RouteSummaries = {
     car: null,

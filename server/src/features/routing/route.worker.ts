@@ -1,5 +1,7 @@
+import { getDisplayName } from '@okolo/map-core/names';
 import {
   Router,
+  type Route,
   type MemoryLimits,
   type RouteRequest,
   type RouteResult,
@@ -18,6 +20,14 @@ export interface RouteWorkerData {
 export interface RouteTask {
   revision: number;
   request: RouteRequest;
+  language: string;
+}
+
+/** Passing text to the main thread costs a fraction of cloning and serialising the routes there. */
+export interface RouteTaskResult {
+  failure: RouteResult['failure'];
+  routes: Pick<Route, 'distanceM' | 'durationS'>[];
+  responseJson: string;
 }
 
 class StaleRevisionError extends Error {}
@@ -45,16 +55,41 @@ function createRouter(revision: number): Router {
   );
 }
 
+function serializeResult(
+  { routes, failure }: RouteResult,
+  language: string,
+): RouteTaskResult {
+  const namedRoutes = routes.map(route => ({
+    ...route,
+    steps: route.steps.map(step => ({
+      ...step,
+      displayName: step.street && getDisplayName(step.street, language),
+    })),
+  }));
+  return {
+    failure,
+    routes: routes.map(({ distanceM, durationS }) => ({
+      distanceM,
+      durationS,
+    })),
+    responseJson: JSON.stringify({ routes: namedRoutes }),
+  };
+}
+
 /** Resolves to null when the database no longer holds `revision`. */
 export default async function runRouteTask({
   revision,
   request,
-}: RouteTask): Promise<RouteResult | null> {
+  language,
+}: RouteTask): Promise<RouteTaskResult | null> {
   if (current?.revision !== revision) {
     current = { revision, router: createRouter(revision) };
   }
   try {
-    return await current.router.computeRoutes(request);
+    return serializeResult(
+      await current.router.computeRoutes(request),
+      language,
+    );
   } catch (error) {
     if (error instanceof StaleRevisionError) {
       return null;

@@ -1,15 +1,14 @@
-import { getDisplayName } from '@okolo/map-core/names';
-import { defineRoute, type Route } from '../../http/route';
+import { defineRawRoute, defineRoute, type Route } from '../../http/route';
 import {
   routeRequestSchema,
   routesResponseSchema,
   summariesRequestSchema,
   summariesResponseSchema,
 } from './schemas';
-import { computeRoutes, computeSummaries } from './service';
+import { computeRoutesJson, computeSummaries } from './service';
 
 export const routingRoutes: Route[] = [
-  defineRoute({
+  defineRawRoute({
     operationId: 'computeRoutes',
     summary:
       'Compute the best route through the waypoints, and its alternatives',
@@ -17,22 +16,16 @@ export const routingRoutes: Route[] = [
     path: '/routes',
     access: 'public',
     body: routeRequestSchema,
-    response: routesResponseSchema,
+    contentType: 'application/json',
+    documentedResponse: routesResponseSchema,
     errors: {
       422: ['waypoint_far_from_road', 'no_route', 'route_too_long'],
       503: ['overloaded'],
     },
-    async handle({ context, body: { language, ...request } }) {
-      const routes = await computeRoutes(context, request);
-      return {
-        routes: routes.map(route => ({
-          ...route,
-          steps: route.steps.map(step => ({
-            ...step,
-            displayName: step.street && getDisplayName(step.street, language),
-          })),
-        })),
-      };
+    async handle({ context, body: { language, ...request }, response }) {
+      response
+        .type('json')
+        .send(await computeRoutesJson(context, request, language));
     },
   }),
   defineRoute({

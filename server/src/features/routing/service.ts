@@ -2,7 +2,6 @@ import { getTileAt, type Bbox, type Tile } from '@okolo/map-core/geo';
 import {
   collectSummaries,
   ROUTING_CELL_ZOOM,
-  type Route,
   type RouteFailure,
   type RouteRequest,
   type RouteSummaries,
@@ -55,23 +54,30 @@ function createFailureError(
   }
 }
 
-/** The best route first. Throws a 422 when there is none. */
-export async function computeRoutes(
+/** The body of `POST /routes`, with the best route first. Throws a 422 when there is none. */
+export async function computeRoutesJson(
   context: StorageContext,
   request: RouteRequest,
-): Promise<Route[]> {
-  const { routes, failure } = await runOnWorker(context, request);
+  language: string,
+): Promise<string> {
+  const { responseJson, failure } = await runOnWorker(
+    context,
+    request,
+    language,
+  );
   if (failure) {
     throw createFailureError(failure, request);
   }
-  return routes;
+  return responseJson;
 }
 
 export function computeSummaries(
   context: StorageContext,
   request: Pick<RouteRequest, 'waypoints' | 'avoid'>,
 ): Promise<RouteSummaries> {
-  return collectSummaries(mode => runOnWorker(context, { ...request, mode }));
+  return collectSummaries(mode =>
+    runOnWorker(context, { ...request, mode }, 'en'),
+  );
 }
 
 /** The cells that `bbox` touches, in a stable order. It must not cross the antimeridian. */

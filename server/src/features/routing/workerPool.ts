@@ -1,4 +1,4 @@
-import type { RouteRequest, RouteResult } from '@okolo/map-core/routing';
+import type { RouteRequest } from '@okolo/map-core/routing';
 import { availableParallelism } from 'node:os';
 import { Piscina } from 'piscina';
 import type { StorageContext } from '../../context';
@@ -6,7 +6,11 @@ import { ApiError } from '../../http/apiError';
 import { getBuildPath } from '../../paths';
 import type { ResourceDefinition } from '../../resources';
 import { expireCachedRevision, getCachedRevision } from './revision';
-import type { RouteTask, RouteWorkerData } from './route.worker';
+import type {
+  RouteTask,
+  RouteTaskResult,
+  RouteWorkerData,
+} from './route.worker';
 
 const MAXIMUM_WORKER_COUNT = 4;
 /** For each worker. */
@@ -23,7 +27,7 @@ const MAXIMUM_ATTEMPT_COUNT = 3;
 
 const workerPool: ResourceDefinition<
   StorageContext,
-  Piscina<RouteTask, RouteResult | null>
+  Piscina<RouteTask, RouteTaskResult | null>
 > = {
   create({ config }) {
     const workerData: RouteWorkerData = {
@@ -50,7 +54,8 @@ const workerPool: ResourceDefinition<
 export async function runOnWorker(
   context: StorageContext,
   request: RouteRequest,
-): Promise<RouteResult> {
+  language: string,
+): Promise<RouteTaskResult> {
   const workers = context.resources.get(workerPool, context);
   if (workers.queueSize >= MAXIMUM_QUEUE_LENGTH) {
     throw new ApiError(
@@ -68,6 +73,7 @@ export async function runOnWorker(
     const result = await workers.run({
       revision: await getCachedRevision(context),
       request,
+      language,
     });
     if (result) {
       return result;

@@ -111,6 +111,7 @@ export function decideSuggestion(
     });
     await recordAuditEntry(context, {
       actorId: staffId,
+      affectedUserId: userId,
       action: isApproved ? 'approveSuggestion' : 'rejectSuggestion',
       targetKind: 'suggestion',
       targetId: suggestionId,
