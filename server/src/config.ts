@@ -4,6 +4,16 @@ import { OperatorError } from './operatorError';
 
 const countSchema = z.coerce.number().int().positive();
 const httpUrlSchema = z.url({ protocol: /^https?$/ });
+/** Comma-separated SHA-256 fingerprints in keytool's format. */
+const fingerprintListSchema = z
+  .string()
+  .transform(list =>
+    list
+      .trim()
+      .toUpperCase()
+      .split(/\s*,\s*/),
+  )
+  .pipe(z.array(z.string().regex(/^([0-9A-F]{2}:){31}[0-9A-F]{2}$/)));
 
 /** Variables that the commands need. The server needs `serverConfigSchema`. */
 export const storageConfigSchema = z.object({
@@ -22,6 +32,11 @@ export const serverConfigSchema = storageConfigSchema.extend({
   MAIL_FROM: z.string().optional(),
   SMS_GATEWAY_URL: httpUrlSchema.optional(),
   SMS_GATEWAY_TOKEN: z.string().optional(),
+  APPLE_TEAM_ID: z
+    .string()
+    .regex(/^[A-Z0-9]{10}$/)
+    .optional(),
+  ANDROID_CERTIFICATE_FINGERPRINTS: fingerprintListSchema.optional(),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   RATE_LIMIT_PER_MINUTE: countSchema.default(3000),
   WRITE_LIMIT_PER_MINUTE: countSchema.default(120),

@@ -2,6 +2,7 @@ import type { Feature, UserDataCategory } from '../feature';
 import type { Route } from '../http/route';
 import type { Job } from '../jobs';
 import { accountsFeature } from './accounts';
+import { appLinksFeature } from './appLinks';
 import { authFeature } from './auth';
 import { healthFeature } from './health';
 import { pointsFeature } from './points';
@@ -33,6 +34,7 @@ import { coursesFeature } from './courses';
 
 export const features: Feature[] = [
   accountsFeature,
+  appLinksFeature,
   authFeature,
   healthFeature,
   pointsFeature,

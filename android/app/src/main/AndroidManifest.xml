@@ -58,7 +58,16 @@
             <category android:name="android.intent.category.BROWSABLE" />
             <data android:scheme="https" android:host="${apiHost}" />
             <data android:pathPrefix="/@" />
+            <data android:pathPrefix="/b/" />
+            <data android:pathPrefix="/course/" />
+            <data android:pathPrefix="/event/" />
+            <data android:pathPrefix="/invite/" />
+            <data android:pathPrefix="/join/" />
+            <data android:pathPrefix="/listing/" />
             <data android:pathPrefix="/p/" />
+            <data android:pathPrefix="/post/" />
+            <data android:pathPrefix="/resume/" />
+            <data android:pathPrefix="/vacancy/" />
         </intent-filter>
       </activity>
 
