@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useAccountSynchronization } from '../api/account';
 import { useSavedPlaceSynchronization } from '../api/savedPlaces';
 import { useMessageEvents } from '../api/messages';
+import { useBusinessEvents } from '../api/businessEvents';
 import { useTripServices } from '../guidance/useTripServices';
 import { useIsForeground } from '../hooks/useIsForeground';
 import { useForegroundLocationTracking } from '../hooks/useUserLocation';
@@ -19,6 +20,7 @@ export function SessionServices(): null {
   useOfflineServices();
   useSavedPlaceSynchronization();
   useTripServices();
+  useBusinessEvents();
   useSocialServices();
   useMessageEvents();
   return null;

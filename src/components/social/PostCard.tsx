@@ -27,28 +27,42 @@ interface PostCardProps {
 }
 
 function PostHeader({ post }: { post: Post }): ReactElement {
-  const { t } = useTranslation(['feed', 'common']);
+  const { t } = useTranslation(['feed', 'common', 'business']);
   const styles = useStyles();
   const navigation = useAppNavigation();
   const openSheet = useOpenPostSheet();
   const { formatRelativeTime } = useFormatters();
-  const { author } = post;
+  const { author, business } = post;
+  const name = business?.name ?? author.displayName;
   const details = [
+    business && t('business:news.title'),
     usePostDistance(post),
     formatRelativeTime(post.createdAt),
+    business?.acceptsPoints && t('business:acceptsPoints'),
     post.editedAt && t('post.edited'),
   ];
   return (
     <View style={styles.header}>
       <Touchable
-        label={t('post.openAuthor', { name: author.displayName })}
-        onPress={() => navigation.push('Person', { username: author.username })}
+        label={t('post.openAuthor', { name })}
+        onPress={() =>
+          business
+            ? navigation.push('Business', {
+                businessId: business.id,
+                source: 'feed',
+              })
+            : navigation.push('Person', { username: author.username })
+        }
         style={styles.author}
       >
-        <PersonAvatar person={author} />
+        {business ? (
+          <CategoryIcon category={business.category} size={44} />
+        ) : (
+          <PersonAvatar person={author} />
+        )}
         <View style={styles.authorText}>
           <AppText variant="bodyStrong" numberOfLines={1}>
-            {author.displayName}
+            {name}
           </AppText>
           <AppText variant="caption" color="onSurfaceVariant" numberOfLines={2}>
             {details.filter(Boolean).join(' · ')}
@@ -106,7 +120,9 @@ function PlaceTag({ place }: { place: PostPlace }): ReactElement {
       <Chip
         label={useDisplayName(place).primary}
         leading={<CategoryIcon category={place.category} size={20} />}
-        onPress={() => navigation.push('Place', { placeId: place.id })}
+        onPress={() =>
+          navigation.push('Place', { placeId: place.id, source: 'feed' })
+        }
       />
     </View>
   );
@@ -144,7 +160,9 @@ export function PostCard({ post, isExpanded }: PostCardProps): ReactElement {
           <PollView postId={post.id} poll={post.poll} isOwnPost={isOwnPost} />
         )}
       </View>
-      {post.place && <PlaceTag place={post.place} />}
+      {post.place && post.place.id !== post.business?.placeId && (
+        <PlaceTag place={post.place} />
+      )}
       <PostActions post={post} />
     </View>
   );

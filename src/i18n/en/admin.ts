@@ -8,11 +8,13 @@ export const admin = {
   toolsTitle: 'Tools',
   queues: {
     suggestions: 'Map edits',
+    claims: 'Claims',
     reports: 'Reports',
   },
   targets: {
     suggestion: 'Map edit',
     post: 'Post',
+    claim: 'Claim',
     place: 'Place',
     listing: 'Listing',
     user: 'Account',
@@ -54,6 +56,8 @@ export const admin = {
       rejectSuggestion: 'rejected',
       restore: 'restored',
       remove: 'removed',
+      approveClaim: 'approved',
+      rejectClaim: 'rejected',
       grantStaff: 'staff role granted',
       revokeStaff: 'staff role revoked',
     },

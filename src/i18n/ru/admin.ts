@@ -10,11 +10,13 @@ export const admin = {
   toolsTitle: 'Инструменты',
   queues: {
     suggestions: 'Правки карты',
+    claims: 'Заявки владельцев',
     reports: 'Жалобы',
   },
   targets: {
     suggestion: 'Правка карты',
     post: 'Запись',
+    claim: 'Заявка владельца',
     place: 'Место',
     listing: 'Объявление',
     user: 'Аккаунт',
@@ -57,6 +59,8 @@ export const admin = {
       rejectSuggestion: 'отклонение',
       restore: 'восстановление',
       remove: 'удаление',
+      approveClaim: 'одобрение',
+      rejectClaim: 'отклонение',
       grantStaff: 'выдана роль модератора',
       revokeStaff: 'снята роль модератора',
     },

@@ -16,6 +16,11 @@ export const ADMIN_QUEUES: Record<Schema<'ModerationQueueKind'>, AdminQueue> = {
     accent: 'teal',
     open: navigation => navigation.navigate('SuggestionQueue'),
   },
+  claims: {
+    icon: 'storefront-outline',
+    accent: 'blue',
+    open: navigation => navigation.navigate('ClaimQueue'),
+  },
   reports: {
     icon: 'flag-outline',
     accent: 'coral',

@@ -16,6 +16,14 @@ export const NOTIFICATION_KINDS: Record<
   postLike: { icon: 'heart', accent: 'coral' },
   postComment: { icon: 'chatbubble', accent: 'teal' },
   commentReply: { icon: 'chatbubbles', accent: 'teal' },
+  businessNews: { icon: 'megaphone', accent: 'coral' },
+  claimApproved: { icon: 'storefront', accent: 'green' },
+  claimRejected: { icon: 'storefront', accent: 'slate' },
+  stayRequested: { icon: 'bed', accent: 'blue' },
+  stayAccepted: { icon: 'bed', accent: 'green' },
+  stayDeclined: { icon: 'bed', accent: 'slate' },
+  stayCancelled: { icon: 'bed', accent: 'slate' },
+  hotelClosed: { icon: 'bed', accent: 'amber' },
   contentRemoved: { icon: 'shield', accent: 'amber' },
 };
 
@@ -33,6 +41,11 @@ export const SUBJECT_OPENERS: Record<
   receipt: (navigation, { subject }) =>
     navigation.push('Receipt', { redemptionId: subject.id }),
   suggestion: navigation => navigation.push('Suggestions'),
+  businessDashboard: (navigation, { subject }) =>
+    navigation.push('BusinessDashboard', { businessId: subject.id }),
+  hotelStays: (navigation, { subject }) =>
+    navigation.push('HotelStays', { businessId: subject.id }),
+  ownStays: navigation => navigation.push('OwnStays'),
   person: (navigation, { actor }) =>
     actor && navigation.push('Person', { username: actor.username }),
   post: (navigation, { subject }) =>

@@ -7,6 +7,10 @@ import { Screen } from '../../components/layout';
 import { PlacePhotos } from '../../components/social';
 import type { ScreenProps } from '../../navigation/types';
 import { SuggestEditButton } from '../suggestions/components/SuggestEditButton';
+import {
+  ClaimPlaceRow,
+  PlaceBusinessSection,
+} from '../business/components/PlaceBusinessSection';
 import { AboutSection } from './components/AboutSection';
 import { DetailsSection } from './components/DetailsSection';
 import { NamesSection } from './components/NamesSection';
@@ -38,10 +42,15 @@ export function PlaceScreen({ route }: ScreenProps<'Place'>): ReactElement {
         isOffline={isOffline || isConnectionError(query.error)}
       />
       <PlaceActions place={place} />
+      <PlaceBusinessSection
+        placeId={place.id}
+        source={route.params.source ?? 'link'}
+      />
       <PlacePhotos place={place} />
       <DetailsSection place={place} />
       <AboutSection place={place} />
       <NamesSection place={place} />
+      {!place.isRetired && <ClaimPlaceRow placeId={place.id} />}
       {!place.isRetired && <SuggestEditButton placeId={place.id} />}
       {!place.isRetired && <ReportButton placeId={place.id} />}
       <AppText variant="caption" color="onSurfaceVariant" isCentered>

@@ -1,3 +1,4 @@
+import type { VisitSource } from '../../api/businessStatistics';
 import type { ScreenRegistry } from '../../navigation/screenRegistry';
 import { NameLanguageScreen } from './NameLanguageScreen';
 import { PlaceScreen } from './PlaceScreen';
@@ -5,7 +6,8 @@ import { SavedPlacesScreen } from './SavedPlacesScreen';
 import { ShowLocalScreen } from './ShowLocalScreen';
 
 export type PlaceParamList = {
-  Place: { placeId: string };
+  /** `source` is for the statistics of the place's business, and is `link` by default. */
+  Place: { placeId: string; source?: VisitSource };
   ShowLocal: { placeId: string };
   SavedPlaces: undefined;
   NameLanguage: undefined;

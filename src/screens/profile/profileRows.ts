@@ -37,6 +37,20 @@ export const PROFILE_ROWS: ProfileRow[] = [
     open: navigation => navigation.navigate('TripHistory'),
   },
   {
+    group: 'travel',
+    icon: 'bed-outline',
+    accent: 'purple',
+    getTitle: () => i18n.t('business:stay.ownTitle'),
+    open: navigation => navigation.navigate('OwnStays'),
+  },
+  {
+    group: 'activity',
+    icon: 'storefront-outline',
+    accent: 'amber',
+    getTitle: () => i18n.t('business:list.title'),
+    open: navigation => navigation.navigate('OwnBusinesses'),
+  },
+  {
     group: 'account',
     icon: 'settings-outline',
     getTitle: () => i18n.t('profile:settings.title'),

@@ -54,7 +54,10 @@ export function SearchScreen({
     addRecentSearch({ result });
     // From the map a place opens above the results, so that Back returns to them.
     if (isMapShown && result.placeId) {
-      navigation.navigate('Place', { placeId: result.placeId });
+      navigation.navigate('Place', {
+        placeId: result.placeId,
+        source: 'search',
+      });
     } else {
       showResult(result);
     }

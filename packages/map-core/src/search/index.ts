@@ -29,4 +29,4 @@ export {
   SEARCH_DOCUMENT_TABLE,
   STREET_TABLE,
 } from './offline/tables';
-export { normalizeText } from './text/normalize';
+export { normalizeText, splitWords } from './text/normalize';

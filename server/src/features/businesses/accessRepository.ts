@@ -3,7 +3,10 @@ import { isUserVisible } from '../people/personSql';
 import { selectBusinessSummary } from './businessSql';
 import type { BusinessSummary } from './summarySchema';
 
-export type BusinessWithOwner = BusinessSummary & { ownerId: string };
+export type BusinessWithOwner = BusinessSummary & {
+  ownerId: string;
+  timeZone: string;
+};
 
 export async function findVisibleBusiness(
   database: Database,
@@ -12,11 +15,17 @@ export async function findVisibleBusiness(
 ): Promise<BusinessWithOwner | undefined> {
   const row = await database
     .selectFrom('businesses')
-    .select(['ownerId', selectBusinessSummary('businesses.id').as('summary')])
+    .select([
+      'ownerId',
+      'timeZone',
+      selectBusinessSummary('businesses.id').as('summary'),
+    ])
     .where('id', '=', businessId)
     .where(isUserVisible('businesses.ownerId', viewerId))
     .executeTakeFirst();
-  return row && { ...row.summary, ownerId: row.ownerId };
+  return (
+    row && { ...row.summary, ownerId: row.ownerId, timeZone: row.timeZone }
+  );
 }
 
 export async function listOwnBusinesses(

@@ -1,14 +1,32 @@
 import type { Feature } from '../../feature';
-import { listOwnBusinesses } from './accessService';
+import { catalogRoutes } from './catalogRoutes';
+import { exportBusinesses } from './exportService';
+import { followerRoutes } from './followerRoutes';
+import { notifyFollowersJob } from './followerService';
+import { businessPageRoute } from './pageRoute';
 import { businessRoutes } from './routes';
+import { deleteExpiredVisits } from './statisticsService';
 
 export const businessesFeature: Feature = {
-  routes: businessRoutes,
+  routes: [
+    ...businessRoutes,
+    ...catalogRoutes,
+    ...followerRoutes,
+    businessPageRoute,
+  ],
+  jobs: [
+    notifyFollowersJob,
+    {
+      name: 'deleteExpiredVisits',
+      schedule: '*/15 * * * *',
+      run: deleteExpiredVisits,
+    },
+  ],
   userData: [
     {
       name: 'businesses',
-      tables: ['businesses'],
-      exportRecords: listOwnBusinesses,
+      tables: ['businesses', 'catalogItems'],
+      exportRecords: exportBusinesses,
     },
   ],
 };

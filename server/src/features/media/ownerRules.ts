@@ -1,5 +1,10 @@
 import type { AppContext } from '../../context';
 import type { DB } from '../../database/generated/schema';
+import {
+  canViewBusinessMedia,
+  canViewCatalogMedia,
+} from '../businesses/mediaAccessService';
+import { canViewClaimMedia } from '../claims/readService';
 import { canViewMessageMedia } from '../messages/mediaAccessService';
 import { canViewBlockMedia } from '../pages/service';
 import { canViewPostMedia } from '../posts/moderationService';
@@ -19,6 +24,9 @@ interface MediaOwnerRule {
 export const MEDIA_OWNER_RULES: Record<MediaOwnerKind, MediaOwnerRule> = {
   avatar: { table: 'users', canView: async () => true },
   community: { table: 'communities', canView: async () => true },
+  business: { table: 'businesses', canView: canViewBusinessMedia },
+  catalogItem: { table: 'catalogItems', canView: canViewCatalogMedia },
+  claim: { table: 'claims', canView: canViewClaimMedia },
   message: { table: 'messages', canView: canViewMessageMedia },
   pageBlock: { table: 'pageBlocks', canView: canViewBlockMedia },
   post: { table: 'posts', canView: canViewPostMedia },

@@ -4,7 +4,14 @@ export const MAXIMUM_UPLOAD_SIZE_BYTES = 100_000_000;
 
 /** What a file can be attached to. Each kind has an entry in `ownerRules.ts`. */
 export type MediaOwnerKind =
-  'community' | 'avatar' | 'pageBlock' | 'post' | 'message';
+  | 'community'
+  | 'avatar'
+  | 'pageBlock'
+  | 'post'
+  | 'message'
+  | 'business'
+  | 'catalogItem'
+  | 'claim';
 
 export interface MediaOwner {
   kind: MediaOwnerKind;

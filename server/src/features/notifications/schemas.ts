@@ -14,6 +14,14 @@ export const notificationKindSchema = z
     'postComment',
     'commentReply',
     'contentRemoved',
+    'businessNews',
+    'claimApproved',
+    'claimRejected',
+    'stayRequested',
+    'stayAccepted',
+    'stayDeclined',
+    'stayCancelled',
+    'hotelClosed',
   ])
   .meta({ id: 'NotificationKind' });
 export type NotificationKind = z.infer<typeof notificationKindSchema>;
@@ -21,7 +29,16 @@ export type NotificationKind = z.infer<typeof notificationKindSchema>;
 /** What the notification opens. The id of a `person` is the actor's. */
 export const notificationSubjectSchema = z
   .object({
-    kind: z.enum(['person', 'receipt', 'suggestion', 'post', 'none']),
+    kind: z.enum([
+      'person',
+      'receipt',
+      'suggestion',
+      'post',
+      'businessDashboard',
+      'hotelStays',
+      'ownStays',
+      'none',
+    ]),
     id: z.string(),
   })
   .meta({ id: 'NotificationSubject' });

@@ -1,4 +1,5 @@
 import type { AppContext } from '../../context';
+import { findVisibleBusiness } from '../businesses/accessService';
 import { findVisiblePerson } from '../people/service';
 import type { PageOwnerKind } from './schemas';
 
@@ -12,6 +13,10 @@ interface PageOwnerRule {
 }
 
 export const PAGE_OWNER_RULES: Record<PageOwnerKind, PageOwnerRule> = {
+  business: {
+    findEditorId: async (context, viewerId, businessId) =>
+      (await findVisibleBusiness(context, viewerId, businessId))?.ownerId,
+  },
   user: {
     findEditorId: async (context, viewerId, userId) =>
       (await findVisiblePerson(context, viewerId, userId))?.id,

@@ -9,7 +9,9 @@ import { z } from 'zod';
 import { mediaSchema, createMediaIdsSchema } from '../media/schemas';
 
 /** Each kind has an entry in `ownerRules.ts`. */
-const pageOwnerKindSchema = z.enum(['user']).meta({ id: 'PageOwnerKind' });
+const pageOwnerKindSchema = z
+  .enum(['user', 'business'])
+  .meta({ id: 'PageOwnerKind' });
 export type PageOwnerKind = z.infer<typeof pageOwnerKindSchema>;
 
 export const pageOwnerSchema = z.object({

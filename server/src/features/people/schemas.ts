@@ -29,6 +29,6 @@ export const personSchema = personListItemSchema
 export type Person = z.infer<typeof personSchema>;
 
 export interface FollowTarget {
-  kind: 'user';
+  kind: 'user' | 'business';
   id: string;
 }

@@ -12,7 +12,14 @@ export function PostArticle({
   post: Post;
   language: InterfaceLanguage;
 }): VNode {
-  const { author } = post;
+  const { author, business } = post;
+  const publisher = business
+    ? { name: business.name, url: `/b/${business.id}`, imageUrl: null }
+    : {
+        name: author.displayName,
+        url: `/@${author.username}`,
+        imageUrl: author.avatarUrl,
+      };
   const date = post.createdAt.toLocaleDateString(language, {
     dateStyle: 'long',
     timeZone: 'UTC',
@@ -20,11 +27,13 @@ export function PostArticle({
   const placeName = post.place?.names[language] ?? post.place?.nameLocal;
   return (
     <article class="card">
-      <a class="row" href={`/@${author.username}`}>
-        <Avatar name={author.displayName} imageUrl={author.avatarUrl} />
+      <a class="row" href={publisher.url}>
+        <Avatar name={publisher.name} imageUrl={publisher.imageUrl} />
         <div>
-          <h2 dir="auto">{author.displayName}</h2>
-          <p class="secondary">{placeName ? `${placeName} · ${date}` : date}</p>
+          <h2 dir="auto">{publisher.name}</h2>
+          <p class="secondary">
+            {placeName && !business ? `${placeName} · ${date}` : date}
+          </p>
         </div>
       </a>
       {post.text && (

@@ -50,8 +50,10 @@ export function listFollowedPosts(
   return listMergedPosts(
     database,
     request,
-    sql`select target_id as id from follows where follower_id = ${userId} union all select ${userId}::uuid`,
-    sql`posts.author_id = source.id`,
+    sql`select target_id as id from follows where follower_id = ${userId}
+      union all select id from businesses where owner_id = ${userId}
+      union all select ${userId}::uuid`,
+    sql`posts.publisher_id = source.id`,
   );
 }
 
@@ -68,12 +70,12 @@ function listPosts(
     .execute();
 }
 
-export function listPostsOfAuthor(
+export function listPostsOfPublisher(
   database: Database,
   request: PostPageRequest,
-  authorId: string,
+  publisherId: string,
 ): Promise<Post[]> {
-  return listPosts(database, request, sql`posts.author_id = ${authorId}`);
+  return listPosts(database, request, sql`posts.publisher_id = ${publisherId}`);
 }
 
 export function listPhotoPostsOfPlace(

@@ -55,8 +55,18 @@ export async function listPersonPosts(
   query: PageQuery,
 ): Promise<Page<Post>> {
   await getVisiblePerson(context, viewerId, authorId);
+  return listPublishedPosts(context, viewerId, authorId, query);
+}
+
+/** The own posts of a person, or the news of a business. */
+export function listPublishedPosts(
+  context: AppContext,
+  viewerId: string | null,
+  publisherId: string,
+  query: PageQuery,
+): Promise<Page<Post>> {
   return loadPostPage(context, viewerId, query, request =>
-    feedRepository.listPostsOfAuthor(context.database, request, authorId),
+    feedRepository.listPostsOfPublisher(context.database, request, publisherId),
   );
 }
 

@@ -34,7 +34,7 @@ export const postPageRoute: Route = defineRawRoute({
       response,
       <PageLayout
         language={language}
-        title={post.author.displayName}
+        title={post.business?.name ?? post.author.displayName}
         preview={{
           url: `${context.config.PUBLIC_URL}/${appPath}`,
           description: post.text,

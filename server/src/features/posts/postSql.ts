@@ -3,6 +3,7 @@ import type { Database } from '../../database/connection';
 import type { DB } from '../../database/generated/schema';
 import { isAfterCursor } from '../../database/timeOrder';
 import type { TimeCursor } from '../../http/pagination';
+import { selectBusinessSummary } from '../businesses/businessSql';
 import { selectAttachedMedia } from '../media/mediaSql';
 import { selectPersonSummary } from '../people/personSql';
 import type { Post } from './schemas';
@@ -38,6 +39,7 @@ export function selectPostFields(
     'posts.editedAt',
     'posts.expiresAt',
     selectPersonSummary('posts.authorId').as('author'),
+    selectBusinessSummary('posts.businessId').as('business'),
     selectAttachedMedia('post', 'posts.id').as('media'),
     sql<
       Post['poll']

@@ -127,6 +127,7 @@ export function listAllPosts(
       'id',
       'kind',
       'text',
+      'businessId',
       'placeId',
       'lat',
       'lng',

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { latLngSchema, timestampSchema } from '../../http/commonSchemas';
 import { createPageSchema } from '../../http/pagination';
+import { businessSummarySchema } from '../businesses/summarySchema';
 import { createMediaIdsSchema, mediaSchema } from '../media/schemas';
 import { personSummarySchema } from '../people/schemas';
 import { categorySchema, namesSchema } from '../places/schemas';
@@ -65,6 +66,12 @@ export const newPostSchema = z
   .meta({ id: 'NewPost' });
 export type NewPost = z.infer<typeof newPostSchema>;
 
+export const newsSchema = z.object({
+  text: postContentShape.text.default(''),
+  mediaIds: postContentShape.mediaIds.default([]),
+});
+export type News = z.infer<typeof newsSchema>;
+
 export const postUpdateSchema = z
   .object(postContentShape)
   .partial()
@@ -77,6 +84,9 @@ export const postSchema = z
     id: z.uuid(),
     kind: z.enum(['post', 'pulse']),
     author: personSummarySchema,
+    business: businessSummarySchema
+      .nullable()
+      .describe('Set for news, which the author published as this business'),
     text: z.string(),
     media: z.array(mediaSchema),
     poll: z

@@ -123,10 +123,12 @@ async function getNonEmptyPost(
   return post;
 }
 
+/** With `businessId` the post is news of that business. The caller checks that the author owns it. */
 export function createPost(
   appContext: AppContext,
   authorId: string,
   newPost: NewPost,
+  businessId: string | null = null,
 ): Promise<Post> {
   const { kind, text, location } = newPost;
   const {
@@ -139,6 +141,7 @@ export function createPost(
     const postId = await repository.insertPost(context.database, {
       ...(await resolveLocation(context, placeId, location)),
       authorId,
+      businessId,
       kind,
       text,
       pollOptions,

@@ -1,10 +1,11 @@
 import { z } from 'zod';
 import type { AppContext } from '../../context';
+import { countClaimQueue } from '../claims/readService';
 import { countPendingSuggestions } from '../suggestions/service';
 import { countReportQueue } from './service';
 
 const queueKindSchema = z
-  .enum(['reports', 'suggestions'])
+  .enum(['claims', 'reports', 'suggestions'])
   .meta({ id: 'ModerationQueueKind' });
 
 export const queueSummarySchema = z.object({
@@ -16,6 +17,7 @@ const QUEUE_COUNTERS: Record<
   z.infer<typeof queueKindSchema>,
   (context: AppContext) => Promise<number>
 > = {
+  claims: countClaimQueue,
   reports: countReportQueue,
   suggestions: countPendingSuggestions,
 };

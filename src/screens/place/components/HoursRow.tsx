@@ -2,8 +2,8 @@ import {
   getWeekHours,
   MINUTES_PER_DAY,
   type OpeningPeriod,
+  type PlaceHours,
 } from '@okolo/map-core/hours';
-import type { PlaceDetail } from '@okolo/map-core/places';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -26,7 +26,7 @@ const RANGE_DASH = '\u00a0–\u2060\u00a0';
 export function HoursRow({
   place,
 }: {
-  place: PlaceDetail;
+  place: PlaceHours;
 }): ReactElement | null {
   const { t } = useTranslation('place');
   const styles = useStyles();

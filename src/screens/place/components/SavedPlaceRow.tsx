@@ -57,7 +57,7 @@ export function SavedPlaceRow({
 
   function openSavedPlace(): void {
     if (placeId) {
-      navigation.navigate('Place', { placeId });
+      navigation.navigate('Place', { placeId, source: 'map' });
     } else {
       showOnMap({
         kind: 'point',

@@ -21,7 +21,9 @@ export function PlacePreviewCard({
     <PreviewCard
       name={name}
       location={location}
-      onOpen={() => navigation.navigate('Place', { placeId: place.id })}
+      onOpen={() =>
+        navigation.navigate('Place', { placeId: place.id, source: 'map' })
+      }
       actions={<SaveButton target={{ ...place, placeId: place.id }} />}
     >
       <PlaceMetaLine place={place} distanceM={distanceM} />

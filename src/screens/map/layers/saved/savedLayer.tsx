@@ -58,7 +58,9 @@ function SavedPreviewCard({ pin }: { pin: SavedPin }): ReactElement {
       name={useSavedPlaceName()(savedPlace)}
       location={location}
       onOpen={
-        placeId ? () => navigation.navigate('Place', { placeId }) : undefined
+        placeId
+          ? () => navigation.navigate('Place', { placeId, source: 'map' })
+          : undefined
       }
       actions={kind === 'favorite' && <SaveButton target={savedPlace} />}
     >

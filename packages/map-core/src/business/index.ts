@@ -1,0 +1,4 @@
+export * from './catalog';
+export * from './contacts';
+export * from './limits';
+export * from './weeklyHours';

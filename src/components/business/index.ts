@@ -1,0 +1,2 @@
+export * from './BusinessRow';
+export * from './useBusinessDetails';

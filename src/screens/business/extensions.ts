@@ -1,0 +1,35 @@
+// What other features add to a business. Each component loads its own data, and may render null.
+import type { ComponentType } from 'react';
+import type { BusinessSummary } from '../../api/businesses';
+import { BlocksSection } from './components/BlocksSection';
+import { CatalogPreview } from './components/CatalogPreview';
+import {
+  AcceptPointsRow,
+  CatalogRow,
+  EditPageRow,
+  NewsRow,
+  PageBuilderRow,
+  StayInboxRow,
+} from './components/DashboardRows';
+import { StayRequestButton } from './components/StayRequestButton';
+
+type BusinessComponent = ComponentType<{ business: BusinessSummary }>;
+
+/** A ListRow each, for the owner. */
+export const DASHBOARD_ROWS: BusinessComponent[] = [
+  StayInboxRow,
+  CatalogRow,
+  NewsRow,
+  EditPageRow,
+  PageBuilderRow,
+  AcceptPointsRow,
+];
+
+/** Between the contacts and the news of the business page, which supplies the screen margin. */
+export const PAGE_SECTIONS: BusinessComponent[] = [
+  CatalogPreview,
+  BlocksSection,
+];
+
+/** A Button each, for visitors, on the business page and on its place. */
+export const VENUE_ACTIONS: BusinessComponent[] = [StayRequestButton];
