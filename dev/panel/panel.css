@@ -22,7 +22,7 @@ body {
   background: #fff;
 }
 #panel {
-  width: 400px;
+  width: 440px;
   overflow-y: auto;
 }
 section {

@@ -1,6 +1,10 @@
 // What other features add to a business. Each component loads its own data, and may render null.
 import type { ComponentType } from 'react';
 import type { BusinessSummary } from '../../api/businesses';
+import {
+  PayWithPointsButton,
+  ReceiptsRow,
+} from '../points/components/businessExtensions';
 import { BlocksSection } from './components/BlocksSection';
 import { CatalogPreview } from './components/CatalogPreview';
 import {
@@ -23,6 +27,7 @@ export const DASHBOARD_ROWS: BusinessComponent[] = [
   EditPageRow,
   PageBuilderRow,
   AcceptPointsRow,
+  ReceiptsRow,
 ];
 
 /** Between the contacts and the news of the business page, which supplies the screen margin. */
@@ -32,4 +37,7 @@ export const PAGE_SECTIONS: BusinessComponent[] = [
 ];
 
 /** A Button each, for visitors, on the business page and on its place. */
-export const VENUE_ACTIONS: BusinessComponent[] = [StayRequestButton];
+export const VENUE_ACTIONS: BusinessComponent[] = [
+  StayRequestButton,
+  PayWithPointsButton,
+];
