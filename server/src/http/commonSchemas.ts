@@ -15,8 +15,23 @@ export const languageTagSchema = z
     'must be a language tag such as en or pt-BR',
   );
 
-export const latitudeSchema = z.number().min(-90).max(90);
-export const longitudeSchema = z.number().min(-180).max(180);
+/** PostgreSQL raises an underflow error for a product of much smaller numbers. */
+const MINIMUM_NONZERO_DEGREES = 1e-12;
+
+function flushToZero(degrees: number): number {
+  return Math.abs(degrees) < MINIMUM_NONZERO_DEGREES ? 0 : degrees;
+}
+
+export const latitudeSchema = z
+  .number()
+  .min(-90)
+  .max(90)
+  .overwrite(flushToZero);
+export const longitudeSchema = z
+  .number()
+  .min(-180)
+  .max(180)
+  .overwrite(flushToZero);
 export const latLngSchema = z
   .object({ lat: latitudeSchema, lng: longitudeSchema })
   .meta({ id: 'LatLng' });
