@@ -44,6 +44,6 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     );
     create index on place_suggestions (user_id, created_at desc, id desc);
     create index on place_suggestions (created_at, id) where status = 'pending';
-    create unique index on place_suggestions (user_id, change) where status = 'pending';
+    create unique index on place_suggestions (user_id, md5(change::text)) where status = 'pending';
   `.execute(database);
 }

@@ -18,6 +18,12 @@ export type SharedRow<Table extends SharedTable> = Omit<
 
 const BATCH_ROW_COUNT = 10_000;
 
+/**
+ * An upsert that assigns a key column locks every conflicting row FOR UPDATE, which blocks each
+ * insert that refers to the row, such as a post or a saved place, until the import commits.
+ */
+const KEY_COLUMNS = ['id', 'source_ref'];
+
 function toSnakeCase(name: string): string {
   return name.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);
 }
@@ -58,15 +64,29 @@ export function insertRows<Table extends keyof DB>(
   return insertBatches(database, table, rows, sql``);
 }
 
+/** An entry such as `names.de` in `overridden_columns` protects one translation. */
+const MERGED_PLACE_NAMES = sql`excluded.names || coalesce((
+  select jsonb_object_agg(key, value) from jsonb_each(existing.names)
+  where existing.overridden_columns <> '{}' and 'names.' || key = any(existing.overridden_columns)
+), '{}')`;
+
+function selectNewPlaceValue(column: string): RawBuilder<unknown> {
+  const importedValue =
+    column === 'names' ? MERGED_PLACE_NAMES : sql.id('excluded', column);
+  return sql`case when ${sql.lit(column)} = any(existing.overridden_columns) then ${sql.id('existing', column)} else ${importedValue} end`;
+}
+
 /** Updates a row only when a value differs, so that a repeated import leaves no dead tuples. */
 function createUpsertClause(
   table: SharedTable,
   keys: string[],
 ): RawBuilder<unknown> {
-  const columns = keys.map(toSnakeCase);
+  const columns = keys
+    .map(toSnakeCase)
+    .filter(column => !KEY_COLUMNS.includes(column));
   const newValues = columns.map(column =>
     table === 'places'
-      ? sql`case when ${sql.lit(column)} = any(existing.overridden_columns) then ${sql.id('existing', column)} else ${sql.id('excluded', column)} end`
+      ? selectNewPlaceValue(column)
       : sql.id('excluded', column),
   );
   return sql`

@@ -1,6 +1,7 @@
 import { createPlaceId } from '@okolo/map-core/osm';
 import { expect, it } from 'vitest';
 import { importElements } from '../../dev/osm/importElements';
+import { createLongText } from '../http/inputArbitraries';
 import { listItems } from '../support/social';
 import { startTestServer } from '../support/testServer';
 
@@ -94,4 +95,38 @@ it('keeps approved changes through a re-import', async () => {
       )
     ).body.items[0].sourceRef,
   ).toBe('manual/1');
+});
+
+it('imports new translations of a place that has an approved one', async () => {
+  await (await submitSuggestion(translation)).sendDecision().expect(204);
+  const [node] = extract.nodes;
+  const tags = { ...node.tags, 'name:de': 'Woge', 'name:fr': 'Vague' };
+  await importElements(server.context, { nodes: [{ ...node, tags }] });
+
+  const { body } = await server.api.get(`/places/${placeId}`);
+  expect(body.names).toEqual({ de: 'Welle', fr: 'Vague' });
+});
+
+it('shows a translation whose language tag was typed in another form', async () => {
+  const change = { ...translation, language: 'PT_br', name: 'Onda' };
+  await (await submitSuggestion(change)).sendDecision().expect(204);
+
+  const { body } = await server.api.get(`/places/${placeId}?language=pt-BR`);
+  expect(body.displayName.primary).toBe('Onda');
+});
+
+it('stores a repeated suggestion of the largest size once', async () => {
+  const author = await server.createTestUser();
+  const text = [...createLongText(708)];
+  const takeText = (length: number) => text.splice(0, length).join('');
+  const details = {
+    nameLocal: takeText(120),
+    phone: takeText(40),
+    hours: takeText(255),
+    website: `a.test/${takeText(293)}`,
+  };
+  const change = { kind: 'correction', placeId, details };
+  await author.api.post('/suggestions').send(change).expect(204);
+  await author.api.post('/suggestions').send(change).expect(204);
+  expect(await listItems(author, '/suggestions')).toHaveLength(1);
 });

@@ -60,7 +60,7 @@ export function overridePlaceName(
     .updateTable('places')
     .set({
       names: sql`names || jsonb_build_object(${language}::text, ${name}::text)`,
-      overriddenColumns: addOverriddenColumns(['names']),
+      overriddenColumns: addOverriddenColumns([`names.${language}`]),
     })
     .where('id', '=', placeId)
     .returning(['id', 'lat', 'lng'])

@@ -1,4 +1,5 @@
 import { CATEGORIES } from '@okolo/map-core/categories';
+import { normalizeLanguageTag } from '@okolo/map-core/names';
 import { createPlaceId } from '@okolo/map-core/osm';
 import { parseWebUrl } from '@okolo/map-core/pages';
 import findTimeZone from '@photostructure/tz-lookup';
@@ -31,7 +32,7 @@ async function writeChange(
     return overridePlaceName(
       database,
       change.placeId,
-      change.language,
+      normalizeLanguageTag(change.language),
       change.name,
     );
   }
