@@ -190,3 +190,34 @@ describe('personal page', () => {
     expect(await listStatuses()).toEqual([404, 404, 404, 404, 404]);
   });
 });
+
+describe('concurrent changes of one relation', () => {
+  const ROUND_COUNT = 10;
+
+  it('accepts simultaneous blocks between mutual followers', async () => {
+    for (let round = 0; round < ROUND_COUNT; round++) {
+      const [ana, ben] = await createUsers(server, 2);
+      await ana.api.put(`/users/${ben.id}/follow`).expect(204);
+      await ben.api.put(`/users/${ana.id}/follow`).expect(204);
+      const responses = await Promise.all([
+        ana.api.put(`/blocks/${ben.id}`),
+        ben.api.put(`/blocks/${ana.id}`),
+      ]);
+      expect(responses.map(response => response.status)).toEqual([204, 204]);
+    }
+  });
+
+  it('leaves no follow that was sent during a block', async () => {
+    const [ana, ben] = await createUsers(server, 2);
+    for (let round = 0; round < ROUND_COUNT; round++) {
+      await Promise.all([
+        ana.api.put(`/blocks/${ben.id}`),
+        ben.api.put(`/users/${ana.id}/follow`),
+      ]);
+      await ana.api.delete(`/blocks/${ben.id}`).expect(204);
+      expect(await listUsernames(ana, `/users/${ana.id}/followers`)).toEqual(
+        [],
+      );
+    }
+  });
+});

@@ -1,6 +1,21 @@
-import type { Insertable } from 'kysely';
+import { sql, type Insertable } from 'kysely';
 import type { Database } from '../../database/connection';
 import type { Blocks, Follows } from '../../database/generated/schema';
+
+/** Held until the transaction ends, so that the follows and blocks between two users change one at a time. */
+export async function lockUserPair(
+  database: Database,
+  firstId: string,
+  secondId: string,
+): Promise<void> {
+  const pairKey = [firstId, secondId]
+    .map(id => id.toLowerCase())
+    .sort()
+    .join();
+  await sql`select pg_advisory_xact_lock(hashtextextended(${pairKey}, 0))`.execute(
+    database,
+  );
+}
 
 export async function insertFollow(
   database: Database,

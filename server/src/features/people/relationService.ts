@@ -62,6 +62,7 @@ export async function followPerson(
 ): Promise<void> {
   assertOtherUser(followerId, userId);
   await runInTransaction(appContext, async context => {
+    await relationRepository.lockUserPair(context.database, followerId, userId);
     await getVisiblePerson(context, followerId, userId);
     await addFollow(context, followerId, { kind: 'user', id: userId });
     await notifyUsers(context, [userId], {
@@ -81,6 +82,11 @@ export async function blockPerson(
 ): Promise<void> {
   assertOtherUser(blockerId, blockedId);
   await runInTransaction(appContext, async context => {
+    await relationRepository.lockUserPair(
+      context.database,
+      blockerId,
+      blockedId,
+    );
     // The anonymous view lets a user block someone who has blocked them first.
     await getVisiblePerson(context, null, blockedId);
     await relationRepository.insertBlock(context.database, {
