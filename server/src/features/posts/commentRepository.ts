@@ -1,4 +1,10 @@
-import { sql, type Insertable, type SelectQueryBuilder } from 'kysely';
+import {
+  sql,
+  type Insertable,
+  type RawBuilder,
+  type SelectQueryBuilder,
+  type SqlBool,
+} from 'kysely';
 import type { Database } from '../../database/connection';
 import type { Comments, DB } from '../../database/generated/schema';
 import { isAfterCursor } from '../../database/timeOrder';
@@ -7,6 +13,19 @@ import { isUserVisible, selectPersonSummary } from '../people/personSql';
 import type { Comment } from './schemas';
 
 const QUOTE_LENGTH = 120;
+
+/** After a block between the commenter and the post's author, neither can delete the comment, so nobody sees it. */
+function isCommentVisible(
+  table: string,
+  viewerId: string,
+): RawBuilder<SqlBool> {
+  const commenterId = sql.ref(`${table}.authorId`);
+  return sql`(${isUserVisible(`${table}.authorId`, viewerId)} and not exists (
+    select from posts join blocks
+      on (blocker_id, blocked_id) in ((posts.author_id, ${commenterId}), (${commenterId}, posts.author_id))
+    where posts.id = ${sql.ref(`${table}.postId`)}
+  ))`;
+}
 
 function selectVisibleComments(
   database: Database,
@@ -23,11 +42,11 @@ function selectVisibleComments(
       sql<Comment['parent']>`(
         select json_build_object('id', parent.id, 'authorName', users.display_name, 'text', left(parent.text, ${QUOTE_LENGTH}))
         from comments parent join users on users.id = parent.author_id
-        where parent.id = comments.parent_id and ${isUserVisible('parent.authorId', viewerId)}
+        where parent.id = comments.parent_id and ${isCommentVisible('parent', viewerId)}
       )`.as('parent'),
     ])
     .where('postId', '=', postId)
-    .where(isUserVisible('comments.authorId', viewerId));
+    .where(isCommentVisible('comments', viewerId));
 }
 
 export function findComment(
