@@ -132,3 +132,8 @@ describe('invitations', () => {
     ]).toEqual([false, false]);
   });
 });
+
+it('answers a mistyped invite link with the not-found page', async () => {
+  const response = await server.api.get('/invite/ana_kite.');
+  expect([response.status, response.type]).toEqual([404, 'text/html']);
+});

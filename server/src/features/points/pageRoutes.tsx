@@ -32,10 +32,11 @@ export const invitationPageRoute: Route = defineRawRoute({
   method: 'get',
   path: '/invite/{username}',
   access: 'public',
-  params: z.object({ username: usernameSchema }),
+  params: z.object({ username: z.string() }),
   contentType: 'text/html',
-  async handle({ context, params: { username }, request, response }) {
-    const person = await findPerson(context, null, username);
+  async handle({ context, params, request, response }) {
+    const username = usernameSchema.safeParse(params.username).data;
+    const person = username && (await findPerson(context, null, username));
     if (!person) {
       return sendNotFoundPage(request, response);
     }

@@ -1,3 +1,5 @@
+import { formatDisplayName } from '@okolo/map-core/names';
+import { getPlaceDisplayName } from '@okolo/map-core/places';
 import type { VNode } from 'preact';
 import type { InterfaceLanguage } from '../../http/commonSchemas';
 import { Avatar } from '../../web/Avatar';
@@ -24,7 +26,8 @@ export function PostArticle({
     dateStyle: 'long',
     timeZone: 'UTC',
   });
-  const placeName = post.place?.names[language] ?? post.place?.nameLocal;
+  const placeName =
+    post.place && formatDisplayName(getPlaceDisplayName(post.place, language));
   return (
     <article class="card">
       <a class="row" href={publisher.url}>

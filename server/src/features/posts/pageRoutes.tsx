@@ -25,6 +25,9 @@ export const postPageRoute: Route = defineRawRoute({
     if (!post) {
       return sendNotFoundPage(request, response);
     }
+    if (post.expiresAt) {
+      response.set('X-Robots-Tag', 'noindex');
+    }
     const language = getPageLanguage(request);
     const appPath = `post/${post.id}`;
     const imageUrl =
