@@ -135,6 +135,22 @@ it('keeps a removed place hidden through a re-import', async () => {
   ).toEqual([]);
 });
 
+it('keeps a restored place retired when it left the source while hidden', async () => {
+  const createCafe = (id: number) => ({
+    nodes: [
+      { id, lat: 10, lng: 10, tags: { amenity: 'cafe', name: 'Closed' } },
+    ],
+  });
+  const placeId = createPlaceId('node/8');
+  await importElements(server.context, createCafe(8));
+  await sendReports(reporters, placeId, 'place');
+  await importElements(server.context, createCafe(9));
+  await resolveReports(placeId, 'restore', 'place').expect(204);
+  expect((await reader.api.get(`/places/${placeId}`)).body.isRetired).toBe(
+    true,
+  );
+});
+
 it('returns 404 for a report of an unknown item', async () => {
   await reader.api
     .post('/reports')

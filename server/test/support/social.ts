@@ -69,6 +69,7 @@ export async function insertCafe(
       category: 'cafe',
       importance: 0.5,
       timeZone: 'Asia/Tbilisi',
+      regionIds: [0],
       ...location,
     })
     .execute();

@@ -48,7 +48,7 @@ export function restorePlace(
   return database
     .updateTable('places')
     .set({
-      retiredAt: null,
+      retiredAt: sql`case when region_ids = '{}' and source_ref not like 'manual/%' then retired_at end`,
       overriddenColumns: sql`array_remove(overridden_columns, 'retired_at')`,
     })
     .where('id', '=', placeId)
