@@ -33,13 +33,11 @@ describe('POST /auth/request', () => {
   });
 
   it('sends a text message to a phone number typed with punctuation', async () => {
-    await server.api
-      .post('/auth/request')
-      .send({
-        channel: 'phone',
-        address: '+995 (555) 12-34-56',
-        language: 'ru',
-      });
+    await server.api.post('/auth/request').send({
+      channel: 'phone',
+      address: '+995 (555) 12-34-56',
+      language: 'ru',
+    });
     expect(server.inbox.findLatestMessage('+995555123456')?.text).toMatch(
       /^\d{6} — ваш код/,
     );
@@ -163,4 +161,27 @@ describe('without an SMS gateway', async () => {
       (await emailOnlyServer.api.get('/auth/channels')).body.items,
     ).toEqual(['email']);
   });
+});
+
+it('keeps the session of a user who returns to an abandoned sign-up', async () => {
+  const { address, code } = await requestCode();
+  await verifyCode(address, code).expect(200);
+  server.clock.advance(7 * DAY_MS + MINUTE_MS);
+  const { body } = await verifyCode(address, (await requestCode(address)).code);
+
+  await server.runRecurringJob('deleteExpiredCredentials');
+
+  const response = await server.createClient(body.token).get('/usernames/ana');
+  expect(response.status).toBe(200);
+});
+
+it('deletes the address of a sign-up that was abandoned for a week', async () => {
+  const { address, code } = await requestCode();
+  const { body } = await verifyCode(address, code);
+  server.clock.advance(7 * DAY_MS + MINUTE_MS);
+
+  await server.runRecurringJob('deleteExpiredCredentials');
+
+  const response = await server.createClient(body.token).get('/usernames/ana');
+  expect(response.status).toBe(401);
 });

@@ -58,12 +58,22 @@ export function listIdentities(
 
 export async function deleteUnlinkedIdentities(
   database: Database,
-  createdBefore: Date,
+  lastUsedBefore: Date,
 ): Promise<void> {
   await database
     .deleteFrom('identities')
     .where('userId', 'is', null)
-    .where('createdAt', '<', createdBefore)
+    .where('createdAt', '<', lastUsedBefore)
+    .where(({ not, exists, selectFrom }) =>
+      not(
+        exists(
+          selectFrom('sessions')
+            .select('sessions.id')
+            .whereRef('identityId', '=', 'identities.id')
+            .where('lastUsedAt', '>=', lastUsedBefore),
+        ),
+      ),
+    )
     .execute();
 }
 
