@@ -230,3 +230,11 @@ test('splits the places of a dense cell among smaller chunks', async () => {
     await database.execute('SELECT count(*) AS placeCount FROM places'),
   ).toEqual([{ placeCount: 1200 }]);
 });
+
+test('lists each chunk once for overlapping boxes', async () => {
+  await importTown();
+  const { body } = await server.api
+    .post('/offline/manifest')
+    .send({ bboxes: Array(500).fill(TOWN_BBOX.split(',').map(Number)) });
+  expect(body.chunks).toEqual(await getChunks());
+});

@@ -47,12 +47,11 @@ export function listCurrentChunks(
     ({ minX, minY, maxX, maxY }) => `(${minX},${minY}),(${maxX},${maxY})`,
   );
   return database
-    .selectFrom(['offlineChunks', sql`unnest(${boxes}::text[])`.as('cells')])
+    .selectFrom('offlineChunks')
     .select(['id', 'groupId', 'sha256', 'sizeBytes', 'unpackedSizeBytes'])
-    .distinct()
     .where('retiredAt', 'is', null)
     .where(
-      sql<boolean>`box(point(min_x, min_y), point(max_x, max_y)) && cells::box`,
+      sql<boolean>`box(point(min_x, min_y), point(max_x, max_y)) && any(${boxes}::text[]::box[])`,
     )
     .orderBy('id')
     .execute();
