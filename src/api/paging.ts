@@ -2,6 +2,7 @@ import {
   useInfiniteQuery,
   type InfiniteData,
   type QueryKey,
+  type QueryMeta,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 
@@ -20,6 +21,7 @@ interface PagedQueryOptions<Item> {
     signal: AbortSignal,
   ): Promise<Page<Item>>;
   enabled?: boolean;
+  meta?: QueryMeta;
 }
 
 /** A cursor-paged list, for `PagedList`. */
@@ -27,10 +29,12 @@ export function usePagedQuery<Item>({
   queryKey,
   fetchPage,
   enabled,
+  meta,
 }: PagedQueryOptions<Item>): PagedQuery<Item> {
   return useInfiniteQuery({
     queryKey,
     enabled,
+    meta,
     queryFn: ({ pageParam, signal }) =>
       fetchPage(pageParam ?? undefined, signal),
     initialPageParam: null as string | null,

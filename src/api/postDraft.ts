@@ -10,14 +10,20 @@ export const MINIMUM_POLL_OPTION_COUNT = 2;
 export const MAXIMUM_POLL_OPTION_COUNT = 6;
 export const MAXIMUM_POLL_OPTION_LENGTH = 80;
 
+export type DraftCommunity = Pick<
+  Schema<'CommunitySummary'>,
+  'id' | 'name' | 'joinMode'
+>;
+
 export interface PostDraft {
   kind: Post['kind'];
   text: string;
-  /** These four are kept, but not sent, while `kind` is `pulse`. */
+  /** These five are kept, but not sent, while `kind` is `pulse`. */
   files: StoredMedia[];
   pollOptions: string[] | null;
   place: PostPlace | null;
   sharesLocation: boolean;
+  community: DraftCommunity | null;
 }
 
 export const EMPTY_DRAFT: PostDraft = {
@@ -27,6 +33,7 @@ export const EMPTY_DRAFT: PostDraft = {
   pollOptions: null,
   place: null,
   sharesLocation: false,
+  community: null,
 };
 
 export const usePostDraftStore = createPersistedStore<PostDraft>(
@@ -93,12 +100,18 @@ export function findPollProblem({
   return new Set(options).size < options.length ? 'pollRepeat' : null;
 }
 
-export function needsLocation({
-  kind,
+/** A tagged post has its place's location, and a members-only post never appears in Nearby. */
+export function canShareLocation({
   place,
-  sharesLocation,
-}: PostDraft): boolean {
-  return kind === 'pulse' || (sharesLocation && !place);
+  community,
+}: Pick<PostDraft, 'place' | 'community'>): boolean {
+  return !place && community?.joinMode !== 'request';
+}
+
+export function needsLocation(draft: PostDraft): boolean {
+  return (
+    draft.kind === 'pulse' || (draft.sharesLocation && canShareLocation(draft))
+  );
 }
 
 /** The request without its media. Null when the draft needs a location and `location` is null. */
@@ -117,6 +130,7 @@ export function createPostRequest(
     kind,
     text,
     placeId: place?.id,
+    communityId: draft.community?.id,
     location: needsLocation(draft) ? location : null,
     pollOptions: pollOptions && listFilledOptions(pollOptions),
   };

@@ -66,11 +66,13 @@ export function PostActions({
         onPress={() => openSheet('comments', post)}
       />
       <View style={styles.spacer} />
-      <ActionButton
-        icon="share-outline"
-        label={t('common:share')}
-        onPress={() => shareText(getPublicUrl(`/post/${post.id}`))}
-      />
+      {!post.community?.isMembersOnly && (
+        <ActionButton
+          icon="share-outline"
+          label={t('common:share')}
+          onPress={() => shareText(getPublicUrl(`/post/${post.id}`))}
+        />
+      )}
       {hasMenu && (
         <ActionButton
           icon="ellipsis-horizontal"

@@ -10,6 +10,7 @@ import { AppText, Banner, Chip, IconButton, Touchable } from '../common';
 import { CategoryIcon } from '../map';
 import { MediaGallery } from '../media';
 import { useDisplayName } from '../place';
+import { CommunityTag } from './CommunityTag';
 import { PersonAvatar } from './PersonAvatar';
 import { PollView } from './PollView';
 import { PostActions } from './PostActions';
@@ -153,6 +154,7 @@ export function PostCard({ post, isExpanded }: PostCardProps): ReactElement {
     <View style={styles.card}>
       {reviewNotice}
       <View style={styles.content}>
+        {post.community && <CommunityTag community={post.community} />}
         <PostHeader post={post} />
         {post.text !== '' && <PostText post={post} isExpanded={isExpanded} />}
         <MediaGallery media={post.media} />

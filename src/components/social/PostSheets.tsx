@@ -90,7 +90,12 @@ export function PostSheets({
     }
   }
 
-  function listMenuOptions({ id, text, author }: Post): SheetOption[] {
+  function listMenuOptions({
+    id,
+    text,
+    author,
+    community,
+  }: Post): SheetOption[] {
     const copyOptions: SheetOption[] = text
       ? [
           {
@@ -100,6 +105,12 @@ export function PostSheets({
           },
         ]
       : [];
+    const deleteOption: SheetOption = {
+      label: t('common:delete'),
+      icon: 'trash-outline',
+      isDestructive: true,
+      onSelect: () => confirmDeletion(id),
+    };
     if (author.id === account.id) {
       return [
         {
@@ -108,12 +119,7 @@ export function PostSheets({
           onSelect: () => navigation.push('EditPost', { postId: id }),
         },
         ...copyOptions,
-        {
-          label: t('common:delete'),
-          icon: 'trash-outline',
-          isDestructive: true,
-          onSelect: () => confirmDeletion(id),
-        },
+        deleteOption,
       ];
     }
     return [
@@ -129,6 +135,7 @@ export function PostSheets({
         isDestructive: true,
         onSelect: () => confirmBlock(author, onPostRemoved),
       },
+      ...(community?.isAdmin ? [deleteOption] : []),
     ];
   }
 

@@ -2,4 +2,5 @@ export const explore = {
   nearMe: 'Near me',
   mapArea: 'Map area',
   chooseArea: 'Where to look',
+  groups: 'Groups',
 };

@@ -2,4 +2,5 @@ export const explore = {
   nearMe: 'Рядом',
   mapArea: 'По карте',
   chooseArea: 'Где искать',
+  groups: 'Группы',
 };

@@ -14,7 +14,14 @@ export interface ExploreShortcut {
 /** Shown above the shortcuts. Each renders null when it has nothing to say. */
 export const EXPLORE_BANNERS: ComponentType[] = [];
 
-export const EXPLORE_SHORTCUTS: ExploreShortcut[] = [];
+export const EXPLORE_SHORTCUTS: ExploreShortcut[] = [
+  {
+    labelKey: 'groups',
+    icon: 'people-outline',
+    accent: 'purple',
+    openScreen: navigation => navigation.navigate('Communities'),
+  },
+];
 
 /** Previews of what is around `useExploreCenter()`. Each has the screen margin, and renders null without content. */
 export const EXPLORE_SECTIONS: ComponentType[] = [];

@@ -23,6 +23,7 @@ import {
   useLocationAccess,
 } from '../../hooks/useUserLocation';
 import type { ScreenProps } from '../../navigation/types';
+import { CommunityField } from './components/CommunityField';
 import { PostAttachments } from './components/PostAttachments';
 import { PostTextField } from './components/PostTextField';
 import { selectFeed, useFeedStore } from './feedStore';
@@ -70,8 +71,12 @@ export function ComposerScreen({
   const pollProblem = findPollProblem(draft);
 
   useLayoutEffect(() => {
-    const { kind, place } = route.params ?? {};
+    const { kind, place, community } = route.params ?? {};
+    // An unfinished draft keeps its community, so that it is not published more widely by accident.
+    const keepsCommunity =
+      !community && hasDraftContent(usePostDraftStore.getState());
     usePostDraftStore.setState({
+      ...(!keepsCommunity && { community: community ?? null }),
       ...(kind && { kind }),
       ...(place && { kind: 'post', place }),
     });
@@ -88,7 +93,9 @@ export function ComposerScreen({
       needsLocation(draft) && useFeedStore.getState().kind === 'nearby';
     publication.mutate(request, {
       onSuccess() {
-        selectFeed(isInNearby ? 'nearby' : 'following');
+        if (!route.params?.community) {
+          selectFeed(isInNearby ? 'nearby' : 'following');
+        }
         navigation.goBack();
         if (route.params?.place) {
           showToast(t('composer.queued'));
@@ -136,14 +143,18 @@ export function ComposerScreen({
       }
     >
       <ScreenScroll>
-        <SegmentedControl
-          options={KINDS.map(kind => ({
-            value: kind,
-            label: t(`composer.kinds.${kind}`),
-          }))}
-          value={draft.kind}
-          onChange={kind => usePostDraftStore.setState({ kind })}
-        />
+        {draft.community && draft.kind === 'post' ? (
+          <CommunityField community={draft.community} />
+        ) : (
+          <SegmentedControl
+            options={KINDS.map(kind => ({
+              value: kind,
+              label: t(`composer.kinds.${kind}`),
+            }))}
+            value={draft.kind}
+            onChange={kind => usePostDraftStore.setState({ kind })}
+          />
+        )}
         <PostTextField
           kind={draft.kind}
           value={draft.text}

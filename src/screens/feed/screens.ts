@@ -1,3 +1,4 @@
+import type { DraftCommunity } from '../../api/postDraft';
 import type { Post, PostPlace } from '../../api/posts';
 import type { ScreenRegistry } from '../../navigation/screenRegistry';
 import { ComposerScreen } from './ComposerScreen';
@@ -7,7 +8,9 @@ import { PostScreen } from './PostScreen';
 export type FeedParamList = {
   Post: { postId: string };
   /** Continues the stored draft, with these fields replaced. */
-  Composer: { kind?: Post['kind']; place?: PostPlace } | undefined;
+  Composer:
+    | { kind?: Post['kind']; place?: PostPlace; community?: DraftCommunity }
+    | undefined;
   EditPost: { postId: string };
 };
 

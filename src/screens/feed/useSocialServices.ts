@@ -1,3 +1,4 @@
+import { useLiveCommunities } from '../../api/communities';
 import { useLiveNotifications } from '../../api/notifications';
 import { useSocketConnection } from '../../api/socket';
 import { useSignOutCleanup } from '../../auth/session';
@@ -10,5 +11,6 @@ export function useSocialServices(): void {
   const { id: userId } = useAccount();
   useSocketConnection();
   useLiveNotifications();
+  useLiveCommunities();
   useSignOutCleanup(() => deleteUserMediaFiles(fileStore, userId));
 }

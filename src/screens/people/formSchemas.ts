@@ -16,7 +16,7 @@ const MAXIMUM_BIO_LENGTH = 300;
 
 const getRequiredMessage = (): string => i18n.t('validation.required');
 
-function createTextSchema(maximum: number): v.GenericSchema<string> {
+export function createTextSchema(maximum: number): v.GenericSchema<string> {
   return v.pipe(
     v.string(),
     v.trim(),
@@ -24,7 +24,9 @@ function createTextSchema(maximum: number): v.GenericSchema<string> {
   );
 }
 
-function createRequiredTextSchema(maximum: number): v.GenericSchema<string> {
+export function createRequiredTextSchema(
+  maximum: number,
+): v.GenericSchema<string> {
   return v.pipe(createTextSchema(maximum), v.nonEmpty(getRequiredMessage));
 }
 

@@ -13,6 +13,11 @@ export const NOTIFICATION_KINDS: Record<
   pointsReceived: { icon: 'receipt', accent: 'green' },
   suggestionApproved: { icon: 'map', accent: 'green' },
   suggestionRejected: { icon: 'map', accent: 'slate' },
+  communityRequest: { icon: 'people', accent: 'purple' },
+  communityApproved: { icon: 'checkmark-circle', accent: 'green' },
+  communityDeclined: { icon: 'close-circle', accent: 'slate' },
+  communityRemoved: { icon: 'person-remove', accent: 'slate' },
+  communityAdmin: { icon: 'shield-checkmark', accent: 'purple' },
   postLike: { icon: 'heart', accent: 'coral' },
   postComment: { icon: 'chatbubble', accent: 'teal' },
   commentReply: { icon: 'chatbubbles', accent: 'teal' },
@@ -38,6 +43,10 @@ export const SUBJECT_OPENERS: Record<
   SubjectOpener | null
 > = {
   none: null,
+  community: (navigation, { subject }) =>
+    navigation.push('Community', { communityId: subject.id }),
+  communityRequests: (navigation, { subject }) =>
+    navigation.push('CommunityRequests', { communityId: subject.id }),
   receipt: (navigation, { subject }) =>
     navigation.push('Receipt', { redemptionId: subject.id }),
   suggestion: navigation => navigation.push('Suggestions'),

@@ -51,6 +51,13 @@ export const PROFILE_ROWS: ProfileRow[] = [
     open: navigation => navigation.navigate('OwnBusinesses'),
   },
   {
+    group: 'activity',
+    icon: 'people-outline',
+    accent: 'purple',
+    getTitle: () => i18n.t('communities:title'),
+    open: navigation => navigation.navigate('Communities', { tab: 'own' }),
+  },
+  {
     group: 'account',
     icon: 'settings-outline',
     getTitle: () => i18n.t('profile:settings.title'),

@@ -71,15 +71,12 @@ export async function assertCommunityContentVisible(
   context: AppContext,
   viewerId: string | null,
   communityId: string,
-): Promise<void> {
-  const { canViewContent } = await getCommunityAccess(
-    context,
-    viewerId,
-    communityId,
-  );
-  if (!canViewContent) {
+): Promise<CommunityAccess> {
+  const access = await getCommunityAccess(context, viewerId, communityId);
+  if (!access.canViewContent) {
     throw createMembersOnlyError(communityId);
   }
+  return access;
 }
 
 /** Runs `operation` in a transaction that holds the community, so that its roles and join mode cannot change meanwhile. */

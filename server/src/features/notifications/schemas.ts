@@ -6,6 +6,11 @@ import { personSummarySchema } from '../people/schemas';
 export const notificationKindSchema = z
   .enum([
     'follow',
+    'communityRequest',
+    'communityApproved',
+    'communityDeclined',
+    'communityRemoved',
+    'communityAdmin',
     'invitationAccepted',
     'pointsReceived',
     'suggestionApproved',
@@ -37,6 +42,8 @@ export const notificationSubjectSchema = z
       'businessDashboard',
       'hotelStays',
       'ownStays',
+      'community',
+      'communityRequests',
       'none',
     ]),
     id: z.string(),

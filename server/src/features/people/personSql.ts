@@ -4,6 +4,8 @@ import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { selectCoverUrl } from '../media/mediaSql';
 import type { PersonSummary } from './schemas';
 
+const TRIGRAM_LENGTH = 3;
+
 /** False for a deleted or suspended user, and when either side has blocked the other. True for a null id. */
 export function isUserVisible(
   userIdColumn: string,
@@ -58,4 +60,21 @@ export function selectFollowerCount(
     select count(*) from follows incoming
     where incoming.target_id = ${sql.ref(targetIdColumn)} and ${isUserVisible('incoming.followerId', viewerId)}
   )`;
+}
+
+export function escapeLikePattern(text: string): string {
+  return text.replace(/[\\%_]/g, '\\$&');
+}
+
+/** The trigram index finds a word shorter than a trigram only at the start of a name. */
+function matchesWord(word: string): RawBuilder<boolean> {
+  const prefix = `${escapeLikePattern(word)}%`;
+  return word.length < TRIGRAM_LENGTH
+    ? sql`(username like ${prefix} or display_name ilike ${prefix} or display_name ilike ${`% ${prefix}`})`
+    : sql`(username like ${`%${prefix}`} or display_name ilike ${`%${prefix}`})`;
+}
+
+/** True when the current row of `users` matches each of `words`, which are lower case and at least one. */
+export function matchesPersonName(words: string[]): RawBuilder<SqlBool> {
+  return sql`(${sql.join(words.map(matchesWord), sql` and `)})`;
 }

@@ -1,13 +1,17 @@
-import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../database/connection';
 import type { DB } from '../../database/generated/schema';
 import { isAfterCursor } from '../../database/timeOrder';
 import type { TimeCursor } from '../../http/pagination';
 import { selectCoverUrl } from '../media/mediaSql';
-import { isFollowedBy, isUserVisible, selectFollowerCount } from './personSql';
+import {
+  escapeLikePattern,
+  matchesPersonName,
+  isFollowedBy,
+  isUserVisible,
+  selectFollowerCount,
+} from './personSql';
 import type { Person, PersonListItem } from './schemas';
-
-const TRIGRAM_LENGTH = 3;
 
 export type RelatedPersonRow = PersonListItem & { relatedAt: Date };
 
@@ -73,18 +77,6 @@ export function findVisiblePerson(
     .executeTakeFirst();
 }
 
-function escapeLikePattern(text: string): string {
-  return text.replace(/[\\%_]/g, '\\$&');
-}
-
-/** The trigram index finds a word shorter than a trigram only at the start of a name. */
-function matchesWord(word: string): RawBuilder<boolean> {
-  const prefix = `${escapeLikePattern(word)}%`;
-  return word.length < TRIGRAM_LENGTH
-    ? sql`(username like ${prefix} or display_name ilike ${prefix} or display_name ilike ${`% ${prefix}`})`
-    : sql`(username like ${`%${prefix}`} or display_name ilike ${`%${prefix}`})`;
-}
-
 /** Orders an exact username first, then followed people, then matches at the start of a word. */
 export function searchPeople(
   database: Database,
@@ -93,7 +85,7 @@ export function searchPeople(
   limit: number,
 ): Promise<PersonListItem[]> {
   return selectVisiblePeople(database, viewerId)
-    .where(({ and }) => and(words.map(matchesWord)))
+    .where(matchesPersonName(words))
     .orderBy(sql`username = ${words.join('-')}`, 'desc')
     .orderBy('isFollowed', 'desc')
     .orderBy(

@@ -7,8 +7,9 @@ import {
   type Page,
   type PageQuery,
 } from '../../http/pagination';
-import { notifyUsers, retractNotifications } from '../notifications/service';
+import { retractNotifications } from '../notifications/service';
 import * as commentRepository from './commentRepository';
+import { notifyPostViewer } from './notificationService';
 import type { Comment, NewComment } from './schemas';
 import { getPost, runWithPost } from './service';
 
@@ -76,12 +77,12 @@ export function createComment(
     } as const;
     // With one event key, a post author who also wrote the parent gets only the reply notification.
     if (parent) {
-      await notifyUsers(context, [parent.author.id], {
+      await notifyPostViewer(context, parent.author.id, {
         ...event,
         kind: 'commentReply',
       });
     }
-    await notifyUsers(context, [post.author.id], {
+    await notifyPostViewer(context, post.author.id, {
       ...event,
       kind: 'postComment',
     });

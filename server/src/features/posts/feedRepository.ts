@@ -90,6 +90,19 @@ export function listPhotoPostsOfPlace(
   );
 }
 
+export function listPostsOfCommunity(
+  database: Database,
+  request: PostPageRequest,
+  communityId: string,
+): Promise<Post[]> {
+  const viewer = { ...request.viewer, includesMembersOnly: true };
+  return listPosts(
+    database,
+    { ...request, viewer },
+    sql`posts.community_id = ${communityId}`,
+  );
+}
+
 export function listPulsesInBbox(
   database: Database,
   request: PostPageRequest,

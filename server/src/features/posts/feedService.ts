@@ -14,7 +14,7 @@ import type { PostPageRequest } from './postSql';
 import type { PlacePhoto, Post } from './schemas';
 import { createPostViewer } from './visibility';
 
-async function loadPostPage(
+export async function loadPostPage(
   context: AppContext,
   viewerId: string | null,
   { cursor, limit }: PageQuery,

@@ -4,6 +4,7 @@ import type { DB } from '../../database/generated/schema';
 import { isAfterCursor } from '../../database/timeOrder';
 import type { TimeCursor } from '../../http/pagination';
 import { selectBusinessSummary } from '../businesses/businessSql';
+import { isCommunityAdmin } from '../communities/communitySql';
 import { selectAttachedMedia } from '../media/mediaSql';
 import { selectPersonSummary } from '../people/personSql';
 import type { Post } from './schemas';
@@ -48,6 +49,13 @@ export function selectPostFields(
       'voteCounts', posts.poll_vote_counts,
       'ownOptionIndex', (select option_index from poll_votes where post_id = posts.id and user_id = ${viewerId})
     ) end`.as('poll'),
+    sql<Post['community']>`(
+      select json_build_object(
+        'id', id, 'name', name, 'isMembersOnly', posts.is_members_only,
+        'isAdmin', ${isCommunityAdmin('posts.communityId', viewerId)}
+      )
+      from communities where communities.id = posts.community_id
+    )`.as('community'),
     sql<Post['place']>`(
       select json_build_object('id', id, 'nameLocal', name_local, 'names', names, 'countryCode', country_code, 'category', category)
       from places where places.id = posts.place_id and retired_at is null

@@ -1,6 +1,6 @@
 import type { AppContext } from '../../context';
 import { ApiError, createValidationError } from '../../http/apiError';
-import { notifyUsers } from '../notifications/service';
+import { notifyPostViewer } from './notificationService';
 import {
   deleteLike,
   insertLike,
@@ -22,7 +22,7 @@ export function likePost(
       userId,
       createdAt: context.clock.now(),
     });
-    await notifyUsers(context, [post.author.id], {
+    await notifyPostViewer(context, post.author.id, {
       kind: 'postLike',
       actorId: userId,
       subject: { kind: 'post', id: post.id },

@@ -32,6 +32,18 @@ export async function updatePost(
     .execute();
 }
 
+export async function markMembersOnly(
+  database: Database,
+  communityId: string,
+): Promise<void> {
+  await database
+    .updateTable('posts')
+    .set({ isMembersOnly: true })
+    .where('communityId', '=', communityId)
+    .where('isMembersOnly', '=', false)
+    .execute();
+}
+
 export async function deletePost(
   database: Database,
   postId: string,
@@ -57,7 +69,10 @@ export function findVisiblePost(
   viewer: PostViewer,
   postId: string,
 ): Promise<Post | undefined> {
-  return selectPostFields(selectVisiblePosts(database, viewer), viewer.userId)
+  return selectPostFields(
+    selectVisiblePosts(database, { ...viewer, includesMembersOnly: true }),
+    viewer.userId,
+  )
     .where('posts.id', '=', postId)
     .executeTakeFirst();
 }
@@ -74,7 +89,7 @@ export async function isViewable(
     .where('id', '=', postId)
     .where(({ or }) =>
       or([
-        isPostVisible(viewer),
+        isPostVisible({ ...viewer, includesMembersOnly: true }),
         ...(includesReported ? [hasOpenReport('posts.id')] : []),
       ]),
     )
@@ -129,6 +144,7 @@ export function listAllPosts(
       'text',
       'businessId',
       'placeId',
+      'communityId',
       'lat',
       'lng',
       'pollOptions',

@@ -56,6 +56,10 @@ export const newPostSchema = z
       placeId: postContentShape.placeId.optional(),
       location: postContentShape.location.optional(),
       pollOptions: pollOptionsSchema.nullish(),
+      communityId: z
+        .uuid()
+        .nullish()
+        .describe('A community of which the author is a member'),
     }),
     z.object({
       kind: z.literal('pulse'),
@@ -103,6 +107,14 @@ export const postSchema = z
         names: namesSchema,
         countryCode: z.string().nullable(),
         category: categorySchema,
+      })
+      .nullable(),
+    community: z
+      .object({
+        id: z.uuid(),
+        name: z.string(),
+        isMembersOnly: z.boolean(),
+        isAdmin: z.boolean().describe('The caller can delete the post'),
       })
       .nullable(),
     location: latLngSchema.nullable(),

@@ -10,6 +10,10 @@ import {
 import { parseInput } from '../../http/validation';
 import { snapToLocationGrid } from '../../locationGrid';
 import {
+  assertCommunityMember,
+  runWithCommunityLock,
+} from '../communities/accessService';
+import {
   deleteAttachedMedia,
   setAttachedMedia,
 } from '../media/attachmentService';
@@ -94,6 +98,18 @@ async function resolveLocation(
   return { placeId, ...placeLocation };
 }
 
+/** The lock lasts until the post is committed, so a concurrent change to by request also restricts it. */
+async function resolveCommunity(
+  context: AppContext,
+  authorId: string,
+  communityId: string,
+): Promise<{ communityId: string; isMembersOnly: boolean }> {
+  const { joinMode } = await runWithCommunityLock(context, communityId, () =>
+    assertCommunityMember(context, authorId, communityId),
+  );
+  return { communityId, isMembersOnly: joinMode === 'request' };
+}
+
 function setPostMedia(
   context: AppContext,
   authorId: string,
@@ -134,11 +150,14 @@ export function createPost(
   const {
     placeId,
     pollOptions,
+    communityId,
     mediaIds = [],
   } = newPost.kind === 'post' ? newPost : {};
   return runInTransaction(appContext, async context => {
     const createdAt = context.clock.now();
     const postId = await repository.insertPost(context.database, {
+      ...(communityId &&
+        (await resolveCommunity(context, authorId, communityId))),
       ...(await resolveLocation(context, placeId, location)),
       authorId,
       businessId,
@@ -206,7 +225,9 @@ export function deletePost(
   postId: string,
 ): Promise<void> {
   return runWithPost(appContext, userId, postId, (context, post) => {
-    assertAuthor(post, userId);
+    if (!post.community?.isAdmin) {
+      assertAuthor(post, userId);
+    }
     return removePost(context, post.id);
   });
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
+  canShareLocation,
   MAXIMUM_MEDIA_COUNT,
   MINIMUM_POLL_OPTION_COUNT,
   usePostDraftStore,
@@ -29,7 +30,8 @@ export function PostAttachments({
 }: PostAttachmentsProps): ReactElement {
   const { t } = useTranslation('feed');
   const { fileStore } = usePlatform();
-  const { files, pollOptions, place, sharesLocation } = usePostDraftStore();
+  const { files, pollOptions, place, sharesLocation, community } =
+    usePostDraftStore();
   const { setState: updateDraft } = usePostDraftStore;
   const addFiles: DraftActions['addFiles'] = async source =>
     actions.isAddingFiles ? undefined : actions.addFiles(source);
@@ -84,7 +86,7 @@ export function PostAttachments({
           value={place}
           onChange={newPlace => updateDraft({ place: newPlace })}
         />
-        {!place && (
+        {canShareLocation({ place, community }) && (
           <NearbySwitch
             value={sharesLocation}
             onChange={value => updateDraft({ sharesLocation: value })}
