@@ -12,11 +12,12 @@ import { usePagedQuery, type PagedData, type PagedQuery } from './paging';
 import { sendSocketEvent, useSocketEvent } from './socket';
 
 export type Conversation = Schema<'Conversation'>;
+export type ConversationSubject = Schema<'ConversationSubject'>;
 export type Message = Schema<'Message'>;
 
 const THREAD_PAGE_SIZE = 40;
 
-const conversationsQueryKey = ['messages', 'conversations'];
+export const conversationsQueryKey = ['messages', 'conversations'];
 
 function getThreadQueryKey(conversationId: string): string[] {
   return ['messages', 'thread', conversationId];

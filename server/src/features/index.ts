@@ -25,6 +25,7 @@ import { pagesFeature } from './pages';
 import { businessesFeature } from './businesses';
 import { claimsFeature } from './claims';
 import { staysFeature } from './stays';
+import { exchangeRatesFeature } from './exchangeRates';
 import { jobsFeature } from './jobs';
 import { listingsFeature } from './listings';
 import { suggestionsFeature } from './suggestions';
@@ -57,6 +58,7 @@ export const features: Feature[] = [
   businessesFeature,
   claimsFeature,
   staysFeature,
+  exchangeRatesFeature,
   jobsFeature,
   listingsFeature,
   suggestionsFeature,

@@ -3,3 +3,4 @@ export * from './CurrencyField';
 export * from './CurrencySheet';
 export * from './PriceField';
 export * from './useFormatMoney';
+export * from './useFormatEstimate';

@@ -21,6 +21,7 @@ const MAXIMUM_COMMENT_LENGTH = 500;
 
 const REASONS_BY_KIND: Record<ReportTarget['targetKind'], ReportReason[]> = {
   post: ['spam', 'abuse', 'explicit', 'fraud', 'other'],
+  listing: ['fraud', 'spam', 'incorrect', 'explicit', 'other'],
   place: ['incorrect', 'spam', 'fraud', 'other'],
 };
 

@@ -2,5 +2,8 @@ export const explore = {
   nearMe: 'Near me',
   mapArea: 'Map area',
   chooseArea: 'Where to look',
+  homes: 'Homes',
+  jobs: 'Jobs',
+  listings: 'Listings',
   groups: 'Groups',
 };

@@ -6,7 +6,14 @@ export const map = {
   findingLocation: 'Finding your location…',
   faceNorth: 'Face north',
   pinsFailed: "Couldn't load the pins. Retry",
-  layers: { places: 'Places', pulse: 'Pulse', saved: 'Saved' },
+  layers: {
+    places: 'Places',
+    pulse: 'Pulse',
+    saved: 'Saved',
+    homes: 'Homes',
+    jobs: 'Jobs',
+    listings: 'Listings',
+  },
   sheet: { expand: 'Show the list', collapse: 'Hide the list' },
   locationOff: {
     title: 'Turn on location',

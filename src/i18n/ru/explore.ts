@@ -2,5 +2,8 @@ export const explore = {
   nearMe: 'Рядом',
   mapArea: 'По карте',
   chooseArea: 'Где искать',
+  homes: 'Жильё',
+  jobs: 'Работа',
+  listings: 'Вещи',
   groups: 'Группы',
 };

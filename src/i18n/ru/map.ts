@@ -6,7 +6,14 @@ export const map = {
   findingLocation: 'Определяем, где вы…',
   faceNorth: 'Повернуть на север',
   pinsFailed: 'Метки не загрузились. Повторить',
-  layers: { places: 'Места', pulse: 'Пульс', saved: 'Избранное' },
+  layers: {
+    places: 'Места',
+    pulse: 'Пульс',
+    saved: 'Избранное',
+    homes: 'Жильё',
+    jobs: 'Работа',
+    listings: 'Объявления',
+  },
   sheet: { expand: 'Показать список', collapse: 'Скрыть список' },
   locationOff: {
     title: 'Включить геолокацию',

@@ -24,6 +24,7 @@ export const DASHBOARD_ROWS: BusinessComponent[] = [
   StayInboxRow,
   CatalogRow,
   NewsRow,
+  VacanciesDashboardRow,
   EditPageRow,
   PageBuilderRow,
   AcceptPointsRow,
@@ -34,6 +35,7 @@ export const DASHBOARD_ROWS: BusinessComponent[] = [
 export const PAGE_SECTIONS: BusinessComponent[] = [
   CatalogPreview,
   BlocksSection,
+  VacanciesPageSection,
 ];
 
 /** A Button each, for visitors, on the business page and on its place. */

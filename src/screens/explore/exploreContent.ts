@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 import type { IconName } from '../../components/common';
 import type { AppNavigation } from '../../navigation/types';
 import type { AccentName } from '../../styles';
+import { NearbyHomesSection } from '../market/listings/components/NearbyHomesSection';
 
 export interface ExploreShortcut {
   labelKey: ParseKeys<'explore'>;
@@ -16,12 +17,30 @@ export const EXPLORE_BANNERS: ComponentType[] = [];
 
 export const EXPLORE_SHORTCUTS: ExploreShortcut[] = [
   {
+    labelKey: 'homes',
+    icon: 'home',
+    accent: 'teal',
+    openScreen: navigation => navigation.navigate('Listings', { kind: 'home' }),
+  },
+  {
+    labelKey: 'jobs',
+    icon: 'briefcase',
+    accent: 'blue',
+    openScreen: navigation => navigation.navigate('Jobs'),
+  },
+  {
+    labelKey: 'listings',
+    icon: 'pricetag',
+    accent: 'amber',
+    openScreen: navigation => navigation.navigate('Listings', { kind: 'item' }),
+  },
+  {
     labelKey: 'groups',
-    icon: 'people-outline',
+    icon: 'people',
     accent: 'purple',
     openScreen: navigation => navigation.navigate('Communities'),
   },
 ];
 
 /** Previews of what is around `useExploreCenter()`. Each has the screen margin, and renders null without content. */
-export const EXPLORE_SECTIONS: ComponentType[] = [];
+export const EXPLORE_SECTIONS: ComponentType[] = [NearbyHomesSection];

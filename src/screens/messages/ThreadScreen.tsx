@@ -12,6 +12,7 @@ import { useIsForeground } from '../../hooks/useIsForeground';
 import type { ScreenProps } from '../../navigation/types';
 import { MessageComposer } from './components/MessageComposer';
 import { MessageList } from './components/MessageList';
+import { SubjectHeader } from './components/SubjectHeader';
 import { ThreadHeader } from './components/ThreadHeader';
 
 export function ThreadScreen({ route }: ScreenProps<'Thread'>): ReactElement {
@@ -53,6 +54,9 @@ export function ThreadScreen({ route }: ScreenProps<'Thread'>): ReactElement {
       }
       footer={conversation && footer}
     >
+      {conversation?.subject && (
+        <SubjectHeader subject={conversation.subject} />
+      )}
       <QueryView query={conversationQuery}>
         {data => <MessageList conversation={data} query={messagesQuery} />}
       </QueryView>

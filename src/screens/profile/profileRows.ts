@@ -52,6 +52,20 @@ export const PROFILE_ROWS: ProfileRow[] = [
   },
   {
     group: 'activity',
+    icon: 'pricetag-outline',
+    accent: 'amber',
+    getTitle: () => i18n.t('market:own.title'),
+    open: navigation => navigation.navigate('OwnListings'),
+  },
+  {
+    group: 'activity',
+    icon: 'document-text-outline',
+    accent: 'blue',
+    getTitle: () => i18n.t('market:resume.own'),
+    open: navigation => navigation.navigate('OwnResume'),
+  },
+  {
+    group: 'activity',
     icon: 'people-outline',
     accent: 'purple',
     getTitle: () => i18n.t('communities:title'),

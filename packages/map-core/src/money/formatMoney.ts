@@ -29,6 +29,16 @@ export function formatMoney(
   return numberFormat.format(value);
 }
 
+/** `€500–700` or `500–700 €`. The prices are in one currency, and equal ones are shown once. */
+export function formatMoneyRange(prices: Money[], language: string): string {
+  const [first, last = first] = prices.map(price =>
+    formatMoney(price, language),
+  );
+  return first === last
+    ? first
+    : `${first.replace(/\D+$/, '')}–${last.replace(/^\D+/, '')}`;
+}
+
 /** The text that an editor starts with for a stored amount. */
 export function formatAmountInput(amount: string, language: string): string {
   const text = amount.replace(/\.00$/, '');

@@ -5,6 +5,7 @@ import {
   canViewCatalogMedia,
 } from '../businesses/mediaAccessService';
 import { canViewClaimMedia } from '../claims/readService';
+import { canViewListingMedia } from '../listings/moderationService';
 import { canViewMessageMedia } from '../messages/mediaAccessService';
 import { canViewBlockMedia } from '../pages/service';
 import { canViewPostMedia } from '../posts/moderationService';
@@ -27,6 +28,7 @@ export const MEDIA_OWNER_RULES: Record<MediaOwnerKind, MediaOwnerRule> = {
   business: { table: 'businesses', canView: canViewBusinessMedia },
   catalogItem: { table: 'catalogItems', canView: canViewCatalogMedia },
   claim: { table: 'claims', canView: canViewClaimMedia },
+  listing: { table: 'listings', canView: canViewListingMedia },
   message: { table: 'messages', canView: canViewMessageMedia },
   pageBlock: { table: 'pageBlocks', canView: canViewBlockMedia },
   post: { table: 'posts', canView: canViewPostMedia },

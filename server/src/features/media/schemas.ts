@@ -11,7 +11,8 @@ export type MediaOwnerKind =
   | 'message'
   | 'business'
   | 'catalogItem'
-  | 'claim';
+  | 'claim'
+  | 'listing';
 
 export interface MediaOwner {
   kind: MediaOwnerKind;

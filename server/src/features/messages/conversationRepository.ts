@@ -9,7 +9,8 @@ import type { DB } from '../../database/generated/schema';
 import { isAfterCursor } from '../../database/timeOrder';
 import type { TimeCursor } from '../../http/pagination';
 import { isUserVisible, selectPersonSummary } from '../people/personSql';
-import type { Conversation } from './schemas';
+import type { Conversation, SubjectReference } from './schemas';
+import { selectSubject } from './subjectSql';
 
 type MemberTables = DB & { member: DB['conversationMembers'] };
 
@@ -32,6 +33,7 @@ function selectConversations(
     .select([
       'member.conversationId as id',
       'member.lastMessageAt',
+      selectSubject(userId).as('subject'),
       sql<
         Conversation['peer']
       >`case when ${isPeerActive} then ${selectPersonSummary('member.peerId')} end`.as(
@@ -107,10 +109,15 @@ export async function upsertConversation(
   deduplicationKey: string,
   userId: string,
   peerId: string,
+  subject?: SubjectReference,
 ): Promise<string> {
   const { id: conversationId } = await database
     .insertInto('conversations')
-    .values({ deduplicationKey })
+    .values({
+      deduplicationKey,
+      subjectKind: subject?.kind,
+      subjectId: subject?.id,
+    })
     .onConflict(conflict =>
       conflict.column('deduplicationKey').doUpdateSet({ deduplicationKey }),
     )

@@ -13,9 +13,11 @@ import {
   type PageQuery,
 } from '../../http/pagination';
 import { emitToUsers } from '../../realtime/broadcast';
+import { getVacancyContactId } from '../jobs/vacancyService';
+import { getListingContactId } from '../listings/service';
 import { getVisiblePerson } from '../people/service';
 import * as repository from './conversationRepository';
-import type { Conversation } from './schemas';
+import type { Conversation, SubjectReference } from './schemas';
 
 export async function getConversation(
   context: AppContext,
@@ -57,15 +59,18 @@ export async function openConversation(
   appContext: AppContext,
   userId: string,
   peerId: string,
+  subject?: SubjectReference,
 ): Promise<Conversation> {
   if (peerId === userId) {
     throw createValidationError([
-      { path: 'userId', message: 'must not be the caller' },
+      subject
+        ? { path: 'subject', message: 'must not belong to the caller' }
+        : { path: 'userId', message: 'must not be the caller' },
     ]);
   }
   await getVisiblePerson(appContext, userId, peerId);
   const deduplicationKey = createHash('sha256')
-    .update([userId, peerId].sort().join())
+    .update([userId, peerId].sort().join() + (subject?.id ?? ''))
     .digest('base64url');
   return runInTransaction(appContext, async context => {
     const conversationId = await repository.upsertConversation(
@@ -73,9 +78,26 @@ export async function openConversation(
       deduplicationKey,
       userId,
       peerId,
+      subject,
     );
     return getConversation(context, userId, conversationId);
   });
+}
+
+/** There is one conversation for each user and subject, apart from their direct conversation with its owner. */
+export async function openSubjectConversation(
+  context: AppContext,
+  userId: string,
+  subject: SubjectReference,
+): Promise<Conversation> {
+  const getContactId =
+    subject.kind === 'listing' ? getListingContactId : getVacancyContactId;
+  return openConversation(
+    context,
+    userId,
+    await getContactId(context, userId, subject.id),
+    subject,
+  );
 }
 
 export async function listConversations(

@@ -7,6 +7,7 @@ import {
   listConversations,
   markConversationRead,
   openConversation,
+  openSubjectConversation,
 } from './conversationService';
 import { listMessages, sendMessage } from './messageService';
 import {
@@ -15,6 +16,7 @@ import {
   messageSchema,
   newMessageSchema,
   sequenceSchema,
+  subjectReferenceSchema,
 } from './schemas';
 
 const conversationParams = z.object(conversationIdShape);
@@ -23,14 +25,20 @@ export const messageRoutes: Route[] = [
   defineRoute({
     operationId: 'openConversation',
     summary:
-      'Returns the conversation with a person, and creates it if there is none',
+      'Returns the conversation with a person or about a subject, and creates it if there is none',
     method: 'post',
     path: '/conversations',
     access: 'user',
-    body: z.object({ userId: z.uuid().toLowerCase() }),
+    body: z.union([
+      z.object({ userId: z.uuid().toLowerCase() }),
+      z.object({ subject: subjectReferenceSchema }),
+    ]),
+    errors: { 409: ['listing_closed', 'vacancy_closed'] },
     response: conversationSchema,
     handle: ({ context, userId, body }) =>
-      openConversation(context, userId, body.userId),
+      'subject' in body
+        ? openSubjectConversation(context, userId, body.subject)
+        : openConversation(context, userId, body.userId),
   }),
   defineRoute({
     operationId: 'listConversations',

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 import { timestampSchema } from '../../http/commonSchemas';
+import { vacancySummarySchema } from '../jobs/vacancySchemas';
+import { listingSummarySchema } from '../listings/schemas';
 import { createMediaIdsSchema, mediaSchema } from '../media/schemas';
 import { personSummarySchema } from '../people/schemas';
 import { categorySchema, namesSchema } from '../places/schemas';
@@ -53,12 +55,39 @@ export const newMessageSchema = z
   );
 export type NewMessage = z.infer<typeof newMessageSchema>;
 
+export const subjectReferenceSchema = z.object({
+  kind: z.enum(['listing', 'vacancy']),
+  id: z.uuid().toLowerCase(),
+});
+export type SubjectReference = z.infer<typeof subjectReferenceSchema>;
+
+const subjectSchema = z
+  .discriminatedUnion('kind', [
+    z.object({
+      kind: z.literal('listing'),
+      listing: listingSummarySchema.nullable(),
+    }),
+    z.object({
+      kind: z.literal('vacancy'),
+      vacancy: vacancySummarySchema.nullable(),
+      applicantResumeId: z
+        .uuid()
+        .nullable()
+        .describe("For the employer, the applicant's published resume"),
+    }),
+  ])
+  .meta({
+    id: 'ConversationSubject',
+    description: 'The listing or vacancy is null once it is deleted or hidden',
+  });
+
 export const conversationSchema = z
   .object({
     id: z.uuid(),
     peer: personSummarySchema
       .nullable()
       .describe('Null for a deleted or suspended account'),
+    subject: subjectSchema.nullable(),
     unreadCount: z.int(),
     peerReadSequence: z.int(),
     lastMessage: z

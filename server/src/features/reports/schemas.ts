@@ -5,7 +5,7 @@ import { personSummarySchema } from '../people/schemas';
 
 /** Each kind has an entry in `targetRules.ts`. */
 export const reportTargetKindSchema = z
-  .enum(['post', 'place'])
+  .enum(['post', 'listing', 'place'])
   .meta({ id: 'ReportTargetKind' });
 export type ReportTargetKind = z.infer<typeof reportTargetKindSchema>;
 

@@ -1,3 +1,4 @@
+import { listingReportRule } from '../listings/moderationService';
 import { postReportRule } from '../posts/moderationService';
 import { placeReportRule } from './placeRule';
 import type { ReportTargetKind } from './schemas';
@@ -5,5 +6,6 @@ import type { ReportTargetRule } from './targetRule';
 
 export const REPORT_TARGET_RULES: Record<ReportTargetKind, ReportTargetRule> = {
   post: postReportRule,
+  listing: listingReportRule,
   place: placeReportRule,
 };

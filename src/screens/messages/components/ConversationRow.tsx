@@ -14,6 +14,7 @@ import { PersonAvatar } from '../../../components/social';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useAppNavigation } from '../../../navigation/types';
 import { defineStyles, spacing } from '../../../styles';
+import { getSubjectTitle } from '../subjectTitle';
 
 const AVATAR_SIZE = 52;
 
@@ -29,6 +30,7 @@ export function ConversationRow({
   const {
     id,
     peer,
+    subject,
     lastMessage,
     lastMessageAt,
     unreadCount,
@@ -42,6 +44,7 @@ export function ConversationRow({
   const preview = isOwn ? t('ownPreview', { text }) : text;
   const label = [
     name,
+    subject && getSubjectTitle(subject),
     unreadCount > 0 && t('unreadCount', { count: unreadCount }),
     preview,
   ]
@@ -71,6 +74,22 @@ export function ConversationRow({
             {lastMessageAt && formatRelativeTime(lastMessageAt)}
           </AppText>
         </View>
+        {subject && (
+          <View style={styles.subject}>
+            <Icon
+              name={subject.kind === 'listing' ? 'pricetag' : 'briefcase'}
+              size={13}
+              color="onSurfaceVariant"
+            />
+            <AppText
+              variant="captionStrong"
+              numberOfLines={1}
+              style={styles.text}
+            >
+              {getSubjectTitle(subject)}
+            </AppText>
+          </View>
+        )}
         <View style={styles.line}>
           <AppText
             color={unreadCount > 0 ? 'onSurface' : 'onSurfaceVariant'}
@@ -107,5 +126,6 @@ const useStyles = defineStyles(({ colors }) => ({
     borderBottomColor: colors.outline,
   },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  subject: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   text: { flex: 1 },
 }));

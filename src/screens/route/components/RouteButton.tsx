@@ -11,9 +11,12 @@ import { ModeIcon } from './ModeIcon';
 /** Opens the planner, and shows how long the way takes once that is known. */
 export function RouteButton({
   destination,
+  variant = 'primary',
   style,
 }: {
   destination: RouteEndpoint;
+  /** `tonal` is for a screen that has another main action. */
+  variant?: 'primary' | 'tonal';
   style?: StyleProp<ViewStyle>;
 }): ReactElement {
   const { t } = useTranslation(['route', 'common']);
@@ -30,9 +33,14 @@ export function RouteButton({
           : t('common:route')
       }
       icon="navigate"
+      variant={variant}
       leading={
         estimate && (
-          <ModeIcon mode={estimate.mode} size={18} color="onPrimary" />
+          <ModeIcon
+            mode={estimate.mode}
+            size={18}
+            color={variant === 'tonal' ? 'primary' : 'onPrimary'}
+          />
         )
       }
       onPress={() =>

@@ -1,0 +1,4 @@
+import type { Feature } from '../../feature';
+import { exchangeRateRoutes } from './routes';
+
+export const exchangeRatesFeature: Feature = { routes: exchangeRateRoutes };
