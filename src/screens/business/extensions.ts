@@ -5,6 +5,10 @@ import {
   PayWithPointsButton,
   ReceiptsRow,
 } from '../points/components/businessExtensions';
+import {
+  VacanciesDashboardRow,
+  VacanciesPageSection,
+} from '../market/vacancies/components/businessExtensions';
 import { BlocksSection } from './components/BlocksSection';
 import { CatalogPreview } from './components/CatalogPreview';
 import {
