@@ -111,7 +111,6 @@ export const points = {
       language: 'Language',
       name: 'Name in this language',
     },
-    hoursHint: 'For example: Mo-Fr 09:00-18:00; Sa 10:00-14:00',
     invalidWebsite: 'Enter an address like example.com',
     unchanged: 'Change something first',
     removed: 'Removed',

@@ -109,7 +109,6 @@ export const points = {
       language: 'Язык',
       name: 'Название на этом языке',
     },
-    hoursHint: 'Например: Mo-Fr 09:00-18:00; Sa 10:00-14:00',
     invalidWebsite: 'Введите адрес вида example.com',
     unchanged: 'Сначала что-нибудь измените',
     removed: 'Удалено',

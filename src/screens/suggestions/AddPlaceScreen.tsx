@@ -20,7 +20,7 @@ export function AddPlaceScreen(): ReactElement {
   const [location, setLocation] = useState<PickedLocation | null>(null);
   const form = useForm({
     resolver: valibotResolver(placeFormSchema),
-    defaultValues: { nameLocal: '', phone: '', website: '', hours: '' },
+    defaultValues: { nameLocal: '', phone: '', website: '', hours: null },
   });
   const { isDirty, isSubmitted } = form.formState;
   const submission = useSuggestionSubmission(isDirty || location !== null);

@@ -32,7 +32,7 @@ function EditForm({ place }: { place: PlaceDetail }): ReactElement {
       category: place.category,
       phone: place.phone ?? '',
       website: place.website ?? '',
-      hours: place.hours ?? '',
+      hours: null,
     },
   });
   const translations = Object.entries(names)
@@ -48,7 +48,10 @@ function EditForm({ place }: { place: PlaceDetail }): ReactElement {
   );
 
   const submitForm = form.handleSubmit(values => {
-    const details = selectChangedDetails(values, place);
+    const details = selectChangedDetails(
+      { ...values, hours: values.hours ?? place.hours },
+      place,
+    );
     const corrections: PlaceChange[] =
       Object.keys(details).length > 0
         ? [{ kind: 'correction', placeId: place.id, details }]

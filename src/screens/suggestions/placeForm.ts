@@ -1,3 +1,7 @@
+import {
+  convertToOpeningHours,
+  type WeeklyHours,
+} from '@okolo/map-core/business';
 import { CATEGORY_IDS } from '@okolo/map-core/categories';
 import { parseWebUrl } from '@okolo/map-core/pages';
 import * as v from 'valibot';
@@ -23,7 +27,13 @@ export const placeFormSchema = v.object({
       () => i18n.t('points:suggestions.invalidWebsite'),
     ),
   ),
-  hours: optionalTextSchema,
+  // Null until the user sets hours.
+  hours: v.pipe(
+    v.nullable(v.custom<WeeklyHours>(Array.isArray)),
+    v.transform(
+      weeklyHours => weeklyHours && convertToOpeningHours(weeklyHours),
+    ),
+  ),
 });
 
 export type PlaceFormInput = v.InferInput<typeof placeFormSchema>;

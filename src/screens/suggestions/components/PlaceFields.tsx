@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { FormTextField, SelectField } from '../../../components/common';
 import { CategoryIcon } from '../../../components/map';
 import { useCategoryLabels } from '../../../components/place';
+import { WeeklyHoursField } from '../../business/components/WeeklyHoursField';
 import type { PlaceFormInput, PlaceFormOutput } from '../placeForm';
 
 export function PlaceFields({
@@ -15,6 +16,7 @@ export function PlaceFields({
   const { t } = useTranslation('points');
   const { getCategoryLabel } = useCategoryLabels();
   const category = useController({ control, name: 'category' });
+  const hours = useController({ control, name: 'hours' });
   return (
     <>
       <FormTextField
@@ -50,13 +52,9 @@ export function PlaceFields({
         autoCorrect={false}
         maxLength={300}
       />
-      <FormTextField
-        control={control}
-        name="hours"
-        label={t('suggestions.fields.hours')}
-        hint={t('suggestions.hoursHint')}
-        autoCorrect={false}
-        maxLength={255}
+      <WeeklyHoursField
+        value={hours.field.value}
+        onChange={hours.field.onChange}
       />
     </>
   );
