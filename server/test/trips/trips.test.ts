@@ -33,6 +33,17 @@ describe('POST /trips', () => {
     expect(await getBalance(user)).toBe(15);
   });
 
+  it('rewards at most 20 trips a day', async () => {
+    const user = await server.createTestUser();
+    for (let minute = 10; minute < 31; minute++) {
+      await saveTrip(user, {
+        distanceM: 1000,
+        ...createPeriod(`10:${minute}`, `10:${minute + 1}`),
+      });
+    }
+    expect(await getBalance(user)).toBe(205);
+  });
+
   it.each([
     ['is 999 m long', { distanceM: 999 }],
     ['was stopped', { outcome: 'stopped' }],

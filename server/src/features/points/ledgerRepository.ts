@@ -37,6 +37,22 @@ export async function addToBalance(
   return numUpdatedRows > 0n;
 }
 
+export async function countEntriesSince(
+  database: Database,
+  userId: string,
+  reason: string,
+  startTime: Date,
+): Promise<number> {
+  const { count } = await database
+    .selectFrom('pointsEntries')
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .where('userId', '=', userId)
+    .where('reason', '=', reason)
+    .where('createdAt', '>', startTime)
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
 export function getTotals(
   database: Database,
   userId: string,

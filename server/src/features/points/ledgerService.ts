@@ -1,3 +1,4 @@
+import { addMilliseconds, DAY_MS } from '../../clock';
 import type { AppContext } from '../../context';
 import { runInTransaction } from '../../database/transaction';
 import { ApiError } from '../../http/apiError';
@@ -65,6 +66,20 @@ export async function awardPoints(
 ): Promise<number> {
   const delta = POINTS_BY_REASON[award.reason];
   return (await recordEntry(context, { ...award, delta })) ? delta : 0;
+}
+
+/** The user's awards for `reason` in the last 24 hours. */
+export function countRecentAwards(
+  context: AppContext,
+  userId: string,
+  reason: AwardReason,
+): Promise<number> {
+  return repository.countEntriesSince(
+    context.database,
+    userId,
+    reason,
+    addMilliseconds(context.clock.now(), -DAY_MS),
+  );
 }
 
 /** Days are UTC days, so that changing the phone's time zone earns nothing. */

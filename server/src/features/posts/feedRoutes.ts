@@ -63,7 +63,8 @@ export const feedRoutes: Route[] = [
     summary: "Lists a person's posts, newest first",
     method: 'get',
     path: '/users/{userId}/posts',
-    access: 'optional',
+    // Posts and pulse notes carry an approximate location, which needs an account to list.
+    access: 'user',
     params: z.object({ userId: z.uuid() }),
     query: pageQuerySchema,
     response: postPageSchema,

@@ -8,7 +8,7 @@ import {
   type Page,
   type PageQuery,
 } from '../../http/pagination';
-import { awardPoints } from '../points/ledgerService';
+import { awardPoints, countRecentAwards } from '../points/ledgerService';
 import {
   getTripByStartTime,
   insertTrip,
@@ -20,6 +20,9 @@ import {
 import { isEligibleForReward } from './rewardRules';
 import type { FinishedTrip, Trip, TripTotals } from './schemas';
 
+/** Bounds what invented trips can earn, because the server has no track to verify. */
+const MAXIMUM_REWARDS_PER_DAY = 20;
+
 /** The start time identifies a user's trip, so saving it again returns the stored trip. */
 export function saveTrip(
   appContext: AppContext,
@@ -30,6 +33,8 @@ export function saveTrip(
     const { database, clock } = context;
     const rewardedTrip =
       isEligibleForReward(trip, clock.now()) &&
+      (await countRecentAwards(context, userId, 'trip')) <
+        MAXIMUM_REWARDS_PER_DAY &&
       (await insertTrip(database, { ...trip, userId, isRewarded: true }));
     if (rewardedTrip) {
       const awardedPoints = await awardPoints(context, {
