@@ -7,6 +7,7 @@ import { useBusinessEvents } from '../api/businessEvents';
 import { useTripServices } from '../guidance/useTripServices';
 import { useIsForeground } from '../hooks/useIsForeground';
 import { useForegroundLocationTracking } from '../hooks/useUserLocation';
+import { useEventReminders } from '../notifications/useEventReminders';
 import { useOfflineServices } from '../offline/useOfflineServices';
 import { useSocialServices } from '../screens/feed/useSocialServices';
 
@@ -23,5 +24,6 @@ export function SessionServices(): null {
   useBusinessEvents();
   useSocialServices();
   useMessageEvents();
+  useEventReminders();
   return null;
 }

@@ -5,5 +5,6 @@ export const explore = {
   homes: 'Homes',
   jobs: 'Jobs',
   listings: 'Listings',
+  events: 'Events',
   groups: 'Groups',
 };

@@ -8,6 +8,7 @@ export const map = {
   pinsFailed: "Couldn't load the pins. Retry",
   layers: {
     places: 'Places',
+    events: 'Events',
     pulse: 'Pulse',
     saved: 'Saved',
     homes: 'Homes',

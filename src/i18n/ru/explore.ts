@@ -5,5 +5,6 @@ export const explore = {
   homes: 'Жильё',
   jobs: 'Работа',
   listings: 'Вещи',
+  events: 'События',
   groups: 'Группы',
 };

@@ -8,6 +8,7 @@ export const map = {
   pinsFailed: 'Метки не загрузились. Повторить',
   layers: {
     places: 'Места',
+    events: 'События',
     pulse: 'Пульс',
     saved: 'Избранное',
     homes: 'Жильё',

@@ -1,5 +1,11 @@
+import { Platform } from 'react-native';
 import type { RemindersAdapters } from '../../platform/reminders';
+import { createNotificationScheduler } from './notificationScheduler';
 
 export function createNativeRemindersAdapters(): RemindersAdapters {
-  return {};
+  return {
+    notificationScheduler: createNotificationScheduler(
+      Platform.OS === 'android',
+    ),
+  };
 }

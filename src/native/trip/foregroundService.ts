@@ -5,6 +5,7 @@ import notifee, {
   AndroidVisibility,
 } from '@notifee/react-native';
 import type { TripBackgroundService, TripNotice } from '../../platform/trip';
+import { escapeHtml } from '../notificationText';
 
 const NOTIFICATION_ID = 'trip';
 const CHANNEL_ID = 'trip';
@@ -37,11 +38,6 @@ async function displayNotice({
       pressAction: { id: 'default' },
     },
   });
-}
-
-/** notifee renders a notification's text as HTML. */
-function escapeHtml(text: string): string {
-  return text.replace(/&/g, '&amp;').replace(/</g, '&lt;');
 }
 
 /** Android's foreground service. Call this at startup, because it registers the service's headless task. */

@@ -2,6 +2,10 @@
 import type { ComponentType } from 'react';
 import type { BusinessSummary } from '../../api/businesses';
 import {
+  BusinessEventsRow,
+  BusinessEventsSection,
+} from '../events/eventSections';
+import {
   PayWithPointsButton,
   ReceiptsRow,
 } from '../points/components/businessExtensions';
@@ -29,6 +33,7 @@ export const DASHBOARD_ROWS: BusinessComponent[] = [
   CatalogRow,
   NewsRow,
   VacanciesDashboardRow,
+  BusinessEventsRow,
   EditPageRow,
   PageBuilderRow,
   AcceptPointsRow,
@@ -38,6 +43,7 @@ export const DASHBOARD_ROWS: BusinessComponent[] = [
 /** Between the contacts and the news of the business page, which supplies the screen margin. */
 export const PAGE_SECTIONS: BusinessComponent[] = [
   CatalogPreview,
+  BusinessEventsSection,
   BlocksSection,
   VacanciesPageSection,
 ];

@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 import type { IconName } from '../../components/common';
 import type { AppNavigation } from '../../navigation/types';
 import type { AccentName } from '../../styles';
+import { WeekEventsSection } from '../events/eventSections';
 import { NearbyHomesSection } from '../market/listings/components/NearbyHomesSection';
 
 export interface ExploreShortcut {
@@ -35,6 +36,12 @@ export const EXPLORE_SHORTCUTS: ExploreShortcut[] = [
     openScreen: navigation => navigation.navigate('Listings', { kind: 'item' }),
   },
   {
+    labelKey: 'events',
+    icon: 'calendar',
+    accent: 'pink',
+    openScreen: navigation => navigation.navigate('Events'),
+  },
+  {
     labelKey: 'groups',
     icon: 'people',
     accent: 'purple',
@@ -43,4 +50,7 @@ export const EXPLORE_SHORTCUTS: ExploreShortcut[] = [
 ];
 
 /** Previews of what is around `useExploreCenter()`. Each has the screen margin, and renders null without content. */
-export const EXPLORE_SECTIONS: ComponentType[] = [NearbyHomesSection];
+export const EXPLORE_SECTIONS: ComponentType[] = [
+  WeekEventsSection,
+  NearbyHomesSection,
+];

@@ -29,6 +29,9 @@ export const NOTIFICATION_KINDS: Record<
   stayDeclined: { icon: 'bed', accent: 'slate' },
   stayCancelled: { icon: 'bed', accent: 'slate' },
   hotelClosed: { icon: 'bed', accent: 'amber' },
+  eventInvitation: { icon: 'calendar', accent: 'pink' },
+  eventChanged: { icon: 'time', accent: 'amber' },
+  eventCancelled: { icon: 'close-circle', accent: 'coral' },
   contentRemoved: { icon: 'shield', accent: 'amber' },
 };
 
@@ -43,6 +46,8 @@ export const SUBJECT_OPENERS: Record<
   SubjectOpener | null
 > = {
   none: null,
+  event: (navigation, { subject }) =>
+    navigation.push('Event', { eventId: subject.id }),
   community: (navigation, { subject }) =>
     navigation.push('Community', { communityId: subject.id }),
   communityRequests: (navigation, { subject }) =>

@@ -72,6 +72,13 @@ export const PROFILE_ROWS: ProfileRow[] = [
     open: navigation => navigation.navigate('Communities', { tab: 'own' }),
   },
   {
+    group: 'activity',
+    icon: 'calendar-outline',
+    accent: 'pink',
+    getTitle: () => i18n.t('events:own.title'),
+    open: navigation => navigation.navigate('OwnEvents'),
+  },
+  {
     group: 'account',
     icon: 'settings-outline',
     getTitle: () => i18n.t('profile:settings.title'),

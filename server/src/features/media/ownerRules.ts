@@ -6,6 +6,7 @@ import {
 } from '../businesses/mediaAccessService';
 import { canViewClaimMedia } from '../claims/readService';
 import { canViewListingMedia } from '../listings/moderationService';
+import { canViewEventMedia } from '../events/accessService';
 import { canViewMessageMedia } from '../messages/mediaAccessService';
 import { canViewBlockMedia } from '../pages/service';
 import { canViewPostMedia } from '../posts/moderationService';
@@ -29,6 +30,7 @@ export const MEDIA_OWNER_RULES: Record<MediaOwnerKind, MediaOwnerRule> = {
   catalogItem: { table: 'catalogItems', canView: canViewCatalogMedia },
   claim: { table: 'claims', canView: canViewClaimMedia },
   listing: { table: 'listings', canView: canViewListingMedia },
+  event: { table: 'events', canView: canViewEventMedia },
   message: { table: 'messages', canView: canViewMessageMedia },
   pageBlock: { table: 'pageBlocks', canView: canViewBlockMedia },
   post: { table: 'posts', canView: canViewPostMedia },

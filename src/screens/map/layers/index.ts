@@ -1,3 +1,4 @@
+import { eventsLayer } from '../../events/eventsLayer';
 import { pulseLayer } from '../../feed/pulseLayer';
 import { homesLayer, listingsLayer } from '../../market/listings/listingLayers';
 import { jobsLayer } from '../../market/vacancies/jobsLayer';
@@ -13,6 +14,7 @@ export const MAP_LAYERS: MapLayer[] = [
   pulseLayer,
   homesLayer,
   jobsLayer,
+  eventsLayer,
   listingsLayer,
 ];
 
