@@ -184,7 +184,7 @@ export const business = {
       declined: 'Declined',
       cancelled: 'Cancelled',
     },
-    finalMessage: '{{dates}}. This can’t be changed later.',
+    finalMessage: '{{dates}}\nThis can’t be changed later.',
     transitions: {
       accepted: { action: 'Accept', title: 'Accept this request?' },
       declined: { action: 'Decline', title: 'Decline this request?' },

@@ -48,7 +48,7 @@ export const business = {
     isOpen: 'Рабочий день',
     opens: 'Открытие',
     closes: 'Закрытие',
-    copy: 'Так во все рабочие дни',
+    copy: 'Во все рабочие дни',
   },
   catalog: {
     titles: {
@@ -201,7 +201,7 @@ export const business = {
       declined: 'Отклонена',
       cancelled: 'Отменена',
     },
-    finalMessage: '{{dates}}. Изменить решение будет нельзя.',
+    finalMessage: '{{dates}}\nИзменить решение будет нельзя.',
     transitions: {
       accepted: { action: 'Принять', title: 'Принять заявку?' },
       declined: { action: 'Отклонить', title: 'Отклонить заявку?' },

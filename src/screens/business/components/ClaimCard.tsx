@@ -22,12 +22,13 @@ export function ClaimedPlaceRow({
 }): ReactElement {
   const { getCategoryLabel } = useCategoryLabels();
   const { primary, secondary } = useDisplayName(place);
+  const description = [secondary, getCategoryLabel(place.category)]
+    .filter(Boolean)
+    .join(' · ');
   return (
     <ListRow
       title={primary}
-      subtitle={[secondary, getCategoryLabel(place.category), place.phone]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={[description, place.phone].filter(Boolean).join('\n')}
       leading={<CategoryIcon category={place.category} size={44} />}
       onPress={onPress}
     />
