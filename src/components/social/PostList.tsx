@@ -35,6 +35,8 @@ interface PostListProps {
   query: PagedQuery<Post>;
   emptyState: EmptyStateProps;
   header?: ReactElement;
+  /** The empty state stands directly below a tall header. */
+  isCompact?: boolean;
   ref?: Ref<FlashListRef<Post>>;
 }
 

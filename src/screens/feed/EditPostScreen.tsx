@@ -87,6 +87,7 @@ function PostEditor({ post }: { post: Post }): ReactElement {
             <View>
               <PlaceField
                 value={place}
+                isMembersOnly={post.community?.isMembersOnly}
                 onChange={newPlace => updateValues({ place: newPlace })}
               />
               {post.location && !post.place && !place && (

@@ -39,6 +39,7 @@ export function CommunityFeed({
 
   return (
     <PostList
+      isCompact
       query={{ ...posts, refetch: refetchPage }}
       header={
         <>

@@ -108,10 +108,16 @@ function PlaceChoices({
 
 interface PlaceFieldProps {
   value: PostPlace | null;
+  /** The photos of such a post stay off the place's page. */
+  isMembersOnly?: boolean;
   onChange(place: PostPlace | null): void;
 }
 
-export function PlaceField({ value, onChange }: PlaceFieldProps): ReactElement {
+export function PlaceField({
+  value,
+  isMembersOnly,
+  onChange,
+}: PlaceFieldProps): ReactElement {
   const { t } = useTranslation('feed');
   const getDisplayName = useGetDisplayName();
   const [isOpen, setIsOpen] = useState(false);
@@ -133,7 +139,7 @@ export function PlaceField({ value, onChange }: PlaceFieldProps): ReactElement {
         icon="location-outline"
         leading={value && <CategoryIcon category={value.category} size={40} />}
         title={value ? getDisplayName(value).primary : t('composer.tagPlace')}
-        subtitle={t('composer.placeHint')}
+        subtitle={isMembersOnly ? null : t('composer.placeHint')}
         trailing={
           value && (
             <IconButton

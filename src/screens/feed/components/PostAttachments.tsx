@@ -84,6 +84,7 @@ export function PostAttachments({
       <View>
         <PlaceField
           value={place}
+          isMembersOnly={community?.joinMode === 'request'}
           onChange={newPlace => updateDraft({ place: newPlace })}
         />
         {canShareLocation({ place, community }) && (
