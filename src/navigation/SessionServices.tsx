@@ -1,6 +1,7 @@
 import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useAccountSynchronization } from '../api/account';
+import { useCourseUpdates } from '../api/courses';
 import { useSavedPlaceSynchronization } from '../api/savedPlaces';
 import { useMessageEvents } from '../api/messages';
 import { useBusinessEvents } from '../api/businessEvents';
@@ -25,5 +26,6 @@ export function SessionServices(): null {
   useSocialServices();
   useMessageEvents();
   useEventReminders();
+  useCourseUpdates();
   return null;
 }

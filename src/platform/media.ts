@@ -35,6 +35,9 @@ export interface VideoPlayerProps {
   isPaused: boolean;
   hasControls: boolean;
   resizeMode: 'cover' | 'contain';
+  /** Changing it reloads the video. */
+  startPositionS?: number;
+  onProgress?(positionS: number): void;
   onEnd?(): void;
   onError?(): void;
   style?: StyleProp<ViewStyle>;

@@ -9,6 +9,8 @@ export function BrowserVideoPlayer({
   isPaused,
   hasControls,
   resizeMode,
+  startPositionS,
+  onProgress,
   onEnd,
   onError,
   style,
@@ -26,9 +28,10 @@ export function BrowserVideoPlayer({
     <View style={style}>
       <video
         ref={videoRef}
-        src={uri}
+        src={startPositionS ? `${uri}#t=${startPositionS}` : uri}
         controls={hasControls}
         playsInline
+        onTimeUpdate={event => onProgress?.(event.currentTarget.currentTime)}
         onEnded={onEnd}
         onError={onError}
         style={{ ...FILL_STYLE, objectFit: resizeMode }}

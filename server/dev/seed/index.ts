@@ -12,6 +12,7 @@ import { seedMarket } from './market';
 import { seedPoints } from './points';
 import { seedEvents } from './events';
 import { seedCommunities } from './communities';
+import { seedCourses } from './courses';
 
 type SeedStep = (context: AppContext) => Promise<void>;
 
@@ -29,6 +30,7 @@ const SEED_STEPS: Record<string, SeedStep> = {
   points: seedPoints,
   events: seedEvents,
   communities: seedCommunities,
+  courses: seedCourses,
 };
 
 export async function seedDatabase(context: AppContext): Promise<void> {

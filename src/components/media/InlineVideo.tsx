@@ -20,13 +20,16 @@ function stopPlayback(playerId: string): void {
   );
 }
 
-function formatPlayTime(durationS: number): string {
+export function formatPlayTime(durationS: number): string {
   const secondCount = Math.round(durationS);
   return `${Math.floor(secondCount / 60)}:${String(secondCount % 60).padStart(2, '0')}`;
 }
 
 interface InlineVideoProps {
   media: DisplayedMedia;
+  startPositionS?: number;
+  /** Called only during playback. */
+  onProgress?(positionS: number): void;
   onEnd?(): void;
   /** Must give a size. */
   style?: StyleProp<ViewStyle>;
@@ -35,6 +38,8 @@ interface InlineVideoProps {
 /** Plays on a tap, and stops when its screen is left. In a recycled row, give it the media's id as `key`. */
 export function InlineVideo({
   media,
+  startPositionS,
+  onProgress,
   onEnd,
   style,
 }: InlineVideoProps): ReactElement {
@@ -62,6 +67,8 @@ export function InlineVideo({
           isPaused={!isPlaying}
           hasControls={isPlaying}
           resizeMode="contain"
+          startPositionS={startPositionS}
+          onProgress={isPlaying ? onProgress : undefined}
           onEnd={() => {
             stopPlayback(playerId);
             onEnd?.();

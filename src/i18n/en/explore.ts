@@ -7,4 +7,5 @@ export const explore = {
   listings: 'Listings',
   events: 'Events',
   groups: 'Groups',
+  courses: 'Courses',
 };

@@ -7,4 +7,5 @@ export const explore = {
   listings: 'Вещи',
   events: 'События',
   groups: 'Группы',
+  courses: 'Курсы',
 };

@@ -164,6 +164,10 @@ export const people = {
       eventChanged:
         'У события, на которое вы идёте, изменилось время или место',
       eventCancelled: 'Событие, на которое вы собирались, отменено',
+      submissionReceived: '{{name}} присылает ответ на проверку',
+      submissionPassed: 'Ваше задание зачтено',
+      submissionFailed: 'Ваш ответ нужно доработать',
+      certificateIssued: 'Вы получили сертификат',
       contentRemoved: 'Модератор удалил вашу публикацию',
     },
   },

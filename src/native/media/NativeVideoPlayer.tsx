@@ -10,12 +10,21 @@ export function NativeVideoPlayer({
   isPaused,
   hasControls,
   resizeMode,
+  startPositionS,
+  onProgress,
   onEnd,
   onError,
   style,
 }: VideoPlayerProps): ReactElement {
   const videoRef = useRef<VideoRef>(null);
-  const source = useMemo(() => ({ uri, bufferConfig: BUFFER_CONFIG }), [uri]);
+  const source = useMemo(
+    () => ({
+      uri,
+      bufferConfig: BUFFER_CONFIG,
+      startPosition: startPositionS ? startPositionS * 1000 : undefined,
+    }),
+    [uri, startPositionS],
+  );
   return (
     <Video
       ref={videoRef}
@@ -28,6 +37,7 @@ export function NativeVideoPlayer({
       // A paused preview must not interrupt music or voice directions.
       disableFocus={isPaused}
       disableAudioSessionManagement
+      onProgress={onProgress && (({ currentTime }) => onProgress(currentTime))}
       onEnd={() => {
         videoRef.current?.seek(0);
         onEnd?.();

@@ -13,6 +13,10 @@ import {
   VacanciesDashboardRow,
   VacanciesPageSection,
 } from '../market/vacancies/components/businessExtensions';
+import {
+  BusinessCoursesRow,
+  BusinessCoursesSection,
+} from '../courses/components/OwnerSections';
 import { BlocksSection } from './components/BlocksSection';
 import { CatalogPreview } from './components/CatalogPreview';
 import {
@@ -34,6 +38,7 @@ export const DASHBOARD_ROWS: BusinessComponent[] = [
   NewsRow,
   VacanciesDashboardRow,
   BusinessEventsRow,
+  BusinessCoursesRow,
   EditPageRow,
   PageBuilderRow,
   AcceptPointsRow,
@@ -44,6 +49,7 @@ export const DASHBOARD_ROWS: BusinessComponent[] = [
 export const PAGE_SECTIONS: BusinessComponent[] = [
   CatalogPreview,
   BusinessEventsSection,
+  BusinessCoursesSection,
   BlocksSection,
   VacanciesPageSection,
 ];

@@ -10,14 +10,7 @@ import * as v from 'valibot';
 import type { Media } from '../../api/media';
 import { amountSchema } from '../../components/money';
 import { i18n } from '../../i18n';
-
-function createTextSchema(maximum: number): v.GenericSchema<string> {
-  return v.pipe(
-    v.string(),
-    v.trim(),
-    v.maxLength(maximum, () => i18n.t('validation.tooLong', { maximum })),
-  );
-}
+import { createTextSchema } from '../../utils/textSchemas';
 
 function createContactSchema(
   kind: Exclude<ContactKind, 'messenger'>,

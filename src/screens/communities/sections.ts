@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { CommunitySummary } from '../../api/communities';
+import { CommunityCoursesSection } from '../courses/components/OwnerSections';
 
 export interface CommunitySectionProps {
   community: CommunitySummary;
@@ -7,4 +8,6 @@ export interface CommunitySectionProps {
 }
 
 /** Shown above the feed, to those who can view the community's content. A section renders null when it is empty. */
-export const COMMUNITY_SECTIONS: ComponentType<CommunitySectionProps>[] = [];
+export const COMMUNITY_SECTIONS: ComponentType<CommunitySectionProps>[] = [
+  CommunityCoursesSection,
+];

@@ -8,7 +8,7 @@ import { i18n } from '../../i18n';
 import {
   createRequiredTextSchema,
   createTextSchema,
-} from '../people/formSchemas';
+} from '../../utils/textSchemas';
 import { getMinutesBetween } from './eventTimes';
 
 const MAXIMUM_DURATION_MINUTES = EVENT_LIMITS.durationDays * 24 * 60;

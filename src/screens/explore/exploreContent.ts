@@ -47,6 +47,12 @@ export const EXPLORE_SHORTCUTS: ExploreShortcut[] = [
     accent: 'purple',
     openScreen: navigation => navigation.navigate('Communities'),
   },
+  {
+    labelKey: 'courses',
+    icon: 'school',
+    accent: 'green',
+    openScreen: navigation => navigation.navigate('Courses'),
+  },
 ];
 
 /** Previews of what is around `useExploreCenter()`. Each has the screen margin, and renders null without content. */

@@ -10,25 +10,14 @@ import * as v from 'valibot';
 import type { Media } from '../../api/media';
 import type { BlockKind } from '../../api/pages';
 import { i18n } from '../../i18n';
+import {
+  createRequiredTextSchema,
+  createTextSchema,
+  getRequiredMessage,
+} from '../../utils/textSchemas';
 
 const MAXIMUM_NAME_LENGTH = 60;
 const MAXIMUM_BIO_LENGTH = 300;
-
-const getRequiredMessage = (): string => i18n.t('validation.required');
-
-export function createTextSchema(maximum: number): v.GenericSchema<string> {
-  return v.pipe(
-    v.string(),
-    v.trim(),
-    v.maxLength(maximum, () => i18n.t('validation.tooLong', { maximum })),
-  );
-}
-
-export function createRequiredTextSchema(
-  maximum: number,
-): v.GenericSchema<string> {
-  return v.pipe(createTextSchema(maximum), v.nonEmpty(getRequiredMessage));
-}
 
 export const profileFormSchema = v.object({
   displayName: createRequiredTextSchema(MAXIMUM_NAME_LENGTH),

@@ -32,6 +32,10 @@ export const NOTIFICATION_KINDS: Record<
   eventInvitation: { icon: 'calendar', accent: 'pink' },
   eventChanged: { icon: 'time', accent: 'amber' },
   eventCancelled: { icon: 'close-circle', accent: 'coral' },
+  submissionReceived: { icon: 'document-text', accent: 'green' },
+  submissionPassed: { icon: 'checkmark-circle', accent: 'green' },
+  submissionFailed: { icon: 'refresh-circle', accent: 'amber' },
+  certificateIssued: { icon: 'ribbon', accent: 'coral' },
   contentRemoved: { icon: 'shield', accent: 'amber' },
 };
 
@@ -46,6 +50,12 @@ export const SUBJECT_OPENERS: Record<
   SubjectOpener | null
 > = {
   none: null,
+  reviewQueue: (navigation, { subject }) =>
+    navigation.push('ReviewQueue', { courseId: subject.id }),
+  lesson: (navigation, { subject }) =>
+    navigation.push('Lesson', { lessonId: subject.id }),
+  certificate: (navigation, { subject }) =>
+    navigation.push('Certificate', { certificateId: subject.id }),
   event: (navigation, { subject }) =>
     navigation.push('Event', { eventId: subject.id }),
   community: (navigation, { subject }) =>

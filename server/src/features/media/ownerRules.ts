@@ -7,6 +7,10 @@ import {
 import { canViewClaimMedia } from '../claims/readService';
 import { canViewListingMedia } from '../listings/moderationService';
 import { canViewEventMedia } from '../events/accessService';
+import {
+  canViewCourseMedia,
+  canViewLessonMedia,
+} from '../courses/accessService';
 import { canViewMessageMedia } from '../messages/mediaAccessService';
 import { canViewBlockMedia } from '../pages/service';
 import { canViewPostMedia } from '../posts/moderationService';
@@ -31,6 +35,8 @@ export const MEDIA_OWNER_RULES: Record<MediaOwnerKind, MediaOwnerRule> = {
   claim: { table: 'claims', canView: canViewClaimMedia },
   listing: { table: 'listings', canView: canViewListingMedia },
   event: { table: 'events', canView: canViewEventMedia },
+  course: { table: 'courses', canView: canViewCourseMedia },
+  lesson: { table: 'lessons', canView: canViewLessonMedia },
   message: { table: 'messages', canView: canViewMessageMedia },
   pageBlock: { table: 'pageBlocks', canView: canViewBlockMedia },
   post: { table: 'posts', canView: canViewPostMedia },

@@ -6,6 +6,8 @@ export const MAXIMUM_UPLOAD_SIZE_BYTES = 100_000_000;
 export type MediaOwnerKind =
   | 'community'
   | 'avatar'
+  | 'course'
+  | 'lesson'
   | 'event'
   | 'pageBlock'
   | 'post'

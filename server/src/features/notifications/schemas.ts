@@ -18,6 +18,10 @@ export const notificationKindSchema = z
     'postLike',
     'postComment',
     'commentReply',
+    'submissionReceived',
+    'submissionPassed',
+    'submissionFailed',
+    'certificateIssued',
     'eventInvitation',
     'eventChanged',
     'eventCancelled',
@@ -39,6 +43,9 @@ export const notificationSubjectSchema = z
   .object({
     kind: z.enum([
       'person',
+      'reviewQueue',
+      'lesson',
+      'certificate',
       'receipt',
       'suggestion',
       'post',

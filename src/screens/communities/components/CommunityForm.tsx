@@ -21,7 +21,7 @@ import { createId } from '../../../utils/createId';
 import {
   createRequiredTextSchema,
   createTextSchema,
-} from '../../people/formSchemas';
+} from '../../../utils/textSchemas';
 import { COMMUNITY_KINDS } from '../communityKinds';
 
 const MAXIMUM_NAME_LENGTH = 80;

@@ -1,67 +1,49 @@
-import { formatWebUrl } from '@okolo/map-core/pages';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
-import type { PageBlock } from '../../../api/pages';
+import {
+  defineStyles,
+  MINIMUM_TOUCH_SIZE,
+  radius,
+  spacing,
+  type AccentName,
+} from '../../styles';
 import {
   AppText,
   Icon,
   IconButton,
   IconTile,
   Touchable,
-} from '../../../components/common';
-import { BLOCK_ICONS } from '../../../components/page';
-import { i18n } from '../../../i18n';
-import {
-  defineStyles,
-  MINIMUM_TOUCH_SIZE,
-  radius,
-  spacing,
-} from '../../../styles';
+  type IconName,
+} from '../common';
 
-export function getBlockTitle(block: PageBlock): string {
-  return block.title || i18n.t(`people:blocks.${block.kind}.name`);
+export interface SortableContent {
+  icon: IconName;
+  accent: AccentName;
+  title: string;
+  summary: string;
 }
 
-function getBlockSummary(block: PageBlock): string {
-  switch (block.kind) {
-    case 'text':
-      return block.text;
-    case 'gallery':
-      return i18n.t('people:builder.photoCount', { count: block.media.length });
-    case 'services':
-      return block.services.map(service => service.title).join(', ');
-    case 'contacts':
-      return block.contacts
-        .map(contact => i18n.t(`people:contacts.kinds.${contact.kind}`))
-        .join(', ');
-    case 'links':
-      return block.links
-        .map(link => link.title || formatWebUrl(link.url))
-        .join(', ');
-  }
-}
-
-interface BlockCardProps {
-  block: PageBlock;
+interface SortableCardProps extends SortableContent {
   onEdit(): void;
   onOpenMenu(): void;
 }
 
-export function BlockCard({
-  block,
+export function SortableCard({
+  icon,
+  accent,
+  title,
+  summary,
   onEdit,
   onOpenMenu,
-}: BlockCardProps): ReactElement {
+}: SortableCardProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const startDrag = useReorderableDrag();
-  const { icon, accent } = BLOCK_ICONS[block.kind];
-  const title = getBlockTitle(block);
   return (
     <View style={styles.card}>
-      {/* A screen reader cannot drag. It moves the block through the menu. */}
+      {/* A screen reader cannot drag. It moves the item through the menu. */}
       <Pressable
         aria-hidden
         tabIndex={-1}
@@ -83,7 +65,7 @@ export function BlockCard({
             {title}
           </AppText>
           <AppText variant="caption" color="onSurfaceVariant" numberOfLines={1}>
-            {getBlockSummary(block)}
+            {summary}
           </AppText>
         </View>
       </Touchable>
