@@ -13,7 +13,7 @@ export const map = {
     saved: 'Избранное',
     homes: 'Жильё',
     jobs: 'Работа',
-    listings: 'Объявления',
+    listings: 'Вещи',
   },
   sheet: { expand: 'Показать список', collapse: 'Скрыть список' },
   locationOff: {

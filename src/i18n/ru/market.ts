@@ -11,7 +11,7 @@ export const market = {
   range: { from: 'от {{amount}}', upTo: 'до {{amount}}' },
   home: {
     title: 'Жильё',
-    search: 'Улица или ключевое слово',
+    search: 'Улица или описание',
     create: 'Добавить жильё',
     chat: 'Написать владельцу',
     seller: 'Владелец',
@@ -20,7 +20,7 @@ export const market = {
     emptyMessage: 'Сдаёте или продаёте? Разместите объявление первым.',
   },
   item: {
-    title: 'Объявления',
+    title: 'Вещи',
     search: 'Поиск объявлений',
     create: 'Продать вещь',
     chat: 'Написать продавцу',
@@ -37,7 +37,7 @@ export const market = {
   },
   listing: {
     price: 'Цена',
-    edit: 'Изменить объявление',
+    edit: 'Объявление',
     report: 'Пожаловаться на объявление',
     roomCount_one: '{{count}} комната',
     roomCount_few: '{{count}} комнаты',
@@ -45,7 +45,7 @@ export const market = {
     roomCount_other: '{{count}} комнаты',
     area: '{{value}} м²',
     statuses: { active: 'Активно', reserved: 'Бронь', closed: 'Закрыто' },
-    offers: { sale: 'Продажа', month: 'Помесячно', day: 'Посуточно' },
+    offers: { sale: 'Продажа', month: 'Месяц', day: 'Сутки' },
     hidden: 'На проверке',
     hiddenMessage:
       'Из-за жалоб объявление видите только вы, пока его не проверит модератор.',
@@ -58,7 +58,7 @@ export const market = {
     plural: 'Вакансии',
     search: 'Должность или навык',
     create: 'Новая вакансия',
-    edit: 'Изменить вакансию',
+    edit: 'Вакансия',
     respond: 'Откликнуться в чате',
     salary: 'Зарплата',
     noSalary: 'По договорённости',
@@ -148,7 +148,7 @@ export const market = {
   fields: {
     photos: 'Фотографии',
     title: 'Название',
-    offer: 'Продажа или аренда',
+    offer: 'Продажа или срок аренды',
     address: 'Адрес',
     rooms: 'Комнат',
     area: 'Площадь, м²',

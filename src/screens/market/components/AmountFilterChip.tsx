@@ -11,6 +11,7 @@ import { useCurrencyCode, useLanguage } from '../../../config/settings';
 import { spacing } from '../../../styles';
 import { getRangeMessage, isAscending } from '../formFields';
 import { useMarketText } from '../useMarketText';
+import { ButtonRow } from './ButtonRow';
 
 const rangeSchema = v.pipe(
   v.object({
@@ -79,19 +80,14 @@ function AmountFilterSheet({
     ),
   );
   const footer = (
-    <View style={styles.buttons}>
+    <ButtonRow>
       <Button
         label={t('common:clear')}
         variant="secondary"
         onPress={() => applyFilter({})}
-        style={styles.button}
       />
-      <Button
-        label={t('filters.apply')}
-        onPress={submitForm}
-        style={styles.button}
-      />
-    </View>
+      <Button label={t('filters.apply')} onPress={submitForm} />
+    </ButtonRow>
   );
   return (
     <Sheet isVisible title={title} onClose={onClose} footer={footer}>
@@ -137,6 +133,4 @@ export function AmountFilterChip(props: AmountFilterProps): ReactElement {
 
 const styles = StyleSheet.create({
   fields: { gap: spacing.md },
-  buttons: { flexDirection: 'row', gap: spacing.sm },
-  button: { flex: 1 },
 });
