@@ -181,6 +181,19 @@ describe('news', () => {
     expect(await listTexts(friend, '/feeds/following')).toEqual(['Holiday']);
   });
 
+  it('leaves no notification when the business is deleted', async () => {
+    const owner = await server.createTestUser();
+    const subscriber = await server.createTestUser({
+      grantedConsents: ['marketing'],
+    });
+    const id = await insertBusiness(server, owner);
+    await subscriber.api.put(`/businesses/${id}/follow`);
+    await owner.api.post(`/businesses/${id}/news`).send({ text: 'Terrace' });
+    await server.runEnqueuedJobs();
+    await owner.api.delete(`/businesses/${id}`).expect(204);
+    expect(await listItems(subscriber, '/notifications')).toEqual([]);
+  });
+
   it('notifies only the followers with the marketing consent', async () => {
     const [owner, follower] = await createUsers(server, 2);
     const subscriber = await server.createTestUser({

@@ -200,3 +200,15 @@ export function listAllBusinesses(
     .orderBy('createdAt')
     .execute();
 }
+
+export async function listNewsIds(
+  database: Database,
+  businessId: string,
+): Promise<string[]> {
+  const rows = await database
+    .selectFrom('posts')
+    .select('id')
+    .where('businessId', '=', businessId)
+    .execute();
+  return rows.map(row => row.id);
+}

@@ -10,6 +10,7 @@ import {
   setAttachedMedia,
 } from '../media/attachmentService';
 import { deleteNotificationsOfSubject } from '../notifications/service';
+import { removePost } from '../posts/service';
 import { notifyGuestsOfClosure } from '../stays/service';
 import { assertBusinessOwner, listOwnBusinesses } from './accessService';
 import * as repository from './repository';
@@ -127,6 +128,12 @@ export function deleteBusiness(
       context,
       await assertBusinessOwner(context, userId, businessId),
     );
+    for (const postId of await repository.listNewsIds(
+      context.database,
+      businessId,
+    )) {
+      await removePost(context, postId);
+    }
     await repository.deleteBusiness(context.database, businessId);
     await deleteAttachedMedia(context, { kind: 'business', id: businessId });
     await deleteNotificationsOfSubject(context, {

@@ -102,17 +102,14 @@ export async function countQueue(database: Database): Promise<number> {
   return count;
 }
 
-/** Serialises the submissions and decisions of one place. */
+/** Serialises the submissions and decisions of one place. A row lock would also wait for a running import. */
 export async function lockPlace(
   database: Database,
   placeId: string,
 ): Promise<void> {
-  await database
-    .selectFrom('places')
-    .select('id')
-    .where('id', '=', placeId)
-    .forNoKeyUpdate()
-    .execute();
+  await sql`select pg_advisory_xact_lock(hashtextextended('claims:' || ${placeId}::uuid, 0))`.execute(
+    database,
+  );
 }
 
 export async function getOwnership(
