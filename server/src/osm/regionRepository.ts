@@ -39,12 +39,10 @@ export async function findOrCreateRegion(
       importedAt: clock.now(),
     })
     .onConflict(conflict =>
-      conflict
-        .column('name')
-        .doUpdateSet({
-          revision: sql`regions.revision + 1`,
-          importedAt: clock.now(),
-        }),
+      conflict.column('name').doUpdateSet({
+        revision: sql`regions.revision + 1`,
+        importedAt: clock.now(),
+      }),
     )
     .returning('id')
     .executeTakeFirstOrThrow();

@@ -13,7 +13,10 @@ export async function seedExtract(
   context: AppContext,
   source: string,
 ): Promise<void> {
-  await importOsm(context, { source: resolveCommandSource(source), onProgress: console.log });
+  await importOsm(context, {
+    source: resolveCommandSource(source),
+    onProgress: console.log,
+  });
 }
 
 /** The id of a sample place by its English name. `landmarks.ts` lists the fixed ones. */

@@ -84,24 +84,46 @@ export function includesKind(
 }
 
 /** Whole words have a lookup of their own, because nearer prefix matches could displace them. */
-function findWholeWordCandidates(scope: SearchScope, query: ParsedQuery): Promise<Candidate[]> {
-  return findCandidates({ ...scope, candidateLimit: WHOLE_WORD_CANDIDATE_LIMIT }, createWholeWordExpression(query));
+function findWholeWordCandidates(
+  scope: SearchScope,
+  query: ParsedQuery,
+): Promise<Candidate[]> {
+  return findCandidates(
+    { ...scope, candidateLimit: WHOLE_WORD_CANDIDATE_LIMIT },
+    createWholeWordExpression(query),
+  );
 }
 
 /** One or two letters look nearby, and among the world's localities only when little is nearby. */
-async function findShortQueryCandidates(scope: SearchScope, query: ParsedQuery): Promise<Candidate[]> {
+async function findShortQueryCandidates(
+  scope: SearchScope,
+  query: ParsedQuery,
+): Promise<Candidate[]> {
   const expression = createPrefixExpression(query);
-  const bbox = scope.bbox ?? createBboxAround(scope.center, SHORT_WORD_RADIUS_M);
+  const bbox =
+    scope.bbox ?? createBboxAround(scope.center, SHORT_WORD_RADIUS_M);
   const candidates = (
-    await Promise.all([findNearbyCandidates(scope, expression), findWholeWordCandidates({ ...scope, bbox }, query)])
+    await Promise.all([
+      findNearbyCandidates(scope, expression),
+      findWholeWordCandidates({ ...scope, bbox }, query),
+    ])
   ).flat();
-  if (candidates.length >= SUFFICIENT_CANDIDATE_COUNT || !includesKind(scope, 'locality')) {
+  if (
+    candidates.length >= SUFFICIENT_CANDIDATE_COUNT ||
+    !includesKind(scope, 'locality')
+  ) {
     return candidates;
   }
-  return [...candidates, ...(await findCandidates({ ...scope, kinds: ['locality'] }, expression))];
+  return [
+    ...candidates,
+    ...(await findCandidates({ ...scope, kinds: ['locality'] }, expression)),
+  ];
 }
 
-async function findNameCandidates(scope: SearchScope, query: ParsedQuery): Promise<Candidate[]> {
+async function findNameCandidates(
+  scope: SearchScope,
+  query: ParsedQuery,
+): Promise<Candidate[]> {
   if (isShortQuery(query)) {
     return findShortQueryCandidates(scope, query);
   }
