@@ -15,6 +15,7 @@ import { ResultList } from './components/ResultList';
 import { ResultMap } from './components/ResultMap';
 import { SavedPlaceList } from './components/SavedPlaceList';
 import { SearchHeader } from './components/SearchHeader';
+import { useIsOffline } from '../../offline/useIsOffline';
 import { extraSections } from './extraSections';
 import { useSearchCenter } from './hooks/useSearchCenter';
 import { useSearchSession } from './hooks/useSearchSession';
@@ -26,6 +27,7 @@ export function SearchScreen({
   route: { params },
   navigation,
 }: ScreenProps<'Search'>): ReactElement {
+  const isOffline = useIsOffline();
   const { t } = useTranslation('search');
   const session = useSearchSession(
     useSearchCenter(params?.center, 'viewport'),
@@ -107,13 +109,14 @@ export function SearchScreen({
             onSelectResult={openResult}
             onSelectSavedPlace={showSavedPlace}
           />
-          {extraSections.map((Section, index) => (
-            <Section
-              key={index}
-              query={session.query}
-              center={session.center}
-            />
-          ))}
+          {!isOffline &&
+            extraSections.map((Section, index) => (
+              <Section
+                key={index}
+                query={session.query}
+                center={session.center}
+              />
+            ))}
         </ScrollView>
       </>
     );
