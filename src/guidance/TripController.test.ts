@@ -62,7 +62,7 @@ function createTestTrip({ isVoiceEnabled = true } = {}) {
     }),
   });
 
-  async function travel(
+  async function travelThrough(
     points: TestPoint[],
     { errorM = 0, durationS = 0 } = {},
   ) {
@@ -87,7 +87,10 @@ function createTestTrip({ isVoiceEnabled = true } = {}) {
     }
   }
 
-  function start(route: Route = ROUTE, targets: TestPoint[] = [[600, 600]]) {
+  function startTrip(
+    route: Route = ROUTE,
+    targets: TestPoint[] = [[600, 600]],
+  ) {
     controller.start(
       { mode: 'car', avoid: ['toll'], targets: targets.map(toLatLng) },
       route,
@@ -103,16 +106,16 @@ function createTestTrip({ isVoiceEnabled = true } = {}) {
     backgroundService,
     computeRoute,
     listSavedTrips,
-    start,
-    travel,
+    startTrip,
+    travelThrough,
   };
 }
 
 describe('arrival', () => {
   it('speaks the whole trip', async () => {
     const trip = createTestTrip();
-    trip.start();
-    await trip.travel(POINTS);
+    trip.startTrip();
+    await trip.travelThrough(POINTS);
     expect(trip.synthesizer.spokenTexts).toEqual([
       'Head north',
       'In 300 metres, turn right',
@@ -125,8 +128,8 @@ describe('arrival', () => {
 
   it('saves the trip once', async () => {
     const trip = createTestTrip();
-    trip.start();
-    await trip.travel(POINTS);
+    trip.startTrip();
+    await trip.travelThrough(POINTS);
     trip.controller.finish('stopped');
     expect(trip.listSavedTrips()).toMatchObject([
       {
@@ -139,8 +142,8 @@ describe('arrival', () => {
 
   it('stops tracking and erases the stored location', async () => {
     const trip = createTestTrip();
-    trip.start();
-    await trip.travel(POINTS);
+    trip.startTrip();
+    await trip.travelThrough(POINTS);
     expect(trip.listeners.size).toBe(0);
     expect(trip.backgroundService.stop).toHaveBeenCalledTimes(1);
     expect(useStoredTripStore.getState().trip).toBeNull();
@@ -149,14 +152,14 @@ describe('arrival', () => {
 
 it('speaks nothing while muted', async () => {
   const trip = createTestTrip({ isVoiceEnabled: false });
-  trip.start();
-  await trip.travel(POINTS);
+  trip.startTrip();
+  await trip.travelThrough(POINTS);
   expect(trip.synthesizer.spokenTexts).toEqual([]);
 });
 
 it('saves a stopped trip and stops tracking', () => {
   const trip = createTestTrip();
-  trip.start();
+  trip.startTrip();
   trip.controller.finish('stopped');
   expect(trip.listSavedTrips()).toMatchObject([{ outcome: 'stopped' }]);
   expect(trip.listeners.size).toBe(0);
@@ -165,7 +168,7 @@ it('saves a stopped trip and stops tracking', () => {
 describe('inactivity', () => {
   it('ends the trip after 15 minutes without any location', () => {
     const trip = createTestTrip();
-    trip.start();
+    trip.startTrip();
     jest.advanceTimersByTime(15 * MINUTE_MS - 1000);
     expect(trip.listeners.size).toBe(1);
     jest.advanceTimersByTime(1000);
@@ -175,16 +178,16 @@ describe('inactivity', () => {
 
   it('does not take 10 m of noise for movement', async () => {
     const trip = createTestTrip();
-    trip.start();
-    await trip.travel([[0, 0]], { errorM: 10, durationS: 15 * 60 });
+    trip.startTrip();
+    await trip.travelThrough([[0, 0]], { errorM: 10, durationS: 15 * 60 });
     expect(useTripStore.getState().summary?.reason).toBe('inactive');
   });
 
   it('counts from the last movement', async () => {
     const trip = createTestTrip();
-    trip.start();
+    trip.startTrip();
     jest.advanceTimersByTime(14 * MINUTE_MS);
-    await trip.travel([
+    await trip.travelThrough([
       [0, 0],
       [0, 100],
     ]);
@@ -197,7 +200,7 @@ describe('rerouting', () => {
   it('requests a route with the heading and the stops that remain', async () => {
     const trip = createTestTrip();
     const stop = [{ type: 'stop' as const }, { type: 'depart' as const }];
-    trip.start(
+    trip.startTrip(
       createTestRoute(
         [
           [0, 0],
@@ -213,7 +216,7 @@ describe('rerouting', () => {
         [600, 600],
       ],
     );
-    await trip.travel([
+    await trip.travelThrough([
       [0, 0],
       [0, 300],
       [-120, 300],
@@ -240,7 +243,7 @@ describe('rerouting', () => {
         { 1: { direction: 'right' } },
       ),
     );
-    trip.start(
+    trip.startTrip(
       createTestRoute(
         [
           [0, 0],
@@ -252,7 +255,7 @@ describe('rerouting', () => {
       ),
       [[150, 0]],
     );
-    await trip.travel([
+    await trip.travelThrough([
       [0, 0],
       [0, 100],
       [150, 100],
@@ -265,8 +268,8 @@ describe('rerouting', () => {
 
   it('announces a failure once, and retries every 10 s', async () => {
     const trip = createTestTrip();
-    trip.start();
-    await trip.travel([[-300, 0]], { durationS: 30 });
+    trip.startTrip();
+    await trip.travelThrough([[-300, 0]], { durationS: 30 });
     expect(trip.computeRoute).toHaveBeenCalledTimes(3);
     expect(trip.synthesizer.spokenTexts).toEqual([
       'Head north',
@@ -276,8 +279,8 @@ describe('rerouting', () => {
 
   it('continues on the old route where the user rejoins it, without the skipped distance', async () => {
     const trip = createTestTrip();
-    trip.start();
-    await trip.travel([
+    trip.startTrip();
+    await trip.travelThrough([
       [0, 0],
       [0, 200],
       [300, 600],
@@ -294,8 +297,8 @@ describe('rerouting', () => {
     trip.computeRoute.mockReturnValue(
       new Promise(resolve => (resolveRoute = resolve)),
     );
-    trip.start();
-    await trip.travel([[-300, 0]], { durationS: 8 });
+    trip.startTrip();
+    await trip.travelThrough([[-300, 0]], { durationS: 8 });
     trip.controller.finish('stopped');
     resolveRoute(ROUTE);
     await flushPromises();
@@ -305,8 +308,8 @@ describe('rerouting', () => {
 
 it('resumes after a restart as the same trip', async () => {
   const firstRun = createTestTrip();
-  firstRun.start();
-  await firstRun.travel(
+  firstRun.startTrip();
+  await firstRun.travelThrough(
     [
       [0, 0],
       [0, 300],
@@ -320,7 +323,7 @@ it('resumes after a restart as the same trip', async () => {
   secondRun.controller.resume(
     JSON.parse(JSON.stringify(useStoredTripStore.getState().trip)),
   );
-  await secondRun.travel([
+  await secondRun.travelThrough([
     [0, 300],
     [0, 600],
     [600, 600],

@@ -1,6 +1,10 @@
 import type { LatLng } from '@okolo/map-core/geo';
 import type { ActiveTrip } from './activeTrip';
-import { clamp, getBearingAtOffset, getPointAtOffset } from './routeLine';
+import {
+  clampToRange,
+  getBearingAtOffset,
+  getPointAtOffset,
+} from './routeLine';
 
 export interface FollowCamera {
   center: LatLng;
@@ -26,7 +30,7 @@ export function getFollowCamera({
 }: ActiveTrip): FollowCamera {
   const isMatched = guidance.hasJoinedRoute && guidance.deviationS === 0;
   const fix = isMatched ? null : location;
-  const speedRatio = clamp(
+  const speedRatio = clampToRange(
     (guidance.match.speedMps - TOWN_SPEED_MPS) /
       (MOTORWAY_SPEED_MPS - TOWN_SPEED_MPS),
     0,

@@ -6,7 +6,7 @@ import {
   type TravelMode,
 } from '@okolo/map-core/routing';
 import { MODE_PROFILES, type ModeProfile } from './modeProfiles';
-import { clamp, createRouteLine, type RouteLine } from './routeLine';
+import { clampToRange, createRouteLine, type RouteLine } from './routeLine';
 
 export interface GuidanceStep extends RouteStep {
   offsetM: number;
@@ -48,7 +48,7 @@ export function computeRemainingDurationS(
     const endM = steps[index + 1].offsetM;
     const remainingFraction =
       endM > step.offsetM
-        ? clamp((endM - offsetM) / (endM - step.offsetM), 0, 1)
+        ? clampToRange((endM - offsetM) / (endM - step.offsetM), 0, 1)
         : 0;
     return durationS + step.durationS * remainingFraction;
   }, 0);

@@ -14,7 +14,7 @@ const createLocale = (language: string, units: UnitSystem = 'metric') => ({
   units,
 });
 
-function speak(
+function composePhrase(
   language: string,
   steps: StepOptions[],
   prompt: Partial<Prompt> = {},
@@ -31,14 +31,16 @@ function speak(
 describe('street names', () => {
   it('speaks the English name of a Hebrew street', () => {
     const street = createStreet('הרצל', { en: 'Herzl Street' });
-    expect(speak('en', [{ direction: 'left', street }])).toBe(
+    expect(composePhrase('en', [{ direction: 'left', street }])).toBe(
       'Turn left onto Herzl Street',
     );
   });
 
   it('leaves out a name that the voice cannot pronounce', () => {
     expect(
-      speak('en', [{ direction: 'left', street: createStreet('הרצל') }]),
+      composePhrase('en', [
+        { direction: 'left', street: createStreet('הרצל') },
+      ]),
     ).toBe('Turn left');
   });
 
@@ -53,7 +55,7 @@ describe('street names', () => {
   });
 
   it('speaks the road number of an unnamed road', () => {
-    expect(speak('en', [{ direction: 'right', ref: 'CG-2' }])).toBe(
+    expect(composePhrase('en', [{ direction: 'right', ref: 'CG-2' }])).toBe(
       'Turn right onto CG-2',
     );
   });
@@ -78,7 +80,7 @@ describe('street names', () => {
   ] satisfies [StepOptions, string][])(
     'declines the Russian name in %#',
     (step, expectedText) => {
-      expect(speak('ru', [step])).toBe(expectedText);
+      expect(composePhrase('ru', [step])).toBe(expectedText);
     },
   );
 });
@@ -121,10 +123,10 @@ describe('maneuvers', () => {
   ] satisfies [StepOptions, string, string][])(
     'words %j',
     (step, english, russian) => {
-      expect([speak('en', [step]), speak('ru', [step])]).toEqual([
-        english,
-        russian,
-      ]);
+      expect([
+        composePhrase('en', [step]),
+        composePhrase('ru', [step]),
+      ]).toEqual([english, russian]);
     },
   );
 
@@ -133,14 +135,14 @@ describe('maneuvers', () => {
       { direction: 'left' },
       { direction: 'right', street: createStreet('Mill Lane') },
     ];
-    expect(speak('en', steps, { followingStepIndexes: [1] })).toBe(
+    expect(composePhrase('en', steps, { followingStepIndexes: [1] })).toBe(
       'Turn left, then turn right',
     );
   });
 
   it('starts an approach with the distance', () => {
     expect(
-      speak('ru', [{ direction: 'left' }], {
+      composePhrase('ru', [{ direction: 'left' }], {
         kind: 'approach',
         distanceM: 212,
       }),

@@ -1,4 +1,5 @@
 import {
+  capitalizeText,
   getDisplayName,
   getPronounceableName,
   isolateDirection,
@@ -63,10 +64,6 @@ function declineName(
   language: string,
 ): string {
   return language === 'ru' ? declineStreetName(name, grammaticalCase) : name;
-}
-
-function capitalize(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
 /** The maneuver without any name, in lower case: "turn left". */
@@ -186,14 +183,14 @@ export function formatWrittenInstruction(
   locale: InstructionLocale,
   step: RouteStep,
 ): string {
-  return capitalize(formatClause(locale, step, selectWrittenName));
+  return capitalizeText(formatClause(locale, step, selectWrittenName));
 }
 
 export function formatShortInstruction(
   t: TFunction<'route'>,
   step: RouteStep,
 ): string {
-  return capitalize(formatAction(t, step));
+  return capitalizeText(formatAction(t, step));
 }
 
 function formatContinuePrompt(
@@ -235,6 +232,6 @@ export function formatPrompt(
     return t('prompt.inDistance', { distance, instruction });
   }
   return kind === 'depart' && stepIndex > 0
-    ? t('prompt.stopReached', { instruction: capitalize(instruction) })
-    : capitalize(instruction);
+    ? t('prompt.stopReached', { instruction: capitalizeText(instruction) })
+    : capitalizeText(instruction);
 }

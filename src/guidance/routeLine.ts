@@ -32,7 +32,11 @@ export function createRouteLine(points: LatLng[]): RouteLine {
   };
 }
 
-export function clamp(value: number, minimum: number, maximum: number): number {
+export function clampToRange(
+  value: number,
+  minimum: number,
+  maximum: number,
+): number {
   return Math.min(Math.max(value, minimum), maximum);
 }
 
@@ -61,7 +65,7 @@ export function getPointAtOffset(line: RouteLine, offsetM: number): LatLng {
   const segmentLengthM = line.offsetsM[index + 1] - line.offsetsM[index];
   const fraction =
     segmentLengthM > 0
-      ? clamp((offsetM - line.offsetsM[index]) / segmentLengthM, 0, 1)
+      ? clampToRange((offsetM - line.offsetsM[index]) / segmentLengthM, 0, 1)
       : 0;
   return {
     lat: start.lat + (end.lat - start.lat) * fraction,

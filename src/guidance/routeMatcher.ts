@@ -21,7 +21,7 @@ import {
 import type { LocationFix } from '../platform/core';
 import type { ModeProfile } from './modeProfiles';
 import {
-  clamp,
+  clampToRange,
   findSegmentIndex,
   getPointAtOffset,
   type RouteLine,
@@ -151,8 +151,8 @@ export function matchLocation(
   ) {
     const startM = line.offsetsM[index];
     const clampToSegment = (offsetM: number): number =>
-      clamp(
-        clamp(offsetM, windowStartM, windowEndM),
+      clampToRange(
+        clampToRange(offsetM, windowStartM, windowEndM),
         startM,
         line.offsetsM[index + 1],
       );

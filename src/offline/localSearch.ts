@@ -2,7 +2,7 @@ import type { LatLng } from '@okolo/map-core/geo';
 import {
   createSqliteSource,
   reverseGeocode,
-  search,
+  searchMap,
   type SearchRequest,
   type SearchResult,
   type SearchSource,
@@ -28,7 +28,7 @@ export function searchLocally(
   request: SearchRequest,
   signal: AbortSignal,
 ): Promise<SearchResult[]> {
-  return search(createAbortableSource(maps, signal), request);
+  return searchMap(createAbortableSource(maps, signal), request);
 }
 
 export function reverseGeocodeLocally(

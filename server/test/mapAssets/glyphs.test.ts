@@ -6,7 +6,7 @@ import { startTestServer } from '../support/testServer';
 
 const { api } = await startTestServer();
 
-async function download(path: string): Promise<Buffer> {
+async function downloadBytes(path: string): Promise<Buffer> {
   return (await api.get(path).responseType('blob').expect(200)).body;
 }
 
@@ -37,14 +37,14 @@ test.each([
   ['joined Arabic', 'ﺑ', '65024-65279'],
 ])('serves %s glyphs in both font stacks', async (_, character, range) => {
   for (const fontStack of ['OkoloRegular', 'OkoloBold']) {
-    const glyphs = await download(`/map/glyphs/${fontStack}/${range}.pbf`);
+    const glyphs = await downloadBytes(`/map/glyphs/${fontStack}/${range}.pbf`);
 
     expect(readCodePoints(glyphs)).toContain(character.codePointAt(0));
   }
 });
 
 test('serves a range that no font covers as a message without glyphs', async () => {
-  const glyphs = await download('/map/glyphs/OkoloBold/19968-20223.pbf');
+  const glyphs = await downloadBytes('/map/glyphs/OkoloBold/19968-20223.pbf');
 
   expect(glyphs.length).toBeGreaterThan(0);
   expect(readCodePoints(glyphs)).toEqual([]);
@@ -61,7 +61,7 @@ test.each([
 test('bundles all 256 ranges of both font stacks under their checksum', async () => {
   const { body } = await api.get('/map/glyph-bundle').expect(200);
 
-  const bundle = await download(new URL(body.url).pathname);
+  const bundle = await downloadBytes(new URL(body.url).pathname);
 
   const paths = Object.keys(unzipSync(bundle));
   expect(paths).toHaveLength(512);

@@ -2,7 +2,7 @@ import { createBboxAround, offsetPoint } from '@okolo/map-core/geo';
 import {
   createSqliteSource,
   reverseGeocode,
-  search,
+  searchMap,
   type SearchRequest,
 } from '@okolo/map-core/search';
 import fc from 'fast-check';
@@ -44,7 +44,7 @@ describe.each([
   ['SQLite', createSqliteSource(await createChunkTestDatabase(context))],
 ])('search in %s', (_, source) => {
   const findResults = (query: string, options: Partial<SearchRequest> = {}) =>
-    search(source, { query, center: CENTER, language: 'en', ...options });
+    searchMap(source, { query, center: CENTER, language: 'en', ...options });
   const findNames = async (
     query: string,
     options: Partial<SearchRequest> = {},

@@ -7,7 +7,7 @@ import {
 } from '@okolo/map-core/routing';
 import {
   createSqliteSource,
-  search,
+  searchMap,
   type SearchRequest,
   type SearchResult,
 } from '@okolo/map-core/search';
@@ -90,7 +90,7 @@ export async function listSearchDifferences(
     const online = describeFirst(
       ((await response.json()) as { items: SearchResult[] }).items,
     );
-    const offline = describeFirst(await search(source, request));
+    const offline = describeFirst(await searchMap(source, request));
     if (online !== offline) {
       differences.push({ query, online, offline });
     }

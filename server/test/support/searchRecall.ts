@@ -4,7 +4,7 @@ import {
   type LatLng,
 } from '@okolo/map-core/geo';
 import { getDisplayName, type Names } from '@okolo/map-core/names';
-import { search, type SearchSource } from '@okolo/map-core/search';
+import { searchMap, type SearchSource } from '@okolo/map-core/search';
 import fc from 'fast-check';
 import type { Database } from '../../src/database/connection';
 
@@ -111,7 +111,7 @@ export async function findMisses(
 ): Promise<RecallCase[]> {
   const misses: RecallCase[] = [];
   for (const recallCase of cases) {
-    const results = await search(source, {
+    const results = await searchMap(source, {
       ...recallCase,
       limit: TOP_RESULT_COUNT,
     });

@@ -1,5 +1,5 @@
 import {
-  search,
+  searchMap,
   type SearchRequest,
   type SearchSource,
 } from '@okolo/map-core/search';
@@ -73,8 +73,8 @@ export async function measureAgreement(
   let equalCount = 0;
   for (const request of requests) {
     const [[firstResult], [secondResult]] = [
-      await search(first, request),
-      await search(second, request),
+      await searchMap(first, request),
+      await searchMap(second, request),
     ];
     if (
       firstResult?.kind === secondResult?.kind &&

@@ -20,7 +20,7 @@ import type { DownloadRequest, FileStore } from '../../platform/offline';
 
 const PROGRESS_INTERVAL_MS = 250;
 
-function download({
+function downloadToFile({
   url,
   path,
   signal,
@@ -72,7 +72,7 @@ export const nativeFileStore: FileStore = {
   },
   writeText: (path, text) => writeFile(path, text, 'utf8'),
   getFileUri: path => `file://${encodeURI(path)}`,
-  download,
+  download: downloadToFile,
   computeSha256: path => hash(path, 'sha256'),
   async unzip(archivePath, directoryPath) {
     await unzip(archivePath, directoryPath);

@@ -1,6 +1,10 @@
 import englishData from '@cospired/i18n-iso-languages/langs/en.json';
 import russianData from '@cospired/i18n-iso-languages/langs/ru.json';
-import { detectScript, getLanguageScript } from '@okolo/map-core/names';
+import {
+  capitalizeText,
+  detectScript,
+  getLanguageScript,
+} from '@okolo/map-core/names';
 import { normalizeText } from '@okolo/map-core/search';
 import { languages } from 'countries-list';
 import { i18n, type InterfaceLanguage } from '../../i18n';
@@ -20,10 +24,6 @@ const LANGUAGE_LABELS: Record<
 /** Written standards that map data distinguishes from their base language. */
 const SCRIPT_VARIANT_NAMES = { 'zh-Hant': '繁體中文', 'sr-Latn': 'Srpski' };
 
-export function capitalize(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
-
 export function getLanguageLabel(
   tag: string,
   language: InterfaceLanguage,
@@ -35,7 +35,7 @@ export function getLanguageLabel(
   if (!name) {
     return t('names.otherLanguage');
   }
-  const label = capitalize(name);
+  const label = capitalizeText(name);
   if (script === 'Latn' || script === 'Hant') {
     return t(
       script === 'Latn' ? 'names.latinScript' : 'names.traditionalScript',

@@ -16,7 +16,7 @@ import {
 import { areNamesEqual, splitLocalName, type LocalName } from './localName';
 import { detectScript, isRightToLeft } from './script';
 import {
-  transliterate,
+  transliterateText,
   type TargetScript,
 } from './transliteration/transliterate';
 import {
@@ -72,7 +72,7 @@ export function selectReadingAid(
   }
   const name =
     findLatinName(names, localName) ??
-    transliterate(main, readerScript, countryCode);
+    transliterateText(main, readerScript, countryCode);
   return name === null || areNamesEqual(name, main) ? second : name;
 }
 

@@ -21,7 +21,7 @@ export { getPronounceableName } from './pronounceableName';
 export { detectScript, isRightToLeft, type Script } from './script';
 export { createTileNameProperties } from './tileProperties';
 export {
-  transliterate,
+  transliterateText,
   type TargetScript,
 } from './transliteration/transliterate';
 export {
@@ -30,3 +30,4 @@ export {
   type NamedFeature,
   type Names,
 } from './types';
+export { capitalizeText } from './capitalizeText';

@@ -2,7 +2,7 @@ import { findLatinName, findTranslation, getTargetScript } from './displayName';
 import { listReadableScripts } from './language';
 import { splitLocalName } from './localName';
 import { detectScript } from './script';
-import { transliterate } from './transliteration/transliterate';
+import { transliterateText } from './transliteration/transliterate';
 import type { NamedFeature } from './types';
 
 /**
@@ -26,7 +26,7 @@ export function getPronounceableName(
   const latinName =
     writtenNames.find(name => name && detectScript(name) === 'Latn') ??
     findLatinName(names, localName);
-  const transliteration = transliterate(
+  const transliteration = transliterateText(
     localName.main,
     getTargetScript(voiceLanguage),
     countryCode,

@@ -16,7 +16,11 @@ export {
 } from './query/termExpression';
 export { getOrderConstants } from './ranking/score';
 export { reverseGeocode } from './reverseGeocode';
-export { DEFAULT_RESULT_LIMIT, MAXIMUM_RESULT_LIMIT, search } from './search';
+export {
+  DEFAULT_RESULT_LIMIT,
+  MAXIMUM_RESULT_LIMIT,
+  searchMap,
+} from './search';
 export * from './types';
 export { createSqliteSource } from './offline/sqliteSource';
 export {

@@ -106,7 +106,7 @@ function isOpenAt(
 }
 
 /** Returns results best first. */
-export async function search(
+export async function searchMap(
   source: SearchSource,
   request: SearchRequest,
 ): Promise<SearchResult[]> {

@@ -5,7 +5,7 @@ import {
   searchQuerySchema,
   searchResultSchema,
 } from './schemas';
-import { reverseGeocode, search } from './service';
+import { reverseGeocode, searchMap } from './service';
 
 export const searchRoutes: Route[] = [
   defineRoute({
@@ -21,7 +21,7 @@ export const searchRoutes: Route[] = [
       context,
       query: { lat, lng, isOpenNow, ...request },
     }) => ({
-      items: await search(context, {
+      items: await searchMap(context, {
         ...request,
         center: { lat, lng },
         openAtMs: isOpenNow ? context.clock.now().getTime() : undefined,

@@ -2,7 +2,7 @@ import type { LatLng } from '@okolo/map-core/geo';
 import { getPlaceSourceRef } from '@okolo/map-core/osm';
 import {
   reverseGeocode as reverseGeocodeFromSource,
-  search as searchSource,
+  searchMap as searchSource,
   type SearchRequest,
   type SearchResult,
 } from '@okolo/map-core/search';
@@ -16,7 +16,7 @@ import {
 } from './indexRepository';
 import { createPostgresSource } from './postgresSource';
 
-export function search(
+export function searchMap(
   context: StorageContext,
   request: SearchRequest,
 ): Promise<SearchResult[]> {

@@ -59,7 +59,7 @@ export function computeExitBearing(
 /** The Douglas-Peucker algorithm. */
 export function simplifyLine(points: LatLng[]): LatLng[] {
   const lngScale = Math.cos(points[0].lat * RADIANS_PER_DEGREE);
-  const kept = [points[0]];
+  const retainedPoints = [points[0]];
   const pendingEnds = [points.length - 1];
   let start = 0;
   while (pendingEnds.length > 0) {
@@ -87,13 +87,13 @@ export function simplifyLine(points: LatLng[]): LatLng[] {
       }
     }
     if (furthestIndex === end) {
-      kept.push(points[end]);
+      retainedPoints.push(points[end]);
       start = pendingEnds.pop()!;
     } else {
       pendingEnds.push(furthestIndex);
     }
   }
-  return kept;
+  return retainedPoints;
 }
 
 export function roundPoint({ lat, lng }: LatLng): LatLng {

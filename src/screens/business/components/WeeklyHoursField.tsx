@@ -1,5 +1,6 @@
 import type { DayHours, WeeklyHours } from '@okolo/map-core/business';
 import { MINUTES_PER_DAY } from '@okolo/map-core/hours';
+import { capitalizeText } from '@okolo/map-core/names';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -122,9 +123,7 @@ export function WeeklyHoursField({
   const [expandedIndex, setExpandedIndex] = useState<number | null>(null);
 
   function getDayName(index: number): string {
-    return formatWeekday((index + 1) % 7, 'dddd').replace(/^./, letter =>
-      letter.toUpperCase(),
-    );
+    return capitalizeText(formatWeekday((index + 1) % 7, 'dddd'));
   }
 
   function describeDay(day: DayHours | null): string {

@@ -40,7 +40,7 @@ export function AreaList({
       ),
   };
 
-  async function refresh(): Promise<void> {
+  async function refreshAreas(): Promise<void> {
     setIsRefreshing(true);
     await checkAgain();
     setIsRefreshing(false);
@@ -52,7 +52,7 @@ export function AreaList({
         <RefreshControl
           refreshing={isRefreshing}
           tintColor={colors.primary}
-          onRefresh={refresh}
+          onRefresh={refreshAreas}
         />
       }
     >

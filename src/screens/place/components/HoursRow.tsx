@@ -1,3 +1,4 @@
+import { capitalizeText } from '@okolo/map-core/names';
 import {
   getWeekHours,
   MINUTES_PER_DAY,
@@ -17,7 +18,6 @@ import {
 } from '../../../components/place';
 import { useNow } from '../../../hooks/useNow';
 import { defineStyles, spacing } from '../../../styles';
-import { capitalize } from '../languages';
 
 /** Spaced, and never the end of a line. */
 const RANGE_DASH = '\u00a0–\u2060\u00a0';
@@ -113,7 +113,7 @@ export function HoursRow({
             return (
               <View key={weekday} accessible style={styles.day}>
                 <AppText variant={variant}>
-                  {capitalize(formatWeekday(weekday, 'dddd'))}
+                  {capitalizeText(formatWeekday(weekday, 'dddd'))}
                 </AppText>
                 <AppText
                   variant={variant}

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
-import { detectScript, transliterate } from '..';
+import { detectScript, transliterateText } from '..';
 
 it.each([
   ['რუსთაველის გამზირი', 'Rustavelis Gamziri', 'Руставелис Гамзири'],
@@ -24,10 +24,10 @@ it.each([
   ['설악', 'Seorak', 'Сорак'],
   ['대구', 'Daegu', 'Тэгу'],
 ])('writes %s as %s and %s', (text, latin, cyrillic) => {
-  expect([transliterate(text, 'Latn'), transliterate(text, 'Cyrl')]).toEqual([
-    latin,
-    cyrillic,
-  ]);
+  expect([
+    transliterateText(text, 'Latn'),
+    transliterateText(text, 'Cyrl'),
+  ]).toEqual([latin, cyrillic]);
 });
 
 it.each([
@@ -44,11 +44,11 @@ it.each([
   ['Улаанбаатар', 'MN', 'Ulaanbaatar'],
   ['Қарағанды', 'KZ', 'Qaraghandy'],
 ])('romanises %s in %s as %s', (text, countryCode, expected) => {
-  expect(transliterate(text, 'Latn', countryCode)).toBe(expected);
+  expect(transliterateText(text, 'Latn', countryCode)).toBe(expected);
 });
 
 it.each(['Café', '서울 驛', 'ร้าน Кафе', 'ь'])('returns null for %s', text => {
-  expect(transliterate(text, 'Latn')).toBeNull();
+  expect(transliterateText(text, 'Latn')).toBeNull();
 });
 
 it('romanises every modern letter of the supported scripts', () => {
@@ -66,9 +66,11 @@ it('romanises every modern letter of the supported scripts', () => {
   );
   fc.assert(
     fc.property(fc.string({ unit: letter, minLength: 1 }), text => {
-      expect(transliterate(text, 'Latn')).toMatch(/^[A-Za-z]+$/);
-      expect(detectScript(transliterate(text, 'Cyrl') ?? text)).toBe('Cyrl');
-      expect(transliterate(text, 'Cyrl') ?? text).not.toMatch(/[a-z]/i);
+      expect(transliterateText(text, 'Latn')).toMatch(/^[A-Za-z]+$/);
+      expect(detectScript(transliterateText(text, 'Cyrl') ?? text)).toBe(
+        'Cyrl',
+      );
+      expect(transliterateText(text, 'Cyrl') ?? text).not.toMatch(/[a-z]/i);
     }),
     { seed: 1, numRuns: 1000 },
   );

@@ -1,3 +1,4 @@
+import { capitalizeText } from '../capitalizeText';
 import { detectScript, listNonLatinScripts, type Script } from '../script';
 import { convertArmenianToCyrillic, convertArmenianToLatin } from './armenian';
 import { selectCyrillicConverter } from './cyrillic';
@@ -23,17 +24,13 @@ const ARMENIAN_PUNCTUATION = /[՚-՟։]/g;
 /** What precedes a grammatical ending, as in `1-ლი` or `3가`. */
 const NUMERAL_PREFIX = /\d-?$/;
 
-function capitalize(word: string): string {
-  return word.charAt(0).toUpperCase() + word.slice(1);
-}
-
 function copyCase(source: string, converted: string): string {
   if (source === source.toLowerCase()) {
     return converted;
   }
   return source.length > 1 && source === source.toUpperCase()
     ? converted.toUpperCase()
-    : capitalize(converted);
+    : capitalizeText(converted);
 }
 
 /**
@@ -41,7 +38,7 @@ function copyCase(source: string, converted: string): string {
  * ones. Returns null when there is nothing to rewrite, or when `text` also holds a script whose
  * spelling does not determine its reading, such as Thai, Arabic, Hebrew or Han.
  */
-export function transliterate(
+export function transliterateText(
   text: string,
   targetScript: TargetScript,
   countryCode?: string | null,
@@ -67,7 +64,7 @@ export function transliterate(
       // These scripts have no letter case.
       return NUMERAL_PREFIX.test(source.slice(0, offset))
         ? converted
-        : capitalize(converted);
+        : capitalizeText(converted);
     });
   const isComplete = listNonLatinScripts(result).every(
     script => script === targetScript,

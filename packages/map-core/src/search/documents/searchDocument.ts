@@ -1,7 +1,7 @@
 import type { LatLng } from '../../geo';
 import {
   listDisplayableNames,
-  transliterate,
+  transliterateText,
   type NamedFeature,
 } from '../../names';
 import { MICRODEGREES_PER_DEGREE } from '../../places';
@@ -38,7 +38,7 @@ export function toMicrodegrees(degrees: number): number {
 function listAlternativeNames(feature: IndexedFeature): string[] {
   const { nameLocal, alternativeNames, countryCode } = feature;
   const romanisation =
-    nameLocal && transliterate(nameLocal, 'Latn', countryCode);
+    nameLocal && transliterateText(nameLocal, 'Latn', countryCode);
   return romanisation ? [...alternativeNames, romanisation] : alternativeNames;
 }
 
