@@ -31,22 +31,19 @@ async function downloadFile(
   if (!response.ok || !response.body) {
     throw new Error(`HTTP status ${response.status}`);
   }
+  const { body } = response;
   const sizeBytes = Number(response.headers.get('content-length'));
   let receivedBytes = 0;
-  await pipeline(
-    response.body,
-    async function* reportProgress(chunks: AsyncIterable<Uint8Array>) {
-      for await (const chunk of chunks) {
-        receivedBytes += chunk.length;
-        onProgress?.(
-          'downloading',
-          sizeBytes > receivedBytes ? receivedBytes / sizeBytes : 0,
-        );
-        yield chunk;
-      }
-    },
-    createWriteStream(filePath),
-  );
+  await pipeline(async function* readWithProgress() {
+    for await (const chunk of body) {
+      receivedBytes += chunk.length;
+      onProgress?.(
+        'downloading',
+        sizeBytes > receivedBytes ? receivedBytes / sizeBytes : 0,
+      );
+      yield chunk;
+    }
+  }, createWriteStream(filePath));
   onProgress?.('downloading', 1);
 }
 
