@@ -48,7 +48,7 @@ test('business visitor', async ({ app, page }) => {
   await app.launchSignedIn({ username: 'emma' });
   await app.openLink(`okolo://b/${cafe.id}`);
   await app.captureScreen('business-page');
-  await app.getText('Our terrace opens').scrollIntoViewIfNeeded();
+  await app.getText('Tables are back outside').scrollIntoViewIfNeeded();
   await app.captureScreen('business-page-news');
   await openSamplePlace(app, 'hotel', 'Magnolia Hotel');
   await app.captureScreen('business-place');

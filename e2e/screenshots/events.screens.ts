@@ -16,11 +16,11 @@ test('finding and attending', async ({ app, page }) => {
   await app.openLink('okolo://events');
   await app.captureScreen('events-list');
 
-  await app.tapButton('Jazz on the steps');
+  await app.tapButton('Sunset jazz');
   await app.captureScreen('events-invited');
 
   await app.goBack();
-  await app.tapButton('Craft fair');
+  await app.tapButton('Makers market');
   await app.captureScreen('events-going-notifications-off');
 
   await app.tapButton(app.translate('events:invite.action'));
@@ -33,7 +33,7 @@ test('finding and attending', async ({ app, page }) => {
 
   await app.goBack();
   await app.tapButton(app.translate('market:showOnMap'));
-  await new MapDriver(page).tapPin('Jazz on the steps');
+  await new MapDriver(page).tapPin('Sunset jazz');
   await app.captureScreen('events-map');
 });
 

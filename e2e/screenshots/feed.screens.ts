@@ -151,6 +151,6 @@ test('pulse layer', async ({ app, page }) => {
   await getFeedChip(app, app.translate('map:layers.pulse')).click();
   await app.tapButton(app.translate('feed:pulse.name'));
   await app.captureScreen('feed-map-list');
-  await page.getByRole('button', { name: 'The fountains are on' }).click();
+  await page.getByRole('button', { name: 'Dolphins off the pier' }).click();
   await app.captureScreen('feed-map-preview');
 });

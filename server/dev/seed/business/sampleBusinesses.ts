@@ -72,7 +72,7 @@ export const SAMPLE_BUSINESSES: SampleBusiness[] = [
       text: 'Taste three new roasts with us every Saturday at eleven. It is free, and there is no need to book.',
     },
     news: {
-      text: 'Our terrace opens on Friday. The first coffee of the morning is on us.',
+      text: 'Tables are back outside this week. The first coffee of the morning is on us.',
       scene: 'street',
     },
     followers: ['nino', 'emma', 'daria', 'mariam', 'davit', 'keti'],

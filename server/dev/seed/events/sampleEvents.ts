@@ -17,7 +17,7 @@ interface SampleEvent extends Pick<
 
 export const SAMPLE_EVENTS: SampleEvent[] = [
   {
-    title: 'Jazz on the steps',
+    title: 'Sunset jazz',
     description:
       'A trio plays standards and Georgian folk tunes as the sun goes down. Entry is free. Bring a cushion, because the steps get cold.',
     category: 'concert',
@@ -31,7 +31,7 @@ export const SAMPLE_EVENTS: SampleEvent[] = [
     invitees: ['nino'],
   },
   {
-    title: 'Craft fair',
+    title: 'Makers market',
     description:
       'Forty stalls of ceramics, felt, honey and prints from the villages along the coast.',
     category: 'fair',

@@ -26,14 +26,14 @@ export const SAMPLE_POSTS: SamplePost[] = [
     isPulse: true,
     offsetM: [120, 240],
     likeCount: 4,
-    text: 'The fountains are on tonight. Come before nine for a seat on the steps.',
+    text: 'Dolphins off the pier right now, about ten of them. Hurry!',
   },
   {
     author: 'levan',
     ageHours: 0.6,
     offsetM: [300, -150],
     likeCount: 6,
-    text: 'Where should the Saturday walk start?',
+    text: 'Pick a meeting point for our next hike.',
     poll: {
       'The lighthouse': ['mariam', 'davit', 'keti', 'oleg', 'emma'],
       'The central square': ['giorgi', 'tamar', 'daria'],
@@ -68,7 +68,7 @@ export const SAMPLE_POSTS: SamplePost[] = [
     placeCategory: 'cafe',
     likeCount: 7,
     photos: [['coffee', 0]],
-    text: 'This week’s roast is from Ethiopia and tastes of apricot. The terrace opens on Friday.',
+    text: 'This week’s roast is from Ethiopia and tastes of apricot. Come and try it.',
     comments: [['nino', 'Save me the corner table.']],
   },
   {
